@@ -1,0 +1,16 @@
+import type { ClipContext } from '@/src/composer/clipContext';
+import type { Clip } from '@/src/project/records';
+import type { TakeDetails } from '@/src/storage/takes';
+
+export interface GeneratedTake extends TakeDetails {
+  name: string;
+  source: Clip['source'];
+  /** The loop as a 48 kHz, 16-bit stereo WAV file. */
+  wav: Uint8Array;
+}
+
+/** Makes a clip on the device. The same context and seed give the same clip. */
+export interface GenerationEngine {
+  /** Rejects with `CancelledError` soon after `signal` aborts. */
+  generate(context: ClipContext, seed: number, signal?: AbortSignal): Promise<GeneratedTake>;
+}

@@ -1,0 +1,9 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+/** A store as everyone but its owner sees it. */
+export type ReadonlyStore<State> = Pick<
+  StoreApi<State>,
+  'getState' | 'getInitialState' | 'subscribe'
+>;
+
+export type Unsubscribe = () => void;
