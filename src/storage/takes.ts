@@ -1,0 +1,130 @@
+import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+
+import type { Note } from '@/src/music/note';
+import { newId } from '@/src/project/identifiers';
+import type { ReadonlyStore } from '@/src/work/stores';
+
+import type { FileStore } from './fileStore';
+
+export const TAKES_FOLDER = 'takes';
+
+/** What is stored beside a take's audio. */
+export interface TakeDetails {
+  notes: Note[];
+  /** The waveform, evenly spaced, from 0 to 1. */
+  peaks: number[];
+}
+
+export const takeDetailsSchema: z.ZodType<TakeDetails> = z.object({
+  notes: z.array(
+    z.object({
+      step: z.number(),
+      lengthSteps: z.number(),
+      pitch: z.number(),
+      velocity: z.number(),
+      lateSteps: z.number().optional(),
+      glide: z.boolean().optional(),
+    }),
+  ),
+  peaks: z.array(z.number()),
+});
+
+/** Keeps a take on disk while no clip names it: a variation, or the take that Undo brings back. */
+export interface HeldTake {
+  audioPath: string;
+  release(): void;
+}
+
+export type DetailsByAudioPath = Partial<Record<string, TakeDetails>>;
+
+/**
+ * The generated audio of the open project. A take never changes once it is written, so clips may
+ * share one, and its files go once no clip names it and nobody holds it.
+ */
+export interface Takes {
+  details: ReadonlyStore<DetailsByAudioPath>;
+  /** Writes a new take. Release it once a clip names it, or when it is not wanted after all. */
+  save(wav: Uint8Array, details: TakeDetails): Promise<HeldTake>;
+  hold(audioPath: string): HeldTake;
+  readWav(audioPath: string): Promise<Uint8Array<ArrayBuffer>>;
+  /** Never fails: a file that cannot be removed now is tried again at the next call. */
+  removeUnused(): Promise<void>;
+}
+
+export function detailsPathOf(audioPath: string): string {
+  return audioPath.replace(/\.wav$/, '.json');
+}
+
+function audioPathOf(fileName: string): string {
+  return `${TAKES_FOLDER}/${fileName.replace(/\.json$/, '.wav')}`;
+}
+
+interface TakesOptions {
+  files: FileStore;
+  projectFolder: string;
+  details: DetailsByAudioPath;
+  isNamedByClip(audioPath: string): boolean;
+}
+
+export function createTakes({
+  files,
+  projectFolder,
+  isNamedByClip,
+  ...options
+}: TakesOptions): Takes {
+  const details = createStore(() => options.details);
+  const holds = new Set<HeldTake>();
+
+  function isInUse(audioPath: string): boolean {
+    return isNamedByClip(audioPath) || [...holds].some((held) => held.audioPath === audioPath);
+  }
+
+  async function removeUnused(): Promise<void> {
+    try {
+      for (const fileName of await files.list(`${projectFolder}/${TAKES_FOLDER}`)) {
+        const audioPath = audioPathOf(fileName);
+        if (isInUse(audioPath)) continue;
+        details.setState(({ [audioPath]: _removed, ...kept }) => kept, true);
+        await files.remove(`${projectFolder}/${TAKES_FOLDER}/${fileName}`);
+      }
+    } catch {
+      // Nothing of the user's is at stake, and the next sweep tries again.
+    }
+  }
+
+  function hold(audioPath: string): HeldTake {
+    const held: HeldTake = {
+      audioPath,
+      release() {
+        if (holds.delete(held) && !isInUse(audioPath)) void removeUnused();
+      },
+    };
+    holds.add(held);
+    return held;
+  }
+
+  async function save(wav: Uint8Array, takeDetails: TakeDetails): Promise<HeldTake> {
+    const held = hold(`${TAKES_FOLDER}/${newId()}.wav`);
+    try {
+      await files.write(`${projectFolder}/${held.audioPath}`, wav);
+      await files.write(
+        `${projectFolder}/${detailsPathOf(held.audioPath)}`,
+        JSON.stringify(takeDetails),
+      );
+    } catch (error) {
+      held.release();
+      throw error;
+    }
+    details.setState({ [held.audioPath]: takeDetails });
+    return held;
+  }
+
+  return {
+    details,
+    save,
+    hold,
+    removeUnused,
+    readWav: (audioPath) => files.readBytes(`${projectFolder}/${audioPath}`),
+  };
+}
