@@ -1,0 +1,13 @@
+import type { Work } from '@/src/work/work';
+
+/** Runs a sample loop over `frames` frames, one block between each yield. */
+export function* inFrameBlocks(
+  frames: number,
+  blockFrames: number,
+  processBlock: (startFrame: number, endFrame: number) => void,
+): Work<void> {
+  for (let startFrame = 0; startFrame < frames; startFrame += blockFrames) {
+    processBlock(startFrame, Math.min(frames, startFrame + blockFrames));
+    yield;
+  }
+}

@@ -1,0 +1,126 @@
+/** Samples to and from WAV's interleaved integers. Like WAV, every phone is little-endian. */
+import { createRandom } from '@/src/music/random';
+import type { Work } from '@/src/work/work';
+
+import { inFrameBlocks } from './frameBlocks';
+import type { StereoAudio } from './stereoAudio';
+
+export type BitDepth = 16 | 24;
+
+/** Turns the next stretch of a file's audio into its bytes. Samples past full scale are clipped. */
+export type PcmEncoder = (audio: StereoAudio) => Work<Uint8Array>;
+
+export const CHANNELS = 2;
+export const PCM_BLOCK_FRAMES = 8192;
+
+const BITS_PER_BYTE = 8;
+const FULL_SCALE_16 = 2 ** 15 - 1;
+const FULL_SCALE_24 = 2 ** 23 - 1;
+/**
+ * Storing an integer drops the fraction and the bits that do not fit. Adding this first makes that
+ * round to the nearest, at a fraction of what a call to Math.round costs without a JIT.
+ */
+const ROUNDING_OFFSET = 2 ** 24 + 0.5;
+/** Dither is read from a table, since drawing it costs more than all the rest. Odd, so channels swap. */
+const DITHER_SAMPLES = 131_071;
+
+export function bytesPerFrame(bitDepth: BitDepth): number {
+  return (CHANNELS * bitDepth) / BITS_PER_BYTE;
+}
+
+export function writePcm16(
+  { left, right }: StereoAudio,
+  samples: Int16Array,
+  startFrame: number,
+  endFrame: number,
+): void {
+  let index = startFrame * CHANNELS;
+  for (let frame = startFrame; frame < endFrame; frame += 1) {
+    const first = left[frame];
+    const second = right[frame];
+    samples[index++] = (first > 1 ? 1 : first < -1 ? -1 : first) * FULL_SCALE_16 + ROUNDING_OFFSET;
+    samples[index++] =
+      (second > 1 ? 1 : second < -1 ? -1 : second) * FULL_SCALE_16 + ROUNDING_OFFSET;
+  }
+}
+
+export function readPcm16(
+  samples: Int16Array,
+  { left, right }: StereoAudio,
+  startFrame: number,
+  endFrame: number,
+): void {
+  let index = startFrame * CHANNELS;
+  for (let frame = startFrame; frame < endFrame; frame += 1) {
+    left[frame] = samples[index++] / FULL_SCALE_16;
+    right[frame] = samples[index++] / FULL_SCALE_16;
+  }
+}
+
+function writeChannel24(channel: Float32Array, bytes: Uint8Array, firstByte: number): void {
+  const frames = channel.length;
+  const frameBytes = bytesPerFrame(24);
+  for (let frame = 0, byte = firstByte; frame < frames; frame += 1, byte += frameBytes) {
+    const sample = channel[frame];
+    const level =
+      ((sample > 1 ? 1 : sample < -1 ? -1 : sample) * FULL_SCALE_24 + ROUNDING_OFFSET) | 0;
+    bytes[byte] = level;
+    bytes[byte + 1] = level >> 8;
+    bytes[byte + 2] = level >> 16;
+  }
+}
+
+function* encodePcm24({ left, right }: StereoAudio): Work<Uint8Array> {
+  const frameBytes = bytesPerFrame(24);
+  const bytes = new Uint8Array(left.length * frameBytes);
+  yield* inFrameBlocks(left.length, PCM_BLOCK_FRAMES, (start, end) => {
+    writeChannel24(left.subarray(start, end), bytes, start * frameBytes);
+    writeChannel24(right.subarray(start, end), bytes, start * frameBytes + frameBytes / CHANNELS);
+  });
+  return bytes;
+}
+
+/** Triangular noise of one 16-bit step each way, which turns rounding error into a steady hiss. */
+function* drawDither(): Work<Float32Array> {
+  const { next } = createRandom(0, 'dither');
+  const dither = new Float32Array(DITHER_SAMPLES);
+  yield* inFrameBlocks(DITHER_SAMPLES, PCM_BLOCK_FRAMES / CHANNELS, (start, end) => {
+    for (let index = start; index < end; index += 1) {
+      dither[index] = (next() - next()) / FULL_SCALE_16;
+    }
+  });
+  return dither;
+}
+
+function withDither(channel: Float32Array, dither: Float32Array, position: number): Float32Array {
+  const frames = channel.length;
+  const dithered = new Float32Array(frames);
+  for (let frame = 0; frame < frames; frame += 1) {
+    dithered[frame] = channel[frame] + dither[(position + frame * CHANNELS) % DITHER_SAMPLES];
+  }
+  return dithered;
+}
+
+function createDitheredEncoder(): PcmEncoder {
+  let drawnDither: Float32Array | undefined;
+  let position = 0;
+
+  return function* encode({ left, right }) {
+    const dither = (drawnDither ??= yield* drawDither());
+    const samples = new Int16Array(left.length * CHANNELS);
+    yield* inFrameBlocks(left.length, PCM_BLOCK_FRAMES, (start, end) => {
+      const block = {
+        left: withDither(left.subarray(start, end), dither, position),
+        right: withDither(right.subarray(start, end), dither, position + 1),
+      };
+      writePcm16(block, samples.subarray(start * CHANNELS), 0, end - start);
+      position = (position + (end - start) * CHANNELS) % DITHER_SAMPLES;
+    });
+    return new Uint8Array(samples.buffer);
+  };
+}
+
+/** An encoder for one exported file. 16 bits are dithered; 24 need none. */
+export function createPcmEncoder(bitDepth: BitDepth): PcmEncoder {
+  return bitDepth === 16 ? createDitheredEncoder() : encodePcm24;
+}
