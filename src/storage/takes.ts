@@ -12,6 +12,8 @@ export const TAKES_FOLDER = 'takes';
 /** What is stored beside a take's audio. */
 export interface TakeDetails {
   notes: Note[];
+  /** The swing that the notes were played with, where they are known. */
+  swing?: number;
   /** The waveform, evenly spaced, from 0 to 1. */
   peaks: number[];
 }
@@ -27,6 +29,7 @@ export const takeDetailsSchema: z.ZodType<TakeDetails> = z.object({
       glide: z.boolean().optional(),
     }),
   ),
+  swing: z.number().optional(),
   peaks: z.array(z.number()),
 });
 

@@ -1,0 +1,170 @@
+import { createStore } from 'zustand/vanilla';
+
+import { explain, ExplainedError } from '@/src/notices/explain';
+import type { FileStore } from '@/src/storage/fileStore';
+import { createTurnTaker } from '@/src/work/createTurnTaker';
+import type { ReadonlyStore } from '@/src/work/stores';
+import { waitUntilTrue } from '@/src/work/waiting';
+import { CancelledError } from '@/src/work/work';
+
+import { attemptTransfer } from './attempt';
+import { createBundleFiles } from './bundleFiles';
+import type { BundleNetwork, BundleUrls } from './bundleNetwork';
+import { freeSpaceRefusal } from './freeSpace';
+import {
+  absentBundle,
+  type BundleRelease,
+  type BundleSource,
+  type ModelBundle,
+} from './modelBundle';
+
+const FAILURES_PER_SOURCE = 3;
+
+export interface DownloadState {
+  bundle: ModelBundle;
+  /** Why the download failed or was refused. */
+  problem: string | null;
+}
+
+export interface Downloader {
+  /** Subscribe to it for progress. */
+  store: ReadonlyStore<DownloadState>;
+  /** Where the verified model file is, while there is one. */
+  readyUri: ReadonlyStore<string | null>;
+  /** Finds what an earlier launch left, and goes on with a download that was under way. */
+  load(): Promise<void>;
+  /** Starts, resumes or retries, from the bytes already there. Resolves when the download stops. */
+  start(): Promise<void>;
+  pause(): void;
+  deleteModel(): Promise<void>;
+}
+
+interface DownloaderNeeds {
+  release: BundleRelease;
+  documents: FileStore;
+  network: BundleNetwork;
+  isInForeground: ReadonlyStore<boolean>;
+}
+
+export function createDownloader({
+  release,
+  documents,
+  network,
+  isInForeground,
+}: DownloaderNeeds): Downloader {
+  const files = createBundleFiles(documents, release, network.sha256);
+  const store = createStore<DownloadState>(() => ({
+    bundle: absentBundle(release),
+    problem: null,
+  }));
+  const readyUri = createStore<string | null>(() => null);
+  store.subscribe(({ bundle }) =>
+    readyUri.setState(bundle.status === 'ready' ? files.readyUri : null),
+  );
+
+  const takeTurn = createTurnTaker();
+  let running: AbortController | null = null;
+  let firstSource: BundleSource = 'primary';
+
+  function show(changes: Partial<ModelBundle>, problem: string | null = null): void {
+    store.setState(({ bundle }) => ({ bundle: { ...bundle, ...changes }, problem }));
+  }
+
+  function record(changes: Partial<ModelBundle>, problem: string | null = null): Promise<void> {
+    show(changes, problem);
+    return files.saveRecord(store.getState().bundle);
+  }
+
+  /** Resolves with why the source was given up, or with null once the file is whole. */
+  async function downloadFrom(
+    source: BundleSource,
+    urls: BundleUrls,
+    signal: AbortSignal,
+  ): Promise<string | null> {
+    firstSource = source;
+    await record({ source, status: 'downloading' });
+    const onProgress = (downloadedBytes: number): void => show({ downloadedBytes });
+    const transfer = {
+      url: urls[source],
+      sizeBytes: release.sizeBytes,
+      network,
+      files,
+      signal,
+      onProgress,
+    };
+
+    let failures = 0;
+    while ((await files.partialBytes()) < release.sizeBytes) {
+      await waitUntilTrue(network.isOnline, signal);
+      await waitUntilTrue(isInForeground, signal);
+      const outcome = await attemptTransfer(transfer, isInForeground);
+      if (!('reason' in outcome)) continue;
+      failures += 1;
+      const hasPrimaryStalled = source === 'primary' && outcome.kind === 'stalled';
+      if (hasPrimaryStalled || failures === FAILURES_PER_SOURCE) return outcome.reason;
+    }
+    return null;
+  }
+
+  async function downloadAndVerify(urls: BundleUrls, signal: AbortSignal): Promise<void> {
+    let reason = await downloadFrom(firstSource, urls, signal);
+    if (reason !== null && firstSource === 'primary')
+      reason = await downloadFrom('mirror', urls, signal);
+    if (reason === null) {
+      await record({ status: 'verifying' });
+      if (await files.verify()) return record({ status: 'ready' });
+    }
+    // Retry begins with the other host, in case this one serves a bad file.
+    firstSource = firstSource === 'primary' ? 'mirror' : 'primary';
+    throw new ExplainedError(reason ?? 'The file arrived damaged, so it was deleted.');
+  }
+
+  async function run(urls: BundleUrls, signal: AbortSignal): Promise<void> {
+    if (store.getState().bundle.status === 'ready') return;
+    try {
+      const refusal = freeSpaceRefusal(store.getState().bundle, await documents.freeBytes());
+      if (refusal === null) await downloadAndVerify(urls, signal);
+      else show({}, refusal);
+    } catch (error) {
+      const downloadedBytes = await files.partialBytes();
+      if (error instanceof CancelledError) await record({ status: 'paused', downloadedBytes });
+      else await record({ status: 'failed', downloadedBytes }, explain(error));
+    }
+  }
+
+  async function start(): Promise<void> {
+    const { urls } = network;
+    if (running || !urls) return;
+    const own = new AbortController();
+    running = own;
+    await takeTurn(() => run(urls, own.signal));
+    if (running === own) running = null;
+  }
+
+  function pause(): void {
+    running?.abort();
+    running = null;
+  }
+
+  return {
+    store,
+    readyUri,
+    start,
+    pause,
+    async load() {
+      const bundle = await files.load();
+      const wasUnderWay = bundle.status === 'downloading';
+      firstSource = bundle.source;
+      show(wasUnderWay ? { ...bundle, status: 'paused' } : bundle);
+      if (wasUnderWay) void start();
+    },
+    deleteModel() {
+      pause();
+      return takeTurn(async () => {
+        await files.removeAll();
+        firstSource = 'primary';
+        show(absentBundle(release));
+      });
+    },
+  };
+}

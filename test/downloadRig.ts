@@ -1,0 +1,89 @@
+import { createHash } from 'node:crypto';
+import { setTimeout as waitRealMs } from 'node:timers/promises';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { startBundleServer, type BundleServer } from '@/dev/bundleServer/bundleServer';
+import { createDownloader, type Downloader } from '@/src/download/downloader';
+import type { ModelBundle } from '@/src/download/modelBundle';
+import { createRandom } from '@/src/music/random';
+
+import { createFakeBundleNetwork, type FakeBundleNetwork } from './fakes/fakeBundleNetwork';
+import { MemoryFileStore } from './fakes/memoryFileStore';
+
+/** Three ranges' worth. */
+export const FILE_BYTES = 2_500_000;
+const FAKE_MS_PER_TURN = 250;
+const MOST_TURNS = 2000;
+
+const random = createRandom(1);
+const file = new Uint8Array(FILE_BYTES).map(() => random.integer(0, 255));
+const release = {
+  version: '1',
+  sizeBytes: FILE_BYTES,
+  checksum: createHash('sha256').update(file).digest('hex'),
+};
+
+/** The real downloader and the real dev server on loopback, on jest's fake clock. */
+export interface DownloadRig {
+  server: BundleServer;
+  documents: MemoryFileStore;
+  network: FakeBundleNetwork;
+  isInForeground: StoreApi<boolean>;
+  downloader: Downloader;
+  bundle(): ModelBundle;
+  /** Starts the download and lets time pass until it stops. */
+  download(): Promise<void>;
+  /** Cuts the app off where it is, and launches it again on the same files. */
+  restartApp(): Promise<void>;
+}
+
+/** Moves the fake clock on, giving the sockets a turn between its steps. */
+export async function passTimeUntil(isDone: () => boolean): Promise<void> {
+  for (let turn = 0; !isDone(); turn += 1) {
+    if (turn === MOST_TURNS) throw new Error('Waited too long');
+    await waitRealMs(1);
+    jest.advanceTimersByTime(FAKE_MS_PER_TURN);
+  }
+}
+
+export function passSeconds(seconds: number): Promise<void> {
+  const endMs = Date.now() + seconds * 1000;
+  return passTimeUntil(() => Date.now() >= endMs);
+}
+
+export async function startDownloadRig(): Promise<DownloadRig> {
+  const server = await startBundleServer(file);
+  // Node loads its HTTP client on first use, which on the fake clock would look like a stall.
+  await fetch(`${server.urls.primary}/warm-up`);
+  jest.useFakeTimers({ doNotFake: ['nextTick'] });
+
+  const documents = new MemoryFileStore();
+  const network = createFakeBundleNetwork(server.urls);
+  const isInForeground = createStore<boolean>(() => true);
+
+  const rig: DownloadRig = {
+    server,
+    documents,
+    network,
+    isInForeground,
+    downloader: createDownloader({ release, documents, network, isInForeground }),
+    bundle: () => rig.downloader.store.getState().bundle,
+    async download() {
+      let hasStopped = false;
+      void rig.downloader.start().then(() => (hasStopped = true));
+      await passTimeUntil(() => hasStopped);
+    },
+    async restartApp() {
+      rig.documents = rig.documents.afterRestart();
+      rig.downloader.pause();
+      rig.downloader = createDownloader({
+        release,
+        documents: rig.documents,
+        network,
+        isInForeground,
+      });
+      await rig.downloader.load();
+    },
+  };
+  return rig;
+}
