@@ -1,0 +1,207 @@
+import type { Line } from '@/src/composer/rhythm/notation';
+
+/** A tune's shape, note by note, in steps of the key's pentatonic scale from its home note. */
+export type Contour = readonly number[];
+
+export interface HookFigure {
+  /** The motif has one of these rhythms, */
+  lines: readonly Line[];
+  /** and one of these shapes. */
+  contours: readonly Contour[];
+  /** How likely a note is to slide from one that it touches. */
+  glideChance?: number;
+  /** Goes round like a sequencer, with no answering cadence. */
+  isOstinato?: boolean;
+}
+
+/** Mostly by step, with one high point. */
+const TUNES: readonly Contour[] = [
+  [0, 1, 2, 1, 0, -1],
+  [2, 1, 0, 1, 0, -1],
+  [0, 0, 1, 2, 1, 0],
+  [0, 2, 1, 0, -1, 0],
+  [-1, 0, 1, 0, 2, 1],
+  [2, 2, 1, 0, 1, 0],
+  [0, -1, 0, 2, 1, 1],
+  [-2, 0, 1, 2, 1, 0],
+  [1, 0, -1, 0, 1, 2],
+  [0, 3, 2, 1, 0, 1],
+];
+
+/** Circling one repeated note. */
+const RIFFS: readonly Contour[] = [
+  [0, 0, 1, 0, -1, 0],
+  [0, 0, 0, 2, 1, 0],
+  [1, 0, 0, -1, 0, 2],
+  [0, 2, 0, 1, 0, -1],
+  [2, 2, 0, 0, 1, 0],
+  [0, -1, 0, 0, 2, 1],
+  [0, 1, 0, -2, -1, 0],
+];
+
+/** Leaping away from a low note and back. */
+const PEDALS: readonly Contour[] = [
+  [2, -1, -1, 1, -1, 0],
+  [-1, -1, 2, -1, -1, 1],
+  [0, 0, 2, 1, 1, 0],
+  [2, 1, -1, 2, 1, 3],
+  [-1, 1, 2, -1, 1, 0],
+];
+
+const RUNS: readonly Contour[] = [
+  [-2, -1, 0, 1, 2, 1, 0],
+  [3, 2, 1, 0, -1, 0, 1],
+  [0, 1, 2, 0, 1, 2, 3],
+  [2, 1, 0, 2, 1, 0, -1],
+];
+
+/** Two notes at most: nothing that could be sung along to. */
+const SIGNALS: readonly Contour[] = [
+  [0, 0, 2],
+  [0, 2],
+  [0, 0, 0, -2],
+  [2, 0, 0],
+  [0, -2, 0, 0],
+  [0, 3, 0],
+];
+
+export const LEAD_FIGURES = {
+  riff: {
+    lines: [
+      'X-.x-.x-..x-+-.. X-.x-.x-+-.. X-.x-.x-x-+. X-.x-.x-x-+-..',
+      '..X-.x-.x-.+x-.. ..X-.x-.x-+. ..X-x-.x-+x- ..X-.x-.x-.+x-',
+      'X-x-.x-+..x-.x-. X-x-.x-+.x-. X-x-.+x-.x-. X-x-.x-+..x-x-',
+      '..X+x-.x-.x---.. ..X+x-.x---. ..X+x-x-x--. ..X+x-.x-.x--.',
+      'X-.+..x-.x-.x-+. X-.+..x-.x-. X-.+x-.x-.x- X-.+..x-.x-.x-',
+    ],
+    contours: RIFFS,
+  },
+  singing: {
+    lines: [
+      'X--x--x-----x-+- X--x--x---+- X---x-x---+- X--x--x-x---+-',
+      'X---x-x-x-----+. X---x-x-x-+. X-x-x-x---+. X---x-x-x---+.',
+      '..X-x-x---+-x--- ..X-x-x---+- ..X-x-x---+- ..X-x-+-x-----',
+      'X-----x-x---+-x- X-----x-x-+- X-----x-x-+- X-----x-x-+-x-',
+      'X-x-x---..+-x--- X-x-x---+-x- X-x-+-x----- X-x-x---+-x---',
+    ],
+    contours: TUNES,
+  },
+  sliding: {
+    lines: [
+      'X-----x-----x-+- X-----x---+- X-----x---+- X-----x-x---+-',
+      'X-------x-+-x--- X---x-+-x--- X---x-x-+-x- X---x-+-x-----',
+      'X--x--x-------+- X--x--x---+- X--x--x---+- X--x--x-----+-',
+    ],
+    contours: TUNES,
+    glideChance: 0.6,
+  },
+  tresillo: {
+    lines: [
+      'X-.x-.x-X-.x-.+- X-.x-.x-X-+- X-.x-.X-.x-+ X-.x-.x-X-.x-+',
+      'X-.x-.x-.x-.x-+- X-.x-.x-.x-+ X-.x-.x-x-+- X-.x-.x-.x-.+-',
+      'X-?x-?x-X-?x-.x- X-?x-?x-X-x- X-?x-?X-?x-. X-?x-?x-X-?x-.',
+    ],
+    contours: PEDALS,
+  },
+  stabs: {
+    lines: [
+      'X-.x......+x-... X-.x....+x-. X-.x...+x-.. X-.x.....+x-..',
+      '..X-.x.+..x-.... ..X-.x.+x-.. ..X-.x+.x-.. ..X-.x.+..x-..',
+      'X-....x+.x-..... X-...x+.x-.. X-..x+.x-... X-....x+.x-...',
+      '...X-.x...x-.+.. ...X-.x.x-.+ ..X-.xx-..+. ...X-.x.x-.+..',
+    ],
+    contours: RIFFS,
+  },
+  funky: {
+    lines: [
+      'X.ox.x-...+xox-. X.ox.x-.+xx. X.oxx-..+xx. X.ox.x-..+xox-',
+      '..oxX-.x.+x-.x.. ..oxX-.x.+x. ..oxX.x.+x-. ..oxX-.x.+x-x.',
+      'X-..xox-.x.+x-.. X-..xox-.+x. X-.xox-.+x-. X-..xox-.x.+x-',
+    ],
+    contours: RUNS,
+  },
+  scattered: {
+    lines: [
+      'X-----x---+-x--- X-----x-+-x- X---x-x---+- X-----x-+-x---',
+      '..X---x-----x-+- ..X---x---x- ..X-x---x-+- ..X---x---x-+-',
+      'X--x------x---+- X--x----x-+- X--x--x---+- X--x----x---+-',
+      'X-x-----+-x----- X-x---+-x--- X-x---+-x--- X-x---+-x-----',
+    ],
+    contours: [...TUNES, ...PEDALS],
+  },
+  bleeps: {
+    lines: [
+      'X..x..x?.x..x.?+ X..x.?x..x?. X..x.?X..x?. X..x..x?.x.?x.',
+      '..X..x?.x..x.?x. ..X.?x..x?.x ..X.?x..x?.x ..X..x?.x..x.?',
+      'X.?..x.?..x.?..+ X.?..x.?..x? X.?..x.?..x? X.?..x.?..x.?.',
+      '.X..?.x..?.x..?. .X..?.x..?.x .X..?.x..?.x .X..?.x..?.x.?',
+    ],
+    contours: SIGNALS,
+    isOstinato: true,
+  },
+  arpeggio: {
+    lines: [
+      'XoxoXoxoXoxoXox? XoxoXoxoXox? XoxoxoXoxox? XoxoXoxoXoxox?',
+      'X-x?x-x?X-x?x-x? X-x?x-x?X-x? X-x?x?X-x?x? X-x?x-x?X-x?x?',
+    ],
+    contours: [
+      [-2, 0, 2],
+      [-2, 0, 2, 0],
+      [3, 1, -1, -2],
+      [-2, 0, 1, 3],
+    ],
+    isOstinato: true,
+  },
+} satisfies Record<string, HookFigure>;
+
+export type LeadFigureName = keyof typeof LEAD_FIGURES;
+
+export const VOCAL_FIGURES = {
+  chopped: {
+    lines: [
+      'X-.x-+x-..x-+x-. X-.x-+x-.+x- X-.x-+x-.+x- X-.x-+x-..x-+x',
+      'Xx.x-.x+..x-.x-. Xx.x-.x+.x-. Xx.x-+x-.x-. Xx.x-.x+..x-x-',
+      'X-x+.x--..+x-.x- X-x+.x--.+x- X-x+.x--+x-. X-x+.x--..+x-.',
+      'X+x-.xx-.+..x--. X+x-.xx-.+x- X+x-.xx-.+x- X+x-.xx-.+x--.',
+    ],
+    contours: [...RIFFS, ...PEDALS],
+  },
+  singing: {
+    lines: [
+      'X-x-x-------+-x- X-x-x-----+- X-x-x-----+- X-x-x-----+-x-',
+      'X--x+-x-----x--- X--x+-x----- X--x+-x----- X--x+-x---x---',
+      'X-+xx-----x----- X-+xx---x--- X-+xx-x----- X-+xx---x-----',
+    ],
+    contours: TUNES,
+    glideChance: 0.45,
+  },
+  held: {
+    lines: [
+      'X-----------x--- X-------x--- X-----x----- X-------x-----',
+      'X---x----------- X---x------- X---x------- X---x---------',
+      'X-x---------+--- X-x-----+--- X-x---+----- X-x-----+-----',
+    ],
+    contours: TUNES,
+    glideChance: 0.6,
+  },
+  offbeat: {
+    lines: [
+      '..X-..x-.?X-..x? ..X-.?x-..x? ..X-.?..X-+. ..X-..x-.?X-+.',
+      '..X?..x-..X?..x- ..X?..x-..x- ..X?x-..X?x- ..X?..x-..X?x-',
+    ],
+    contours: SIGNALS,
+    isOstinato: true,
+  },
+  shout: {
+    lines: [
+      'X--...+-......?. X--...+-..?. X--...+-..?. X--...+-....?.',
+      'X-.+-.......?... X-.+-...?... X-.+-...?... X-.+-.....?...',
+      '..X--.?...+-.... ..X--.?.+-.. ..X--.?.+-.. ..X--.?...+-..',
+      '?X--.+.......... ?X--.+...... ?X--.+...... ?X--.+........',
+    ],
+    contours: SIGNALS,
+    isOstinato: true,
+  },
+} satisfies Record<string, HookFigure>;
+
+export type VocalFigureName = keyof typeof VOCAL_FIGURES;
