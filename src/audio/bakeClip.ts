@@ -1,17 +1,25 @@
 import { resampleLoop } from '@/src/dsp/resample/resampleLoop';
 import type { StereoAudio } from '@/src/dsp/stereoAudio';
+import type { Rhythm } from '@/src/dsp/stretch/anchors';
+import { stretchLoop } from '@/src/dsp/stretch/stretchLoop';
+import { CATEGORIES, isPitched } from '@/src/music/categories';
 import { SEMITONES_PER_OCTAVE } from '@/src/music/key';
-import type { Note } from '@/src/music/note';
 import { barsToFrames, type Timing } from '@/src/music/time';
 import { playedBars } from '@/src/project/queries';
 import type { Clip } from '@/src/project/records';
+import type { TakeDetails } from '@/src/storage/takes';
+import { noteStartFrame } from '@/src/synth/noteTiming';
 import type { Work } from '@/src/work/work';
 
 /** The fields of a clip that shape its buffer. Gain is not one: it is applied as the clip plays. */
 export type ClipShape = Pick<
   Clip,
-  'bars' | 'madeIn' | 'reversed' | 'stretch' | 'stretchMode' | 'pitchSemitones'
+  'col' | 'bars' | 'madeIn' | 'reversed' | 'stretch' | 'stretchMode' | 'pitchSemitones'
 >;
+
+type TakeNotes = Pick<TakeDetails, 'notes' | 'swing'>;
+
+const STRAIGHT_SWING = 0.5;
 
 /** How many times higher than its take a clip sounds. Tape pitch and pitch shift add. */
 function pitchRatio({ stretch, stretchMode, pitchSemitones }: ClipShape): number {
@@ -30,17 +38,57 @@ export function needsBaking(clip: ClipShape, timing: Timing): boolean {
 
 /** Clips with the same key bake to the same samples, so they can share a buffer. */
 export function bakeKey(clip: ClipShape & Pick<Clip, 'audioPath'>, timing: Timing): string {
-  return [clip.audioPath, bakedFrames(clip, timing), pitchRatio(clip), clip.reversed].join('|');
+  const { audioPath, col, reversed } = clip;
+  return [
+    audioPath,
+    isPitched(CATEGORIES[col]),
+    bakedFrames(clip, timing),
+    pitchRatio(clip),
+    reversed,
+  ].join('|');
 }
 
-/** A take with its clip's edits, at the project's tempo: a seamless loop of `bakedFrames`. */
+function rhythmOf(clip: ClipShape, { notes, swing }: TakeNotes, takeFrames: number): Rhythm {
+  const groove = { bpm: clip.madeIn.bpm, swing: swing ?? STRAIGHT_SWING };
+  return {
+    noteStarts: notes.map((note) => noteStartFrame(note, groove) / takeFrames),
+    isPitched: isPitched(CATEGORIES[clip.col]),
+  };
+}
+
+/** Resampling sets the pitch, and stretching makes up the length. */
+function* fit(loop: StereoAudio, frames: number, pitch: number, rhythm: Rhythm): Work<StereoAudio> {
+  const loopFrames = loop.left.length;
+  const framesBeforeResampling = Math.round(frames * pitch);
+  // Resampling is the slow step, so it goes first where it then has less to read. It never goes
+  // first to lower the pitch, which would make bass cycles too long for the stretch to match.
+  if (pitch > 1 && framesBeforeResampling > loopFrames) {
+    const raised = yield* resampleLoop(loop, Math.round(loopFrames / pitch));
+    return yield* stretchLoop(raised, frames, rhythm);
+  }
+  const stretched = yield* stretchLoop(loop, framesBeforeResampling, rhythm);
+  return yield* resampleLoop(stretched, frames);
+}
+
+function* reverse(loop: StereoAudio): Work<StereoAudio> {
+  yield;
+  const left = loop.left.slice().reverse();
+  yield;
+  return { left, right: loop.right.slice().reverse() };
+}
+
+/**
+ * A take with its clip's edits, at the project's tempo: a seamless loop of exactly `bakedFrames`.
+ * `original` is never changed, and is itself returned when there is nothing to do.
+ */
 export function* bakeClip(
   original: StereoAudio,
   clip: ClipShape,
-  _notes: readonly Note[],
+  take: TakeNotes,
   timing: Timing,
 ): Work<StereoAudio> {
-  const { left, right } = yield* resampleLoop(original, bakedFrames(clip, timing));
-  if (!clip.reversed) return { left, right };
-  return { left: left.slice().reverse(), right: right.slice().reverse() };
+  const rhythm = rhythmOf(clip, take, original.left.length);
+  const fitted = yield* fit(original, bakedFrames(clip, timing), pitchRatio(clip), rhythm);
+  // Last, since the stretch looks for attacks at the front of each note.
+  return clip.reversed ? yield* reverse(fitted) : fitted;
 }

@@ -29,7 +29,7 @@ function sinc(position: number): number {
 
 /** The cosh window: Kaiser's shape, without the Bessel function. `position` runs from −1 to 1. */
 function windowAt(position: number): number {
-  return Math.cosh(WINDOW_STEEPNESS * Math.sqrt(1 - position * position));
+  return Math.cosh(WINDOW_STEEPNESS * Math.sqrt(1 - position * position)) - 1;
 }
 
 function designTaps(reachFrames: number, cutoff: number, fraction: number): Float32Array {

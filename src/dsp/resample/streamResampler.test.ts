@@ -1,0 +1,73 @@
+import fc from 'fast-check';
+
+import { runToEnd } from '@/src/work/work';
+import { hitLoop, toneLoop } from '@/test/loops';
+import { peak, rmsDb } from '@/test/measure/level';
+import { artefactsDb } from '@/test/measure/purity';
+
+import { loopSlice } from '../loopSlice';
+import { createStreamResampler, resampledFrames } from './streamResampler';
+
+/** The left channel at 44.1 kHz, fed in blocks of the given sizes. */
+function convert(audio, blockSizes = [audio.left.length]) {
+  const resampler = createStreamResampler(48_000, 44_100);
+  let frame = 0;
+  const blocks = blockSizes.map((size) =>
+    runToEnd(resampler.push(loopSlice(audio, frame, (frame += size)))),
+  );
+  return Float32Array.from(
+    [...blocks, runToEnd(resampler.finish())].flatMap(({ left }) => [...left]),
+  );
+}
+
+const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
+const largestDifference = (first, second) =>
+  peak(first.map((sample, frame) => sample - second[frame]));
+const anyBlockSizes = fc.array(fc.oneof(fc.nat(20), fc.nat(600)), { maxLength: 12 });
+
+function gainDbAt(hz) {
+  const tone = toneLoop(9600, hz);
+  return rmsDb(convert(tone).subarray(100, -100)) - rmsDb(tone);
+}
+
+it('gives the same tone at the new rate, with no delay', () => {
+  const converted = convert(toneLoop(4800, 1000));
+  const exact = converted.map((_, frame) => 0.5 * Math.sin((2 * Math.PI * 1000 * frame) / 44_100));
+
+  expect(largestDifference(converted.subarray(50, -50), exact.subarray(50))).toBeLessThan(0.0005);
+});
+
+it.each([1000, 10_000, 18_000])('keeps artefacts of a %i Hz tone under −60 dB', (hz) => {
+  expect(artefactsDb(convert(toneLoop(24_000, hz)), hz, 44_100)).toBeLessThan(-60);
+});
+
+it.each([30, 5000, 17_000])('passes %i Hz within 0.1 dB', (hz) => {
+  expect(Math.abs(gainDbAt(hz))).toBeLessThan(0.1);
+});
+
+it('removes a tone that the new rate cannot carry', () => {
+  expect(gainDbAt(23_500)).toBeLessThan(-60);
+});
+
+it('ends at exactly the length that resampledFrames gives', () => {
+  fc.assert(
+    fc.property(anyBlockSizes, (sizes) => {
+      expect(convert(toneLoop(480, 1000), sizes)).toHaveLength(
+        resampledFrames(sum(sizes), 48_000, 44_100),
+      );
+    }),
+    { seed: 1 },
+  );
+});
+
+it('gives the same samples however the audio is cut into blocks', () => {
+  const noise = hitLoop(4000, [0], 4000);
+  fc.assert(
+    fc.property(anyBlockSizes, (sizes) => {
+      expect(largestDifference(convert(noise, sizes), convert(noise, [sum(sizes)]))).toBeLessThan(
+        1e-6,
+      );
+    }),
+    { seed: 1 },
+  );
+});
