@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { themedStyles } from '@/src/theme/themedStyles';
+
+interface BackdropProps {
+  onClose(): void;
+  children: ReactNode;
+}
+
+/**
+ * Dims the screen behind a dialog or sheet, and gives it the room that the keyboard leaves. Either
+ * may lie outside the app's root view, so gestures get a root of their own.
+ */
+export function Backdrop({ onClose, children }: BackdropProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <Pressable
+        testID="backdrop"
+        accessible={false}
+        importantForAccessibility="no"
+        tabIndex={-1}
+        onPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose())}
+        style={[StyleSheet.absoluteFill, styles.scrim]}
+      />
+      <KeyboardAvoidingView behavior="padding" onAccessibilityEscape={onClose} style={styles.room}>
+        {children}
+      </KeyboardAvoidingView>
+    </GestureHandlerRootView>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  root: { flex: 1 },
+  scrim: { backgroundColor: palette.scrim, outlineStyle: 'solid', outlineWidth: 0 },
+  room: { flex: 1, pointerEvents: 'box-none' },
+}));

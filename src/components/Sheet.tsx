@@ -1,0 +1,106 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+
+import { useAndroidBack } from '@/src/hooks/useAndroidBack';
+import { useGoBack } from '@/src/hooks/useGoBack';
+import { GUTTER } from '@/src/theme/sizes';
+
+import { Backdrop } from './Backdrop';
+import { ConfirmDialog } from './ConfirmDialog';
+import { HeaderButton } from './HeaderButton';
+import { SheetFrame } from './SheetFrame';
+import { Text } from './Text';
+
+interface SheetProps {
+  title: string;
+  subtitle?: string;
+  /** Header buttons to go before Close. */
+  trailing?: ReactNode;
+  /** Stays in view under the scrolling content, and above the keyboard. */
+  footer?: ReactNode;
+  /** Whether closing would lose something typed, in which case the sheet asks first. */
+  hasUnsavedInput?: boolean;
+  /** Leaves the route, unless given. */
+  onClose?(): void;
+  scrollRef?: Ref<ScrollView>;
+  children: ReactNode;
+}
+
+/** The whole screen of a `transparentModal` route. */
+export function Sheet({
+  title,
+  subtitle,
+  trailing,
+  footer,
+  hasUnsavedInput = false,
+  onClose,
+  scrollRef,
+  children,
+}: SheetProps): ReactNode {
+  const goBack = useGoBack();
+  const close = onClose ?? goBack;
+  const [isAsking, setIsAsking] = useState(false);
+
+  function requestClose(): void {
+    Keyboard.dismiss();
+    if (hasUnsavedInput) setIsAsking(true);
+    else close();
+  }
+  useAndroidBack(requestClose);
+
+  const header = (
+    <View style={styles.header}>
+      <View style={styles.titles}>
+        <Text accessibilityRole="header" variant="sheetTitle" fitted>
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="caption" tone="secondary" fitted numberOfLines={2}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {trailing}
+      <HeaderButton icon="close" label="Close" onPress={requestClose} />
+    </View>
+  );
+
+  return (
+    <Backdrop onClose={requestClose}>
+      <SheetFrame label={title} header={header} onClose={requestClose}>
+        <ScrollView
+          ref={scrollRef}
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </SheetFrame>
+      {isAsking && (
+        <ConfirmDialog
+          title="Discard what you typed?"
+          confirmLabel="Discard"
+          cancelLabel="Keep editing"
+          destructive
+          onConfirm={close}
+          onClose={() => setIsAsking(false)}
+        />
+      )}
+    </Backdrop>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 8,
+  },
+  titles: { flex: 1, gap: 2 },
+  content: { gap: 16, padding: GUTTER, paddingTop: 6 },
+  footer: { gap: 10, padding: GUTTER, paddingTop: 6 },
+});

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+import { HOLD_MS } from '@/src/theme/motion';
+import { OPACITY } from '@/src/theme/sizes';
+
+interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** What every button is made of: it dims while pressed and fades when disabled. */
+export function Touchable({ style, disabled, ...props }: TouchableProps): ReactNode {
+  return (
+    <Pressable
+      accessibilityRole="button"
+      delayLongPress={HOLD_MS}
+      disabled={disabled}
+      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: OPACITY.pressed },
+  disabled: { opacity: OPACITY.disabled },
+});

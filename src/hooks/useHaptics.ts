@@ -1,0 +1,7 @@
+import type { Services } from '@/src/core/services';
+
+import { useCore } from './useCore';
+
+export function useHaptics(): Services['haptics'] {
+  return useCore().services.haptics;
+}
