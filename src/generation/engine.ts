@@ -14,3 +14,8 @@ export interface GenerationEngine {
   /** Rejects with `CancelledError` soon after `signal` aborts. */
   generate(context: ClipContext, seed: number, signal?: AbortSignal): Promise<GeneratedTake>;
 }
+
+export interface ModelEngine extends GenerationEngine {
+  /** Frees the model's memory, once it has finished the part that it is writing. */
+  release(): Promise<void>;
+}

@@ -1,0 +1,48 @@
+import type { ClipContext, RowPart } from '@/src/composer/clipContext';
+import { drawRowFeel } from '@/src/composer/rowFeel';
+import { CATEGORIES } from '@/src/music/categories';
+import { isAwaitingTake } from '@/src/project/jobRecords';
+import { keyOf, loadedClipsInRow, timingOf } from '@/src/project/queries';
+import type { Clip, ProjectDocument } from '@/src/project/records';
+import type { DetailsByAudioPath } from '@/src/storage/takes';
+
+import { partAsHeard } from './partAsHeard';
+
+/** What the user, or a plain tap, chooses about a take. The rest comes from the project. */
+export type TakeRequest = Pick<Clip, 'row' | 'col' | 'prompt' | 'style' | 'bars' | 'seed'>;
+
+function summarise({ category, prompt }: RowPart): string {
+  return prompt === '' ? category : `${category}: ${prompt.replace(/\s+/g, ' ')}`;
+}
+
+/**
+ * A clip that is about to be replaced is left out of the row. So a row that is regenerated in the
+ * order it was made in, with the same seeds, comes back as the same parts.
+ */
+export function buildClipContext(
+  document: ProjectDocument,
+  details: DetailsByAudioPath,
+  { row, col, prompt, style, bars }: TakeRequest,
+): ClipContext {
+  const { project } = document;
+  const scene = document.scenes[row];
+  const rowParts = loadedClipsInRow(document, row)
+    .filter((clip) => clip.col !== col && !isAwaitingTake(document, clip.id))
+    .map((clip) =>
+      partAsHeard(clip, details[clip.audioPath]?.notes ?? [], timingOf(project).meter),
+    );
+
+  return {
+    ...timingOf(project),
+    key: keyOf(project),
+    style,
+    category: CATEGORIES[col],
+    bars,
+    prompt,
+    chords: scene.chords[project.keyMode],
+    swing: scene.swing,
+    kit: style === scene.style ? scene.kit : drawRowFeel(style, project.feelSeed).kit,
+    rowParts,
+    rowSummary: rowParts.map(summarise).join('\n'),
+  };
+}
