@@ -91,7 +91,11 @@ const clipSchema = z.object({
   projectId: id,
   row,
   col,
+  /** What the take is. Only a clip duplicated into another column differs from its column. */
+  category: z.enum(CATEGORIES),
   name: z.string(),
+  /** Regenerating keeps a name that the user typed. */
+  isNamedByUser: z.boolean(),
   /** Relative to the project's folder, and null until the first take is made. */
   audioPath: z
     .string()
