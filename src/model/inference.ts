@@ -1,3 +1,4 @@
+/** Arrays handed to the phone's runtime must fill their buffers: it ignores a view's offset. */
 export interface Tensor {
   data: Float32Array | Int32Array;
   dims: readonly number[];
