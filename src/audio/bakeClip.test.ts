@@ -17,7 +17,7 @@ const TIMING = { bpm: 120, meter: '4/4' };
 const BAR_FRAMES = 96_000;
 const CLIP = {
   audioPath: 'takes/one.wav',
-  col: 0,
+  category: 'Drums',
   bars: 1,
   madeIn: { keyRoot: 'A', keyMode: 'minor', bpm: 120 },
   reversed: false,

@@ -2,7 +2,7 @@ import { resampleLoop } from '@/src/dsp/resample/resampleLoop';
 import type { StereoAudio } from '@/src/dsp/stereoAudio';
 import type { Rhythm } from '@/src/dsp/stretch/anchors';
 import { stretchLoop } from '@/src/dsp/stretch/stretchLoop';
-import { CATEGORIES, isPitched } from '@/src/music/categories';
+import { isPitched } from '@/src/music/categories';
 import { SEMITONES_PER_OCTAVE } from '@/src/music/key';
 import { barsToFrames, type Timing } from '@/src/music/time';
 import { playedBars } from '@/src/project/queries';
@@ -14,16 +14,23 @@ import type { Work } from '@/src/work/work';
 /** The fields of a clip that shape its buffer. Gain is not one: it is applied as the clip plays. */
 export type ClipShape = Pick<
   Clip,
-  'col' | 'bars' | 'madeIn' | 'reversed' | 'stretch' | 'stretchMode' | 'pitchSemitones'
+  'category' | 'bars' | 'madeIn' | 'reversed' | 'stretch' | 'stretchMode' | 'pitchSemitones'
 >;
 
 type TakeNotes = Pick<TakeDetails, 'notes' | 'swing'>;
 
 const STRAIGHT_SWING = 0.5;
+/** Lengths are whole frames, so two that are the same in bars can be this far apart. */
+const ROUNDING_FRAMES = 2;
 
-/** How many times higher than its take a clip sounds. Tape pitch and pitch shift add. */
-function pitchRatio({ stretch, stretchMode, pitchSemitones }: ClipShape): number {
-  return (stretchMode === 'tape' ? stretch : 1) * 2 ** (pitchSemitones / SEMITONES_PER_OCTAVE);
+/** How far the stretch alone moves a clip's pitch. */
+export function tapeSemitones({ stretch, stretchMode }: ClipShape): number {
+  return stretchMode === 'tape' ? SEMITONES_PER_OCTAVE * Math.log2(stretch) : 0;
+}
+
+/** How many times higher than its take a clip sounds. */
+function pitchRatio(clip: ClipShape): number {
+  return 2 ** ((tapeSemitones(clip) + clip.pitchSemitones) / SEMITONES_PER_OCTAVE);
 }
 
 export function bakedFrames(clip: ClipShape, timing: Timing): number {
@@ -38,21 +45,14 @@ export function needsBaking(clip: ClipShape, timing: Timing): boolean {
 
 /** Clips with the same key bake to the same samples, so they can share a buffer. */
 export function bakeKey(clip: ClipShape & Pick<Clip, 'audioPath'>, timing: Timing): string {
-  const { audioPath, col, reversed } = clip;
-  return [
-    audioPath,
-    isPitched(CATEGORIES[col]),
-    bakedFrames(clip, timing),
-    pitchRatio(clip),
-    reversed,
-  ].join('|');
+  return [clip.audioPath, bakedFrames(clip, timing), pitchRatio(clip), clip.reversed].join('|');
 }
 
 function rhythmOf(clip: ClipShape, { notes, swing }: TakeNotes, takeFrames: number): Rhythm {
   const groove = { bpm: clip.madeIn.bpm, swing: swing ?? STRAIGHT_SWING };
   return {
     noteStarts: notes.map((note) => noteStartFrame(note, groove) / takeFrames),
-    isPitched: isPitched(CATEGORIES[clip.col]),
+    isPitched: isPitched(clip.category),
   };
 }
 
@@ -60,6 +60,9 @@ function rhythmOf(clip: ClipShape, { notes, swing }: TakeNotes, takeFrames: numb
 function* fit(loop: StereoAudio, frames: number, pitch: number, rhythm: Rhythm): Work<StereoAudio> {
   const loopFrames = loop.left.length;
   const framesBeforeResampling = Math.round(frames * pitch);
+  const isOnlyTape = Math.abs(framesBeforeResampling - loopFrames) <= ROUNDING_FRAMES;
+  if (isOnlyTape) return yield* resampleLoop(loop, frames);
+
   // Resampling is the slow step, so it goes first where it then has less to read. It never goes
   // first to lower the pitch, which would make bass cycles too long for the stretch to match.
   if (pitch > 1 && framesBeforeResampling > loopFrames) {

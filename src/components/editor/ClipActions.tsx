@@ -1,0 +1,61 @@
+import { useState, type ReactNode } from 'react';
+
+import { deleteClip } from '@/src/actions/deleteClip';
+import { regenerateClip } from '@/src/actions/regenerateClip';
+import { Button } from '@/src/components/Button';
+import { ButtonRow } from '@/src/components/ButtonRow';
+import { ConfirmDialog } from '@/src/components/ConfirmDialog';
+import { useProject, useSession } from '@/src/hooks/useSession';
+import { isAwaitingTake } from '@/src/project/jobRecords';
+import type { Clip } from '@/src/project/records';
+import { countBlocksUsing } from '@/src/project/song/blocks';
+
+import { useCanUpgrade } from './useCanUpgrade';
+import { arrangementBlocks, lossWarning } from './wording';
+
+interface ClipActionsProps {
+  clip: Clip;
+  onDuplicate(): void;
+}
+
+export function ClipActions({ clip, onDuplicate }: ClipActionsProps): ReactNode {
+  const session = useSession();
+  const blockCount = useProject(({ blocks }) => countBlocksUsing(blocks, clip.id));
+  const isRegenerating = useProject((document) => isAwaitingTake(document, clip.id));
+  const regenerateVerb = useCanUpgrade(clip) ? 'Upgrade' : 'Regenerate';
+  const [question, setQuestion] = useState<'regenerate' | 'delete' | null>(null);
+  const regenerate = (): void => void regenerateClip(session, clip.id);
+
+  return (
+    <>
+      <ButtonRow>
+        <Button
+          label={regenerateVerb}
+          busy={isRegenerating}
+          onPress={blockCount > 0 ? () => setQuestion('regenerate') : regenerate}
+        />
+        <Button label="Duplicate" onPress={onDuplicate} />
+        <Button label="Delete" kind="danger" onPress={() => setQuestion('delete')} />
+      </ButtonRow>
+      {question === 'regenerate' && (
+        <ConfirmDialog
+          title={`${regenerateVerb} “${clip.name}”?`}
+          message={`Its ${arrangementBlocks(blockCount)} will play the new take too.`}
+          confirmLabel={regenerateVerb}
+          onConfirm={regenerate}
+          onClose={() => setQuestion(null)}
+        />
+      )}
+      {question === 'delete' && (
+        <ConfirmDialog
+          title={`Delete “${clip.name}”?`}
+          message={lossWarning(blockCount)}
+          confirmLabel="Delete"
+          destructive
+          onConfirm={() => deleteClip(session, clip.id)}
+          onClose={() => setQuestion(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import { useEffect, useState, type ReactNode } from 'react';
+
+import { Button } from '@/src/components/Button';
+import { HeaderButton } from '@/src/components/HeaderButton';
+import { RenameDialog } from '@/src/components/RenameDialog';
+import { Sheet } from '@/src/components/Sheet';
+import { useGoBack } from '@/src/hooks/useGoBack';
+import { useProject, useSession } from '@/src/hooks/useSession';
+import { changeClip } from '@/src/project/edits';
+import { clipById, isLoaded, type LoadedClip } from '@/src/project/queries';
+import type { Clip } from '@/src/project/records';
+
+import { BadgeNotes } from './BadgeNotes';
+import { ClipActions } from './ClipActions';
+import { ClipControls } from './ClipControls';
+import { ClipPlayer } from './ClipPlayer';
+import { DuplicateGrid } from './DuplicateGrid';
+import { clipSummary } from './wording';
+
+function EditorSheet({ clip }: { clip: LoadedClip }): ReactNode {
+  const { project } = useSession();
+  const goBack = useGoBack();
+  const summary = useProject((document) => clipSummary(clip, document.project));
+  const [task, setTask] = useState<'shaping' | 'renaming' | 'duplicating'>('shaping');
+  const resumeShaping = (): void => setTask('shaping');
+  const change = (changes: Partial<Clip>): void => project.edit(changeClip(clip.id, changes));
+
+  if (task === 'duplicating') {
+    return (
+      <Sheet
+        title="Duplicate"
+        subtitle={`Tap the pad to copy “${clip.name}” to.`}
+        footer={<Button label="Back to the clip" onPress={resumeShaping} />}
+      >
+        <DuplicateGrid clip={clip} onDuplicated={goBack} />
+      </Sheet>
+    );
+  }
+
+  return (
+    <Sheet
+      title={clip.name}
+      subtitle={summary}
+      trailing={<HeaderButton icon="edit" label="Rename" onPress={() => setTask('renaming')} />}
+      footer={<ClipActions clip={clip} onDuplicate={() => setTask('duplicating')} />}
+    >
+      <ClipPlayer clip={clip} />
+      <ClipControls clip={clip} onChange={change} />
+      <BadgeNotes clip={clip} />
+      {task === 'renaming' && (
+        <RenameDialog
+          title="Rename clip"
+          name={clip.name}
+          onRename={(name) => change({ name, isNamedByUser: true })}
+          onClose={resumeShaping}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+/** Edits a clip's record, which playback follows. It closes by itself once the clip is gone. */
+export function ClipEditor({ clipId }: { clipId: string }): ReactNode {
+  const clip = useProject((document) => clipById(document, clipId));
+  const goBack = useGoBack();
+  const isEditable = isLoaded(clip);
+
+  useEffect(() => {
+    if (!isEditable) goBack();
+  }, [isEditable, goBack]);
+
+  return isEditable && <EditorSheet clip={clip} />;
+}
