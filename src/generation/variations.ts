@@ -13,8 +13,8 @@ import { withTake } from './withTake';
 export const VARIATION_COUNTS = [1, 2, 3] as const;
 
 export interface VariationChoices extends Pick<Clip, 'prompt' | 'style' | 'bars'> {
-  /** The first variation's seed, from which the others count up. Null draws one. */
-  seed: number | null;
+  /** The first variation's seed, from which the others count up. Left out, it is drawn. */
+  seed?: number;
   count: (typeof VARIATION_COUNTS)[number];
 }
 

@@ -1,7 +1,7 @@
 import { isPitched } from '@/src/music/categories';
 import { isSameKey } from '@/src/music/key';
 
-import { keyOf, loadedClipsInRow, type LoadedClip } from './queries';
+import { keyOf, loadedClips } from './queries';
 import type { Clip, Project, ProjectDocument } from './records';
 
 /** Drums and noises suit any key. */
@@ -17,6 +17,7 @@ export function hasMismatch(clip: Clip, project: Project): boolean {
   return hasKeyMismatch(clip, project) || hasTempoMismatch(clip, project);
 }
 
-export function mismatchedClipsInRow(document: ProjectDocument, row: number): LoadedClip[] {
-  return loadedClipsInRow(document, row).filter((clip) => hasMismatch(clip, document.project));
+export function mismatchedRows(document: ProjectDocument): number[] {
+  const mismatched = loadedClips(document).filter((clip) => hasMismatch(clip, document.project));
+  return [...new Set(mismatched.map((clip) => clip.row))].sort((first, second) => first - second);
 }
