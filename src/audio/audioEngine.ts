@@ -20,6 +20,7 @@ export interface Voice {
 /** A loop in the engine's own memory. */
 export interface Sound {
   frames: number;
+  bytes: number;
   /** Copies the audio on a phone, which takes time. The engine must be running. */
   createVoice(col: number, gain: number): Voice;
 }
@@ -46,6 +47,6 @@ export interface AudioEngine {
   /** A sound with a duck envelope drives the sidechain for as long as it plays. */
   createSound(audio: StereoAudio, duckEnvelope: Float32Array | null): Sound;
   setMix(mix: Mix): void;
-  /** A call or lost headphones has stopped the engine, and every voice has been released. */
+  /** A call or lost headphones has stopped the engine. Its voices are to be released. */
   onInterrupted(listener: () => void): Unsubscribe;
 }

@@ -1,24 +1,14 @@
-import type { AudioEngine, Meters } from '@/src/audio/audioEngine';
-import type { Notices } from '@/src/notices/notices';
-import type { ProjectStore } from '@/src/project/projectStore';
+import type { Meters } from '@/src/audio/audioEngine';
+import { mixOf } from '@/src/audio/mixRules';
 import type { LoadedClip } from '@/src/project/queries';
-import type { ArrangementBlock } from '@/src/project/records';
-import type { Takes } from '@/src/storage/takes';
+import type { ProjectDocument } from '@/src/project/records';
 import type { ReadonlyStore } from '@/src/work/stores';
-import type { YieldToScreen } from '@/src/work/work';
 
+import { positionInBar, progressInBar, type TransportPosition } from './barClock';
+import { createConductor, type ConductorOptions } from './conductor';
+import * as intents from './intents';
 import type { PlaybackState } from './playbackState';
-
-export type RecordedBlock = Omit<ArrangementBlock, 'id' | 'projectId'>;
-
-export interface TransportPosition {
-  /** Bars since the transport started, from 0. */
-  bar: number;
-  /** The felt beat of the bar, from 0. */
-  beat: number;
-  /** From 0 to 1. */
-  barProgress: number;
-}
+import { heardBar } from './transport';
 
 /** The sound of one open project. It follows the project's edits by itself. */
 export interface Playback {
@@ -61,12 +51,70 @@ export interface Playback {
   dispose(): void;
 }
 
-export interface PlaybackOptions {
-  audio: AudioEngine;
-  project: ProjectStore;
-  takes: Takes;
-  notices: Notices;
-  yieldToScreen: YieldToScreen;
-  /** Takes a finished recording, whose first block starts at bar 0. */
-  onRecorded(blocks: RecordedBlock[]): void;
+function changesMix(document: ProjectDocument, before: ProjectDocument): boolean {
+  return (
+    document.columns !== before.columns ||
+    document.project.masterGainDb !== before.project.masterGainDb
+  );
+}
+
+function changesPlan(document: ProjectDocument, before: ProjectDocument): boolean {
+  return (
+    document.clips !== before.clips ||
+    document.blocks !== before.blocks ||
+    document.project.bpm !== before.project.bpm ||
+    document.project.loopRegion !== before.project.loopRegion
+  );
+}
+
+export function createPlayback(options: ConductorOptions): Playback {
+  const { audio, project } = options;
+  const conductor = createConductor(options);
+  const { perform } = conductor;
+
+  audio.setMix(mixOf(project.getState()));
+  const stopFollowing = project.subscribe((document, before) => {
+    if (changesMix(document, before)) audio.setMix(mixOf(document));
+    if (changesPlan(document, before)) perform(intents.carryOn);
+  });
+
+  return {
+    store: conductor.store,
+    meters: audio.meters,
+    preload: conductor.preload,
+    clipProgress: conductor.clipProgress,
+
+    play: () => perform(intents.play),
+    stop: () => perform(intents.stop),
+    toggleClip(clipId) {
+      const untapped = conductor.transport();
+      perform(intents.toggleClip(clipId));
+      return () => perform(intents.undoToggle(clipId, untapped));
+    },
+    launchScene: (row) => perform(intents.launchScene(row)),
+    stopColumn: (col) => perform(intents.stopColumn(col)),
+    stopAll: () => perform(intents.stopAll),
+    audition: (clipId) => perform(intents.audition(clipId)),
+    auditionVariation: (variation) => perform(intents.auditionVariation(variation)),
+    playSong: () => perform(intents.playSong),
+    seek: (bar) => perform(intents.seek(bar)),
+    setRecording: (isOn) => perform(isOn ? intents.startRecording : intents.endRecording),
+
+    position() {
+      const frame = audio.currentFrame();
+      const bar = heardBar(conductor.transport(), frame);
+      return bar && positionInBar(bar, frame);
+    },
+    songPosition() {
+      const frame = audio.currentFrame();
+      const bar = heardBar(conductor.transport(), frame);
+      if (!bar || bar.launcher.songBar === null) return conductor.store.getState().playheadBar;
+      return bar.launcher.songBar + progressInBar(bar, frame);
+    },
+
+    dispose() {
+      stopFollowing();
+      conductor.dispose();
+    },
+  };
 }

@@ -1,3 +1,8 @@
+import { wantedClipIds, type Launcher, SILENT } from './launcher';
+import type { Performance } from './performance';
+import { recordBar } from './recording';
+import { heardBar, launcherOf } from './transport';
+
 /** `starting` and `stopping` are waiting for the bar. */
 export type PlayState = 'stopped' | 'starting' | 'playing' | 'stopping';
 
@@ -18,16 +23,42 @@ export interface PlaybackState {
   recording: 'off' | 'armed' | 'on';
 }
 
-export const AT_REST: PlaybackState = {
-  isRunning: false,
-  clips: {},
-  auditionClipIds: [],
-  variationAudioPath: null,
-  song: 'stopped',
-  playheadBar: 0,
-  recording: 'off',
-};
-
 export function playStateOf({ clips }: PlaybackState, clipId: string): PlayState {
   return clips[clipId] ?? 'stopped';
+}
+
+function playState(isHeard: boolean, isWanted: boolean): PlayState {
+  if (isHeard) return isWanted ? 'playing' : 'stopping';
+  return isWanted ? 'starting' : 'stopped';
+}
+
+function clipStates(heard: Launcher, asked: Launcher): PlaybackState['clips'] {
+  const wanted = wantedClipIds(asked);
+  const clipIds = [...heard.clipIds, ...wanted].filter((id) => id !== null);
+  return Object.fromEntries(
+    clipIds.map((id) => [id, playState(heard.clipIds.includes(id), wanted.includes(id))]),
+  );
+}
+
+function isSongWanted({ songBar, requestedSongBar, requests }: Launcher): boolean {
+  return requestedSongBar !== null || (songBar !== null && !requests.some(Boolean));
+}
+
+/** A performance as the screens show it at this frame. */
+export function describePerformance(performance: Performance, frame: number): PlaybackState {
+  const { transport, auditions, variation, recording, playheadBar } = performance;
+  const bar = heardBar(transport, frame);
+  const heard = bar?.launcher ?? SILENT;
+  const asked = launcherOf(transport);
+  const recorded = recording && bar ? recordBar(recording, bar) : recording;
+  const recordingState = recorded?.blocks.length ? 'on' : 'armed';
+  return {
+    isRunning: transport.phase !== 'stopped',
+    clips: clipStates(heard, asked),
+    auditionClipIds: auditions.map(({ clip }) => clip.id),
+    variationAudioPath: variation?.wanted.audioPath ?? null,
+    song: playState(heard.songBar !== null, isSongWanted(asked)),
+    playheadBar,
+    recording: recording ? recordingState : 'off',
+  };
 }

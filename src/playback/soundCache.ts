@@ -1,0 +1,112 @@
+import type { Sound } from '@/src/audio/audioEngine';
+import { bakeKey } from '@/src/audio/bakeClip';
+import { DRUMS_COL } from '@/src/audio/mixRules';
+import type { Timing } from '@/src/music/time';
+import type { LoadedClip } from '@/src/project/queries';
+
+import type { LoadSound } from './loadSound';
+
+/** For sounds that nothing needs at the moment. */
+export const CACHE_BUDGET_BYTES = 128_000_000;
+
+/** Loads sounds one at a time, and keeps those that were needed last. */
+export interface SoundCache {
+  get(clip: LoadedClip, timing: Timing): Sound | undefined;
+  /** Names the clips that are sounding or pending. They load in this order and are never dropped. */
+  need(clips: readonly LoadedClip[], timing: Timing): void;
+  /** Loads clips that may be needed soon, after those that are. */
+  preload(clips: readonly LoadedClip[], timing: Timing): void;
+  clear(): void;
+}
+
+interface SoundCacheOptions {
+  load: LoadSound;
+  onLoaded(): void;
+  onFailed(clip: LoadedClip, error: unknown): void;
+}
+
+interface Order {
+  key: string;
+  clip: LoadedClip;
+  timing: Timing;
+}
+
+/** A take's sound in Drums differs from its sound elsewhere, as it carries the duck envelope. */
+function keyOf(clip: LoadedClip, timing: Timing): string {
+  return `${bakeKey(clip, timing)}|${clip.col === DRUMS_COL}`;
+}
+
+function ordersFor(clips: readonly LoadedClip[], timing: Timing): Order[] {
+  return clips.map((clip) => ({ key: keyOf(clip, timing), clip, timing }));
+}
+
+export function createSoundCache({ load, onLoaded, onFailed }: SoundCacheOptions): SoundCache {
+  /** In the order in which they were last asked for. */
+  const sounds = new Map<string, Sound>();
+  let needed: Order[] = [];
+  let preloads: Order[] = [];
+  let loading: { key: string; controller: AbortController } | null = null;
+
+  function keepAsNewest(key: string, sound = sounds.get(key)): void {
+    sounds.delete(key);
+    if (sound) sounds.set(key, sound);
+  }
+
+  function dropOldest(): void {
+    const spare = [...sounds].filter(([key]) => !needed.some((order) => order.key === key));
+    let spareBytes = spare.reduce((total, [, sound]) => total + sound.bytes, 0);
+    for (const [key, sound] of spare) {
+      if (spareBytes <= CACHE_BUDGET_BYTES) return;
+      sounds.delete(key);
+      spareBytes -= sound.bytes;
+    }
+  }
+
+  async function fulfil({ key, clip, timing }: Order, signal: AbortSignal): Promise<void> {
+    try {
+      const sound = await load(clip, timing, signal);
+      if (!signal.aborted) keepAsNewest(key, sound);
+    } catch (error) {
+      if (!signal.aborted) {
+        needed = needed.filter((order) => order.key !== key);
+        onFailed(clip, error);
+      }
+    }
+    loading = null;
+    preloads = preloads.filter((order) => order.key !== key);
+    tidyAndLoad();
+    if (sounds.has(key)) onLoaded();
+  }
+
+  function tidyAndLoad(): void {
+    dropOldest();
+    const open = [...needed, ...preloads].filter(({ key }) => !sounds.has(key));
+    if (loading) {
+      if (!open.some(({ key }) => key === loading?.key)) loading.controller.abort();
+    } else if (open.length > 0) {
+      loading = { key: open[0].key, controller: new AbortController() };
+      void fulfil(open[0], loading.controller.signal);
+    }
+  }
+
+  return {
+    get: (clip, timing) => sounds.get(keyOf(clip, timing)),
+    need(clips, timing) {
+      needed = ordersFor(clips, timing);
+      needed.forEach(({ key }) => keepAsNewest(key));
+      tidyAndLoad();
+    },
+    preload(clips, timing) {
+      const orders = ordersFor(clips, timing);
+      orders.forEach(({ key }) => keepAsNewest(key));
+      preloads = [...orders.filter(({ key }) => !sounds.has(key)), ...preloads];
+      tidyAndLoad();
+    },
+    clear() {
+      needed = [];
+      preloads = [];
+      sounds.clear();
+      loading?.controller.abort();
+    },
+  };
+}
