@@ -57,8 +57,14 @@ export function startPregeneration(
     return hasUserJobs.getState() || isBatteryLow.getState() || !isInForeground.getState();
   }
 
+  function candidatePad(): Pad | undefined {
+    const isOn = settings.store.getState().pregenerationOn;
+    return isOn ? likelyNextPad(project.getState(), lastUsed) : undefined;
+  }
+
   /** A failed clip stays too, hidden, so that the same attempt is not made over and over. */
-  function isWorthKeeping(clip: Clip, candidate: Pad | undefined): boolean {
+  function isWorthKeeping(clip: Clip): boolean {
+    const candidate = candidatePad();
     if (!candidate || isStale(clip)) return false;
     return isPaused() ? !isAwaitingTake(project.getState(), clip.id) : isSamePad(clip, candidate);
   }
@@ -68,20 +74,19 @@ export function startPregeneration(
     project.editInBackground(removeClip(clip.id));
   }
 
-  function begin(pad: Pad): void {
+  function dropIfUnwanted(): void {
+    const clip = hiddenClip();
+    if (clip && !isWorthKeeping(clip)) drop(clip);
+  }
+
+  function review(): void {
+    dropIfUnwanted();
+    const pad = candidatePad();
+    if (!pad || hiddenClip() || isPaused()) return;
     const clip = { ...newClip(project.getState(), pad, drawSeed()), isPregenerated: true };
     hidden = { clipId: clip.id, madeFrom: describeInputs(clip) };
     project.editInBackground(addClip(clip));
     void clipJobs.start(clip);
-  }
-
-  function review(): void {
-    const isOn = settings.store.getState().pregenerationOn;
-    const candidate = isOn ? likelyNextPad(project.getState(), lastUsed) : undefined;
-    const clip = hiddenClip();
-    if (clip && isWorthKeeping(clip, candidate)) return;
-    if (clip) drop(clip);
-    if (candidate && !isPaused()) begin(candidate);
   }
 
   function reviewWhenQuiet(): void {
@@ -89,11 +94,15 @@ export function startPregeneration(
     if (settings.store.getState().pregenerationOn) quietTimer = setTimeout(review, QUIET_MS);
   }
 
+  function giveWayAtOnce(): void {
+    dropIfUnwanted();
+    reviewWhenQuiet();
+  }
+
+  const conditions = [hasUserJobs, isBatteryLow, isInForeground, settings.store, engine.status];
   const subscriptions = [
     project.subscribe(reviewWhenQuiet),
-    ...[hasUserJobs, isBatteryLow, isInForeground, settings.store, engine.status].map((store) =>
-      store.subscribe(review),
-    ),
+    ...conditions.map((condition) => condition.subscribe(giveWayAtOnce)),
   ];
   reviewWhenQuiet();
 

@@ -1,6 +1,6 @@
 import type { ClipContext } from '@/src/composer/clipContext';
 import { clipWavBytes, encodeClipWav, WAV_HEADER_BYTES, wavHeader } from '@/src/dsp/wav';
-import type { GeneratedTake, GenerationEngine } from '@/src/generation/engine';
+import type { GeneratedTake, ModelEngine } from '@/src/generation/engine';
 import { barsToFrames, SAMPLE_RATE_HZ } from '@/src/music/time';
 import { waitMs } from '@/src/work/waiting';
 import { runToEnd } from '@/src/work/work';
@@ -21,11 +21,12 @@ function toneWav(frames: number): Uint8Array {
 }
 
 /** Answers with a tone of the right length after a set delay, or fails on request. */
-export class FakeGenerationEngine implements GenerationEngine {
+export class FakeGenerationEngine implements ModelEngine {
   /** At 0 it answers without a timer. */
   delayMs = 0;
   /** While this is set, every call ends in it. */
   failure: Error | null = null;
+  isReleased = false;
   readonly calls: { context: ClipContext; seed: number; signal: AbortSignal }[] = [];
 
   constructor(private readonly source: GeneratedTake['source'] = 'preview') {}
@@ -46,5 +47,9 @@ export class FakeGenerationEngine implements GenerationEngine {
       swing: context.swing,
       peaks: [1, 1],
     };
+  }
+
+  async release(): Promise<void> {
+    this.isReleased = true;
   }
 }
