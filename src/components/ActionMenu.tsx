@@ -18,6 +18,8 @@ export interface MenuAction {
   disabled?: boolean;
   /** Draws a line above this row. */
   startsGroup?: boolean;
+  /** For an action that puts a dialog in the menu's place, and leaves closing to that. */
+  staysOpen?: boolean;
 }
 
 interface ActionMenuProps {
@@ -34,7 +36,7 @@ export function ActionMenu({ actions, onClose, ...wording }: ActionMenuProps): R
   const palette = usePalette();
   return (
     <Dialog kind="menu" {...wording} onClose={onClose}>
-      {actions.map(({ label, icon, run, destructive, disabled, startsGroup }) => {
+      {actions.map(({ label, icon, run, destructive, disabled, startsGroup, staysOpen }) => {
         const color = destructive ? palette.dangerText : palette.text;
         return (
           <Touchable
@@ -42,7 +44,7 @@ export function ActionMenu({ actions, onClose, ...wording }: ActionMenuProps): R
             aria-label={label}
             disabled={disabled}
             onPress={() => {
-              onClose();
+              if (!staysOpen) onClose();
               run();
             }}
             style={[styles.row, startsGroup && styles.firstOfGroup]}

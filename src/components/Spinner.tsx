@@ -9,12 +9,12 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
+import { FOREVER } from '@/src/theme/motion';
 import { usePalette } from '@/src/theme/usePalette';
 
 const DEFAULT_SIZE = 18;
 const TURN = { duration: 1100, easing: Easing.linear };
 const FULL_TURN_DEGREES = 360;
-const FOREVER = -1;
 
 /** Turns on the UI thread, so it stays smooth while a clip is being made. */
 export function Spinner({

@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useIsWide } from '@/src/hooks/useIsWide';
-import { GUTTER, TOUCH_TARGET } from '@/src/theme/sizes';
+import { useMeasuredSize } from '@/src/hooks/useMeasuredSize';
+import { GUTTER, TOUCH_TARGET, WIDE_FROM } from '@/src/theme/sizes';
 
+import { DownloadChip } from './setup/DownloadChip';
 import { Text } from './Text';
 
-const MIN_TOP_PADDING = 10;
+const MIN_TOP_INSET = 10;
 
 interface TopBarProps {
   title?: string;
@@ -15,12 +16,18 @@ interface TopBarProps {
   trailing?: ReactNode;
 }
 
+/** How far below the top of the window a bar's buttons start. */
+export function useTopBarInset(): number {
+  return Math.max(useSafeAreaInsets().top, MIN_TOP_INSET);
+}
+
 /** The head of every screen. It keeps clear of the status bar itself. */
 export function TopBar({ title, leading, trailing }: TopBarProps): ReactNode {
-  const isWide = useIsWide();
-  const paddingTop = Math.max(useSafeAreaInsets().top, MIN_TOP_PADDING);
+  const [{ width }, onLayout] = useMeasuredSize(useWindowDimensions());
+  const isWide = width >= WIDE_FROM;
+  const paddingTop = useTopBarInset();
   return (
-    <View style={[styles.bar, isWide && styles.wideBar, { paddingTop }]}>
+    <View onLayout={onLayout} style={[styles.bar, isWide && styles.wideBar, { paddingTop }]}>
       <View style={[styles.side, isWide && styles.evenSide]}>{leading}</View>
       <View style={isWide ? styles.centredTitle : styles.leadingTitle}>
         {title !== undefined && (
@@ -29,7 +36,10 @@ export function TopBar({ title, leading, trailing }: TopBarProps): ReactNode {
           </Text>
         )}
       </View>
-      <View style={[styles.side, styles.trailing, isWide && styles.evenSide]}>{trailing}</View>
+      <View style={[styles.side, styles.trailing, isWide && styles.evenSide]}>
+        <DownloadChip />
+        {trailing}
+      </View>
     </View>
   );
 }

@@ -7,8 +7,8 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { HOLD_MS } from '@/src/theme/motion';
 import { OPACITY } from '@/src/theme/sizes';
+import { HOLD_MS } from '@/src/theme/touch';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;

@@ -3,7 +3,7 @@ import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import { clamp, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { DOUBLE_TAP_MS } from '@/src/theme/motion';
+import { DOUBLE_TAP_MS } from '@/src/theme/touch';
 
 /** A drag along the slider is its own; one across it is left to the list it lies in. */
 const ALONG_SLOP: [number, number] = [-3, 3];

@@ -23,8 +23,8 @@ function pairsUnder(ratio, inks, grounds) {
 }
 
 describe.each(Object.values(PALETTES))('the $scheme palette', (palette) => {
-  const { page, canvas, sheet, panel, control, emptyPad, text, secondaryText } = palette;
-  const neutrals = [page, canvas, sheet, panel, control, emptyPad];
+  const { page, canvas, sheet, panel, control, floating, emptyPad, text, secondaryText } = palette;
+  const neutrals = [page, canvas, sheet, panel, control, floating, emptyPad];
 
   test('every text colour has 4.5:1 on every neutral and tinted ground', () => {
     const inks = [text, secondaryText, palette.accentText, palette.dangerText, palette.successText];

@@ -25,6 +25,8 @@ export interface Palette {
   panel: string;
   /** Fields, idle pills and selected rows. */
   control: string;
+  /** Notices and hints, which float over screens and sheets. */
+  floating: string;
   emptyPad: string;
   separator: string;
   /** The unfilled part of a slider or progress bar. */
@@ -75,6 +77,7 @@ const LIGHT: Palette = {
   sheet: WHITE,
   panel: '#F0F0F5',
   control: '#E9E9EE',
+  floating: WHITE,
   emptyPad: '#F6F6F9',
   separator: '#C6C6C8',
   track: '#D1D1D6',
@@ -114,6 +117,7 @@ const DARK: Palette = {
   sheet: '#1C1C1E',
   panel: '#1C1C1E',
   control: '#2C2C2E',
+  floating: '#2C2C2E',
   emptyPad: '#141416',
   separator: '#38383A',
   track: '#48484A',

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { PadView } from '@/src/actions/padView';
+import { Icon } from '@/src/components/Icon';
+import { Spinner } from '@/src/components/Spinner';
+import { Text } from '@/src/components/Text';
+import { usePalette } from '@/src/theme/usePalette';
+
+import type { PadSize } from './gridLayout';
+
+const MARK_SIZE = 16;
+
+interface StatusFaceProps {
+  content: Exclude<PadView['content'], 'loaded'>;
+  col: number;
+  padSize: PadSize;
+}
+
+/** A pad that has nothing to play yet. */
+export function StatusFace({ content, col, padSize }: StatusFaceProps): ReactNode {
+  const palette = usePalette();
+  if (content === 'empty') return <Icon name="add" size={MARK_SIZE} color={palette.faint} />;
+
+  const { icon, words, color } = (
+    {
+      queued: { icon: 'hourglass', words: 'Queued', color: palette.secondaryText },
+      generating: { icon: null, words: 'Generating', color: palette.columns[col].text },
+      failed: { icon: 'retry', words: 'Failed · Retry', color: palette.dangerText },
+    } as const
+  )[content];
+
+  return (
+    <View style={[styles.face, padSize === 'large' && styles.oneLine]}>
+      {icon ? (
+        <Icon name={icon} size={MARK_SIZE} color={color} />
+      ) : (
+        <Spinner size={MARK_SIZE} color={color} />
+      )}
+      {padSize !== 'small' && (
+        <Text variant="tag" color={color} fitted>
+          {words}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  face: { alignItems: 'center', gap: 6 },
+  oneLine: { flexDirection: 'row' },
+});

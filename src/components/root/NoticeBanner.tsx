@@ -1,0 +1,89 @@
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { Icon } from '@/src/components/Icon';
+import { Text } from '@/src/components/Text';
+import { Touchable } from '@/src/components/Touchable';
+import { useAnnouncement } from '@/src/hooks/useAnnouncement';
+import { useCore } from '@/src/hooks/useCore';
+import { useEntrance } from '@/src/hooks/useEntrance';
+import type { Notice } from '@/src/notices/notices';
+import { RADIUS, SHADOW, TOUCH_TARGET } from '@/src/theme/sizes';
+import { themedStyles } from '@/src/theme/themedStyles';
+import { usePalette } from '@/src/theme/usePalette';
+
+const READING_MS = 5000;
+const DECIDING_MS = 10_000;
+
+/** News goes by itself. A problem stays until it is dismissed, so that it cannot be missed. */
+export function NoticeBanner({ notice }: { notice: Notice }): ReactNode {
+  const { message, action } = notice;
+  const isProblem = notice.tone === 'problem';
+  const { notices } = useCore();
+  const styles = useStyles();
+  const palette = usePalette();
+  const entrance = useEntrance();
+  const fadingIn = useAnimatedStyle(() => ({ opacity: entrance.get() }));
+  useAnnouncement(message);
+
+  useEffect(() => {
+    if (isProblem) return;
+    const timer = setTimeout(
+      () => notices.dismiss(notice),
+      notice.action ? DECIDING_MS : READING_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [isProblem, notice, notices]);
+
+  return (
+    <Animated.View accessibilityRole="alert" style={[styles.banner, fadingIn]}>
+      <Icon
+        name={isProblem ? 'warning' : 'info'}
+        size={18}
+        color={isProblem ? palette.danger : palette.accent}
+      />
+      <Text variant="caption" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Touchable
+          onPress={() => {
+            notices.dismiss(notice);
+            action.run();
+          }}
+          style={styles.button}
+        >
+          <Text variant="button" tone="accent" fitted>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+      <Touchable aria-label="Dismiss" onPress={() => notices.dismiss(notice)} style={styles.button}>
+        <Icon name="close" size={16} color={palette.secondaryText} />
+      </Touchable>
+    </Animated.View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  banner: {
+    width: '100%',
+    maxWidth: 480,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: 14,
+    borderRadius: RADIUS.dialog,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: palette.track,
+    backgroundColor: palette.floating,
+    boxShadow: SHADOW.floating,
+  },
+  message: { flex: 1, padding: 10 },
+  button: {
+    minWidth: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+}));

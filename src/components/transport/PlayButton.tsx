@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Icon } from '@/src/components/Icon';
+import { Touchable } from '@/src/components/Touchable';
+import { useHaptics } from '@/src/hooks/useHaptics';
+import { usePlayback } from '@/src/hooks/usePlayback';
+import { useSession } from '@/src/hooks/useSession';
+import { TOUCH_TARGET } from '@/src/theme/sizes';
+import { usePalette } from '@/src/theme/usePalette';
+
+export function PlayButton({ playsSong }: { playsSong: boolean }): ReactNode {
+  const { playback } = useSession();
+  const { text } = usePalette();
+  const haptics = useHaptics();
+  const isRunning = usePlayback((state) => state.isRunning);
+
+  function toggle(): void {
+    haptics('light');
+    if (isRunning) playback.stop();
+    else if (playsSong) playback.playSong();
+    else playback.play();
+  }
+
+  return (
+    <Touchable aria-label={isRunning ? 'Stop' : 'Play'} onPress={toggle} style={styles.button}>
+      <Icon name={isRunning ? 'stop' : 'play'} size={34} color={text} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { width: TOUCH_TARGET, height: 48, alignItems: 'center', justifyContent: 'center' },
+});
