@@ -42,6 +42,8 @@ export interface AudioEngine {
   isRunning(): boolean;
   /** Starts the output. Rejects if the system refuses, as it does during a call. */
   resume(): Promise<void>;
+  /** An engine that stays idle for a while stops running and gives the output back. */
+  setIdle(isIdle: boolean): void;
   /** Stands still while the engine is not running. */
   currentFrame(): number;
   /** A sound with a duck envelope drives the sidechain for as long as it plays. */

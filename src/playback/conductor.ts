@@ -154,6 +154,7 @@ export function createConductor(options: ConductorOptions): Conductor {
       if (isAtRest(performance)) decks.forEach((deck) => deck.releaseAll());
       else if (!isResuming) void resumeEngine();
     }
+    audio.setIdle(isAtRest(performance));
     cache.need(clipsToLoad(performance, document), timingOf(document.project));
 
     const finished = performance.recording?.isFinished ? performance.recording : null;

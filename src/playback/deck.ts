@@ -84,7 +84,7 @@ export function createDeck(col: number, currentFrame: () => number): Deck {
 
   function end(ended: StartedVoice, endFrame: number): void {
     const hasNoTimeToSound = endFrame - FADE_OUT_FRAMES <= ended.startFrame + ended.fadeInFrames;
-    if (hasNoTimeToSound || endFrame <= currentFrame()) release(ended);
+    if (hasNoTimeToSound || endFrame < currentFrame()) release(ended);
     else if (endFrame !== ended.endFrame) ended.voice.endAt(endFrame);
     ended.endFrame = endFrame;
   }

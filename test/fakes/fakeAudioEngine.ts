@@ -50,6 +50,7 @@ export class FakeAudioEngine implements AudioEngine {
   /** Every voice there has been, oldest first. */
   readonly voices: FakeVoice[] = [];
   mix: Mix | null = null;
+  isIdle = true;
   /** While set, `resume` rejects with it. */
   refusal: Error | null = null;
   /** What the meters read. */
@@ -89,6 +90,10 @@ export class FakeAudioEngine implements AudioEngine {
   async resume(): Promise<void> {
     if (this.refusal) throw this.refusal;
     this.resumedAtMs ??= Date.now();
+  }
+
+  setIdle(isIdle: boolean): void {
+    this.isIdle = isIdle;
   }
 
   currentFrame(): number {
