@@ -111,11 +111,14 @@ export interface PadFigure {
   /** Tones that two chords share ring on, instead of starting again. */
   tiesSharedTones?: boolean;
   isTopNoteOnly?: boolean;
+  /** Notes are renewed one at a time and held across the loop point, so that it is not heard. */
+  isSeamless?: boolean;
 }
 
 export const PAD_FIGURES = {
   held: { tiesSharedTones: true },
   swelling: {},
+  evolving: { tiesSharedTones: true, isSeamless: true },
   oneNote: { tiesSharedTones: true, isTopNoteOnly: true },
   gated: {
     lines: [

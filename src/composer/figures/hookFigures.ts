@@ -12,6 +12,10 @@ export interface HookFigure {
   glideChance?: number;
   /** Goes round like a sequencer, with no answering cadence. */
   isOstinato?: boolean;
+  /** How much of every second bar is left empty, when that is not about half. */
+  restShare?: number;
+  /** Around a Lead, a Vocal may dart into its shortest rests, or hold a note on beneath it. */
+  aroundLead?: 'darts' | 'holds';
 }
 
 /** Mostly by step, with one high point. */
@@ -102,6 +106,7 @@ export const LEAD_FIGURES = {
       'X-?x-?x-X-?x-.x- X-?x-?x-X-x- X-?x-?X-?x-. X-?x-?x-X-?x-.',
     ],
     contours: PEDALS,
+    restShare: 0.25,
   },
   stabs: {
     lines: [
@@ -138,6 +143,7 @@ export const LEAD_FIGURES = {
     ],
     contours: SIGNALS,
     isOstinato: true,
+    restShare: 0.25,
   },
   arpeggio: {
     lines: [
@@ -151,6 +157,7 @@ export const LEAD_FIGURES = {
       [-2, 0, 1, 3],
     ],
     isOstinato: true,
+    restShare: 0.25,
   },
 } satisfies Record<string, HookFigure>;
 
@@ -165,6 +172,7 @@ export const VOCAL_FIGURES = {
       'X+x-.xx-.+..x--. X+x-.xx-.+x- X+x-.xx-.+x- X+x-.xx-.+x--.',
     ],
     contours: [...RIFFS, ...PEDALS],
+    aroundLead: 'darts',
   },
   singing: {
     lines: [
@@ -183,6 +191,8 @@ export const VOCAL_FIGURES = {
     ],
     contours: TUNES,
     glideChance: 0.6,
+    restShare: 0.25,
+    aroundLead: 'holds',
   },
   offbeat: {
     lines: [
@@ -191,6 +201,7 @@ export const VOCAL_FIGURES = {
     ],
     contours: SIGNALS,
     isOstinato: true,
+    aroundLead: 'darts',
   },
   shout: {
     lines: [
@@ -201,6 +212,7 @@ export const VOCAL_FIGURES = {
     ],
     contours: SIGNALS,
     isOstinato: true,
+    restShare: 1,
   },
 } satisfies Record<string, HookFigure>;
 

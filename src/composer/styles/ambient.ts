@@ -20,7 +20,7 @@ export const AMBIENT: Style = {
     ],
   },
   Drums: {
-    name: 'Soft pulse',
+    names: ['Soft pulse', 'Heartbeat', 'Faint ticks'],
     lanes: [
       ['X..?......?..... X..?........ X.?......... X..?....?.....', 'kick'],
       ['..?...o?..?..?o. ..?..?o?..?? ...?o?..??o. ..?...o?..?.o?', 'closedHat'],
@@ -57,7 +57,7 @@ export const AMBIENT: Style = {
     },
   },
   Pad: {
-    plays: { held: ['airPad', 'glassPad', 'warmPad', 'stringPad'] },
+    plays: { evolving: ['airPad', 'glassPad', 'warmPad', 'stringPad'] },
     sound: { attack: 0.75, decay: 0.85, movement: 0.85, reverb: 0.65, reverbSeconds: 10 },
   },
   FX: { voices: ['wind', 'shimmer'], sound: { movement: 0.7, reverb: 0.55, reverbSeconds: 8 } },

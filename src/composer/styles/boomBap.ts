@@ -10,7 +10,7 @@ export const BOOM_BAP: Style = {
     major: ['Imaj7 IVmaj7', 'ii7 Imaj7', 'Imaj7 vi9', 'ii7 V7'],
   },
   Drums: {
-    name: 'Boom bap',
+    names: ['Boom bap', 'Head nod', 'Hard snare'],
     lanes: [
       ['X..?...X..X..... X..?...x.... X....x....?. X..?...xX.....', 'kick'],
       ['....X....?..X... ....X...X..? ...?..X..?.. ....X....?..o.', 'snare'],

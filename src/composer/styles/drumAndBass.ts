@@ -10,7 +10,7 @@ export const DRUM_AND_BASS: Style = {
     major: ['Imaj7 Imaj7 IVmaj7 IVmaj7', 'IVmaj9 IVmaj9 Imaj7 vi7', 'Imaj9 Imaj9 ii9 ii9'],
   },
   Drums: {
-    name: 'Rolling break',
+    names: ['Rolling break', 'Ghost snares', 'Tight break'],
     lanes: [
       ['X.........X..... X.....x..... X.........x. X.......X.....', 'kick'],
       ['.?..X..O.O..X.?o .?..X..O.?X? ...O.?X..O.? .?..X..O.?.OX?', 'snare'],
@@ -18,6 +18,7 @@ export const DRUM_AND_BASS: Style = {
       ['......?.......?. ..?.....?... ....?.....?. ......?...?...', 'openHat'],
     ],
     secondBar: [['X.+.......X?.... X.+...x..... X.+.......x. X.+.....X.....', 'kick']],
+    sometimes: [['o...o...o...o... o...o...o... o.....o..... o...o...o.....', 'ride']],
     fills: [
       [['..............xo ...........x ..........xo .............x', 'snare']],
       [['.............o.. .........o.. ........o... ..........o...', 'kick']],

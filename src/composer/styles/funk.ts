@@ -10,7 +10,7 @@ export const FUNK: Style = {
     major: ['ii7 V7', 'ii9 V9', 'Imaj7 IVmaj7', 'Imaj7 vi7 ii7 V9'],
   },
   Drums: {
-    name: 'Funky break',
+    names: ['Funky break', 'Ghost notes', 'In the pocket'],
     lanes: [
       ['X.X...X...X..x.. X.X...X...+. X.X......x+. X.X.....X..x..', 'kick'],
       ['.?..X..O.O.oX.?o .?..X..OX?.o .?.O.?X.?O.o .?..X..O.O?.xo', 'snare'],
@@ -24,7 +24,7 @@ export const FUNK: Style = {
         ['...............x ...........x ...........x .............x', 'midTom'],
       ],
     ],
-    sound: { decay: 0.42, drive: 0.15 },
+    sound: { decay: 0.42, drive: 0.15, reverb: 0.1 },
   },
   Bass: { plays: { funky: ['pluckedBass'] }, sound: { brightness: 0.65, decay: 0.4, drive: 0.15 } },
   Lead: {

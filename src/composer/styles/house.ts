@@ -17,7 +17,7 @@ export const HOUSE: Style = {
     major: ['Imaj7 IVmaj7', 'ii7 V7 Imaj7 vi7', 'Imaj9 vi7 ii9 IVmaj7', 'IVmaj7 iii7 ii9 Imaj7'],
   },
   Drums: {
-    name: 'Four on floor',
+    names: ['Four on floor', 'Open hats', 'Jacking beat', 'Club groove'],
     lanes: [
       ['X...X...X...X... X...X...X... X.....X..... X...X...X.....', 'kick'],
       ['....X.......X... ....X...X... ......X..... ....X.......o.', 'clap'],

@@ -15,7 +15,7 @@ export const LO_FI: Style = {
     ],
   },
   Drums: {
-    name: 'Lazy beat',
+    names: ['Lazy beat', 'Late backbeat', 'Sleepy swing'],
     lanes: [
       ['X..?...O..X..... X......O..?. X....O....?. X..?...OX.....', 'kick'],
       ['....X.......X... ....X...X... ......X..... ....X.......o.', 'rim'],

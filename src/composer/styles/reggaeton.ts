@@ -10,7 +10,7 @@ export const REGGAETON: Style = {
     major: ['I V vi IV', 'vi IV I V', 'I vi IV V'],
   },
   Drums: {
-    name: 'Dembow',
+    names: ['Dembow', 'Dembow bounce', 'Club dembow'],
     lanes: [
       ['X...X...X...X... X...X...X... X.....X..... X...X...X.....', 'kick'],
       ['...X..X....X..X. ...X..X...X. ...X.X...X.X ...X..X....X.o', 'snare'],

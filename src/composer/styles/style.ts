@@ -20,9 +20,11 @@ interface PitchedPart<FigureName extends string> {
 }
 
 interface DrumPart {
-  /** What the beat is called on a pad. */
-  name: string;
+  /** What the beat may be called on a pad. */
+  names: readonly string[];
   lanes: readonly Lane[];
+  /** Lanes that about half of all takes have. */
+  sometimes?: readonly Lane[];
   /** Lanes that take the place of their piece's own in every second bar. */
   secondBar?: readonly Lane[];
   /** The loop may end with one of these. */

@@ -16,7 +16,7 @@ export const SYNTHWAVE: Style = {
     major: ['I V vi IV', 'Iadd9 V vi IVadd9', 'IVadd9 V I vi', 'I iii IVadd9 V'],
   },
   Drums: {
-    name: 'Gated snare',
+    names: ['Big snare', 'Night drive', 'Retro beat'],
     lanes: [
       ['X.....+.X.+..... X.....+...+. X...+.....+. X.....+.X.+...', 'kick'],
       ['....X.......X... ....X...X... ......X..... ....X.......o.', 'snare'],

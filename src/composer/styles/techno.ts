@@ -7,13 +7,16 @@ export const TECHNO: Style = {
   kits: ['kit909'],
   progressions: { minor: ['i', 'i7', 'i5'], major: ['I5', 'Isus2'] },
   Drums: {
-    name: 'Driven kick',
+    names: ['Driven kick', 'Warehouse', 'Machine beat'],
     lanes: [
       ['X...X...X...X... X...X...X... X.....X..... X...X...X.....', 'kick'],
       ['ooXoo?XoooXoo?X? ooXoo?Xoo?X? o?ooX?o?ooX? ooXoo?Xoo?Xox?', 'closedHat'],
-      ['..+...+...+...+. ..+...+...+. ....+.....+. ..+...+...+...', 'openHat'],
       ['...x...?..x..+.? ...x..?..+.? ...x.?..+..? ...x..?...x..+', 'rim'],
       ['......?....?.... .......?..?. ..?......?.. .......?...?..', 'midTom'],
+    ],
+    sometimes: [
+      ['..x...x...x...x. ..x...x...x. ....x.....x. ..x...x...x...', 'openHat'],
+      ['o.o.o.o.o.o.o.o. o.o.o.o.o.o. o.o.o.o.o.o. o.o.o.o.o.o.o.', 'ride'],
     ],
     fills: [
       [['............x... ........x... ......x..... ............x.', 'clap']],
@@ -41,7 +44,7 @@ export const TECHNO: Style = {
     },
   },
   Pad: {
-    plays: { held: ['warmPad', 'airPad', 'glassPad'], pulsing: ['warmPad', 'airPad'] },
+    plays: { evolving: ['warmPad', 'airPad', 'glassPad'], pulsing: ['warmPad', 'airPad'] },
     sound: { brightness: 0.35, movement: 0.9, drive: 0.15 },
   },
   FX: {

@@ -10,7 +10,7 @@ export const TRANCE: Style = {
     major: ['I V vi IV', 'I Vsus4 vi IVsus2', 'IV V vi I', 'I vi IVsus2 V'],
   },
   Drums: {
-    name: 'Trance drive',
+    names: ['Trance drive', 'Peak time', 'Four on floor'],
     lanes: [
       ['X...X...X...X... X...X...X... X.....X..... X...X...X.....', 'kick'],
       ['....X.......X... ....X...X... ......X..... ....X.......o.', 'clap'],

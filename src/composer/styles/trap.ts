@@ -10,12 +10,12 @@ export const TRAP: Style = {
     major: ['I5', 'Isus2'],
   },
   Drums: {
-    name: 'Hat rolls',
+    names: ['Hat rolls', 'Trap bounce', 'Half-time beat'],
     lanes: [
       ['X.....X...X..... X.....X..... X...x.....x. X.....X...x...', 'kick'],
       ['........X....... ........X... ......X..... ........X.....', 'snare'],
       ['........x....... ........x... ......x..... ........x.....', 'clap'],
-      ['X.x?X.xrX?x?RRx? X?x?X.xrX?RR X?x?xrX?x?RR X?x?X.xrX?x?RR', 'closedHat'],
+      ['X.x?X.xrX?x?R-x? X?x?X.xrX?R- X?x?xrX?x?R- X?x?X.xrX?x?R-', 'closedHat'],
       ['..?............. ..?......... ..?......... ..?...........', 'openHat'],
     ],
     secondBar: [['X..+..X...X..+.. X..+..X...+. X..+x.....x. X..+..X....+..', 'kick']],
@@ -23,7 +23,7 @@ export const TRAP: Style = {
       [['...............x ...........x ...........x .............x', 'snare']],
       [['.............o.o .........o.o .........o.o ...........o.o', 'snare']],
     ],
-    sound: { brightness: 0.58, decay: 0.4, drive: 0.2, reverb: 0.04 },
+    sound: { brightness: 0.58, decay: 0.4, drive: 0.2 },
   },
   Bass: { plays: { booming: ['bass808'] }, sound: { decay: 0.7, drive: 0.45 } },
   Lead: {

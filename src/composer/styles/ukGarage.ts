@@ -10,7 +10,7 @@ export const UK_GARAGE: Style = {
     major: ['Imaj9 IVmaj7', 'ii9 iii7 Imaj9 Imaj9', 'Imaj7 vi11 ii9 V7'],
   },
   Drums: {
-    name: 'Two-step',
+    names: ['Two-step', 'Skippy hats', 'Garage swing'],
     lanes: [
       ['X.........X..... X.........x. X.........x. X.......X.....', 'kick'],
       ['....X.......X... ....X...X... ......X..... ....X.......o.', 'snare'],

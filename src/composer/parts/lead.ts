@@ -1,0 +1,35 @@
+import { cheapest } from '@/src/composer/cheapest';
+import { LEAD_FIGURES, type HookFigure } from '@/src/composer/figures/hookFigures';
+import type { ClipPlan } from '@/src/composer/plan/clipPlan';
+import { endOf, inTimeOrder } from '@/src/composer/rhythm/hits';
+import { STYLES } from '@/src/composer/styles/styles';
+import type { Note } from '@/src/music/note';
+
+import { chooseFigure } from './chooseFigure';
+import { developMotif } from './hookForm';
+import { listenTo } from './listen';
+import { fitToChords, inventMotif, type Sketch } from './motif';
+import { addGlides } from './phrasing';
+
+/** If the row's Vocal came first, the hook may start a bar later, so that they take turns. */
+function makeRoomForVocal(hook: Sketch[], plan: ClipPlan): Sketch[] {
+  const vocal = listenTo('Vocal', plan);
+  const delayed = hook.map((note) => ({
+    ...note,
+    step: (note.step + plan.passSteps) % plan.loopSteps,
+  }));
+  const interrupts = ({ step }: Sketch): boolean =>
+    vocal.some((sung) => step >= sung.step && step < endOf(sung));
+  return cheapest([hook, inTimeOrder(delayed)], (notes) => notes.filter(interrupts).length);
+}
+
+/** The hook: one note at a time, on top of the row. */
+export function writeLead(plan: ClipPlan): Note[] {
+  const figure: HookFigure = chooseFigure(
+    LEAD_FIGURES,
+    STYLES[plan.context.style].Lead.plays,
+    plan,
+  );
+  const hook = makeRoomForVocal(developMotif(inventMotif(figure, plan), figure, plan), plan);
+  return addGlides(fitToChords(hook, plan), figure.glideChance ?? 0, plan);
+}

@@ -1,0 +1,106 @@
+import { cheapest, nearest } from '@/src/composer/cheapest';
+import type { HookFigure } from '@/src/composer/figures/hookFigures';
+import { pitchClassOf, pitchesIn } from '@/src/composer/harmony/registers';
+import type { ClipPlan } from '@/src/composer/plan/clipPlan';
+import { endOf, readHits, toNote, type Hit } from '@/src/composer/rhythm/hits';
+import { barOf } from '@/src/composer/rhythm/notation';
+import { drawLuck, varyBar } from '@/src/composer/rhythm/varyBar';
+import { scalePitchClasses, type KeyMode } from '@/src/music/key';
+import type { Note } from '@/src/music/note';
+import { clamp } from '@/src/music/numbers';
+import { createRandom } from '@/src/music/random';
+
+import { harmonyAt, needsChordTone } from './phrasing';
+
+/** A note of a tune before it meets the chords. */
+export interface Sketch extends Hit {
+  /** In steps of the pentatonic scale from the tune's home note. */
+  height: number;
+  /** An open ending asks for an answer, and a closed one gives it. */
+  ending?: 'open' | 'closed';
+}
+
+const PENTATONIC_DEGREES: Record<KeyMode, readonly number[]> = {
+  major: [0, 1, 2, 4, 5],
+  minor: [0, 2, 3, 4, 6],
+};
+
+const HOME_SPREAD_SEMITONES = 3;
+const WIDEST_EASY_LEAP_SEMITONES = 7;
+
+/** What a pitch pays, on top of one for each semitone that it lies from the sketch. */
+const COST = {
+  wrongDirection: 3.5,
+  passingNote: 1.2,
+  wrongEnding: 5,
+  cutShort: 4,
+  perSemitoneOfStrain: 1.5,
+};
+
+/** One bar's idea: a rhythm and a shape. */
+export function inventMotif({ lines, contours }: HookFigure, plan: ClipPlan): Sketch[] {
+  const random = createRandom(plan.seed, `${plan.context.category} motif`);
+  const bar = barOf(random.pick(lines), plan.writtenMeter);
+  const contour = random.pick(contours);
+  const variation = { ...plan.controls.dials, canFill: true };
+  return readHits(varyBar(bar, drawLuck(random, bar.length), variation)).map((hit, index) => ({
+    ...hit,
+    height: contour[index % contour.length],
+  }));
+}
+
+/** The pitch that each sketched note would have if there were no chords to mind. */
+function idealPitches(sketches: readonly Sketch[], scale: number[], plan: ClipPlan): number[] {
+  const { register, harmony, context, seed } = plan;
+  const ladder = pitchesIn(
+    register,
+    PENTATONIC_DEGREES[context.key.mode].map((degree) => scale[degree]),
+  );
+  const offset =
+    createRandom(seed, `${context.category} home`).between(-1, 1) * HOME_SPREAD_SEMITONES;
+  // Tunes reach further above their home note than below it.
+  const centre = (register.low + register.high) / 2 - 1 + offset;
+  const home = ladder.indexOf(nearest(ladder, nearest(harmony[0].chordPitches, centre)));
+  return sketches.map(({ height }) => ladder[clamp(home + height, 0, ladder.length - 1)]);
+}
+
+function costInHarmony(pitch: number, sketch: Sketch, tonic: number, plan: ClipPlan): number {
+  const { chordPitches, tones, root } = harmonyAt(sketch.step, plan);
+  if (!chordPitches.includes(pitch)) return COST.passingNote;
+  const lastChord = harmonyAt(endOf(sketch) - plan.stepScale / 2, plan);
+  const costOfHolding = lastChord.chordPitches.includes(pitch) ? 0 : COST.cutShort;
+  if (!sketch.ending) return costOfHolding;
+  const isAtRest = pitchClassOf(pitch) === (tones.includes(tonic) ? tonic : root);
+  return costOfHolding + (isAtRest === (sketch.ending === 'closed') ? 0 : COST.wrongEnding);
+}
+
+function costOfMove(semitones: number, idealSemitones: number): number {
+  const strain = Math.max(0, Math.abs(semitones) - WIDEST_EASY_LEAP_SEMITONES);
+  const isSameWay = Math.sign(semitones) === Math.sign(idealSemitones);
+  return strain * COST.perSemitoneOfStrain + (isSameWay ? 0 : COST.wrongDirection);
+}
+
+/**
+ * Gives a sketch its pitches. The tune stays where it is while the chords move under it, and
+ * bends only the notes that would clash, so that it is still known when it comes round again.
+ */
+export function fitToChords(sketches: readonly Sketch[], plan: ClipPlan): Note[] {
+  const scale = scalePitchClasses(plan.context.key);
+  const ideals = idealPitches(sketches, scale, plan);
+  const passOf = ({ step }: Note | Sketch): number => Math.floor(step / plan.passSteps);
+  const notes: Note[] = [];
+  for (const [index, sketch] of sketches.entries()) {
+    const { chordPitches, passingPitches } = harmonyAt(sketch.step, plan);
+    const next = sketches[index + 1];
+    const endsPhrase = !next || passOf(next) !== passOf(sketch);
+    const choices = endsPhrase || needsChordTone(sketch, plan) ? chordPitches : passingPitches;
+    const previous = notes.at(-1);
+    const pitch = cheapest(choices, (choice) => {
+      const cost = Math.abs(choice - ideals[index]) + costInHarmony(choice, sketch, scale[0], plan);
+      if (!previous || passOf(previous) !== passOf(sketch)) return cost;
+      return cost + costOfMove(choice - previous.pitch, ideals[index] - ideals[index - 1]);
+    });
+    notes.push(toNote(sketch, pitch));
+  }
+  return notes;
+}

@@ -1,0 +1,80 @@
+import { VOCAL_FIGURES, type HookFigure } from '@/src/composer/figures/hookFigures';
+import type { ClipPlan } from '@/src/composer/plan/clipPlan';
+import { endOf, inTimeOrder } from '@/src/composer/rhythm/hits';
+import { STYLES } from '@/src/composer/styles/styles';
+import type { Note } from '@/src/music/note';
+
+import { chooseFigure } from './chooseFigure';
+import { developMotif } from './hookForm';
+import { listenTo } from './listen';
+import { fitToChords, inventMotif, type Sketch } from './motif';
+import { addGlides } from './phrasing';
+
+interface Gap {
+  step: number;
+  lengthSteps: number;
+}
+
+const STEPS_PER_EIGHTH = 2;
+const SHORTEST_GAP_STEPS = { toDartInto: 2, toSingIn: 4 };
+/** How much of the Lead's next bar a held note lasts through. */
+const HOLD_ON_SHARE = 0.75;
+
+/** The Lead's rests, each from its first whole eighth. */
+function gapsIn(lead: Note[], { loopSteps, stepScale }: ClipPlan): Gap[] {
+  const eighth = STEPS_PER_EIGHTH * stepScale;
+  const starts = [0, ...lead.map((note) => Math.ceil(endOf(note) / eighth) * eighth)];
+  return starts.map((step, index) => ({
+    step,
+    lengthSteps: (lead[index]?.step ?? loopSteps) - step,
+  }));
+}
+
+/** As much of the motif as fits in the gap. Every second answer comes to rest. */
+function answer(
+  motif: Sketch[],
+  gap: Gap,
+  isFinal: boolean,
+  figure: HookFigure,
+  plan: ClipPlan,
+): Sketch[] {
+  const { stepScale, passSteps } = plan;
+  const gapEnd = gap.step + gap.lengthSteps;
+  const phrase = motif
+    .map((note) => ({ ...note, step: gap.step + note.step * stepScale }))
+    .filter(({ step }) => step < gapEnd)
+    .map((note) => ({
+      ...note,
+      lengthSteps: Math.min(note.lengthSteps * stepScale, gapEnd - note.step),
+    }));
+  const last = phrase.at(-1);
+  if (!last || figure.isOstinato) return phrase;
+  if (figure.aroundLead === 'holds')
+    last.lengthSteps = gapEnd - last.step + passSteps * HOLD_ON_SHARE;
+  if (isFinal) last.ending = 'closed';
+  return phrase;
+}
+
+function answerLead(motif: Sketch[], figure: HookFigure, plan: ClipPlan): Sketch[] {
+  const lead = inTimeOrder(listenTo('Lead', plan));
+  if (lead.length === 0) return [];
+  const { toDartInto, toSingIn } = SHORTEST_GAP_STEPS;
+  const gapsOf = (steps: number): Gap[] =>
+    gapsIn(lead, plan).filter(({ lengthSteps }) => lengthSteps >= steps * plan.stepScale);
+  const canSing = figure.aroundLead !== 'darts' && gapsOf(toSingIn).length > 0;
+  const gaps = gapsOf(canSing ? toSingIn : toDartInto);
+  return gaps.flatMap((gap, index) => answer(motif, gap, index % 2 === 1, figure, plan));
+}
+
+/** Wordless phrases in the gaps of the row's Lead or, where there are none, a hook of their own. */
+export function writeVocal(plan: ClipPlan): Note[] {
+  const figure: HookFigure = chooseFigure(
+    VOCAL_FIGURES,
+    STYLES[plan.context.style].Vocal.plays,
+    plan,
+  );
+  const motif = inventMotif(figure, plan);
+  const answers = answerLead(motif, figure, plan);
+  const sketches = answers.length > 0 ? answers : developMotif(motif, figure, plan);
+  return addGlides(fitToChords(sketches, plan), figure.glideChance ?? 0, plan);
+}

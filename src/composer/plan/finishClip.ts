@@ -1,0 +1,13 @@
+import type { Composition } from '@/src/composer/clipContext';
+import { nameClip } from '@/src/composer/naming/nameClip';
+import type { Note } from '@/src/music/note';
+
+import { addFeel } from './addFeel';
+import type { ClipPlan } from './clipPlan';
+import { tidyNotes } from './tidyNotes';
+
+/** Turns the notes written to a plan, by the rules or by the model, into a part ready to render. */
+export function finishClip(plan: ClipPlan, written: Note[]): Composition {
+  const notes = addFeel(plan, tidyNotes(plan, written));
+  return { name: nameClip(plan, notes), notes, sound: plan.sound };
+}

@@ -1,0 +1,39 @@
+import type { ClipContext } from '@/src/composer/clipContext';
+import { harmonizeBars } from '@/src/composer/harmony/barHarmony';
+import { registerOf } from '@/src/composer/harmony/registers';
+import { layOutGrid } from '@/src/composer/rhythm/grid';
+import { stepScaleAt } from '@/src/composer/rhythm/pace';
+import { PIECE_PITCHES } from '@/src/composer/rhythm/pieces';
+import { STYLES } from '@/src/composer/styles/styles';
+
+import { chooseKit, chooseVoice } from './chooseVoice';
+import type { ClipPlan } from './clipPlan';
+import { allowedPieces, chartDrums, definingHitsOf } from './drumChart';
+import { readControls } from './readControls';
+import { shapeSound } from './shapeSound';
+
+/** Settles all but the notes. The prompt acts only through its controls, never through the seed. */
+export function planClip(asked: ClipContext, seed: number): ClipPlan {
+  const { category, meter, bars, bpm } = asked;
+  const controls = readControls(asked);
+  const styleId = controls.style ?? asked.style;
+  const style = STYLES[styleId];
+  const context = { ...asked, style: styleId, kit: chooseKit(asked.kit, style, controls) };
+  const grid = layOutGrid(meter, bars, controls.stepScale ?? stepScaleAt(bpm, style.usualBpm));
+  const register = registerOf(category, controls.dials.register);
+  return {
+    ...grid,
+    context,
+    seed,
+    controls,
+    sound: {
+      voice: chooseVoice(context, controls, seed),
+      ...shapeSound(context, controls.dials, seed),
+    },
+    register,
+    harmony: harmonizeBars(context, register),
+    definingHits:
+      category === 'Drums' ? definingHitsOf(chartDrums(style, controls, seed), grid, seed) : [],
+    allowedPieces: allowedPieces(category, controls).map((piece) => PIECE_PITCHES[piece]),
+  };
+}
