@@ -25,8 +25,12 @@ const WRITERS: Record<Category, (plan: ClipPlan) => Note[]> = {
   Perc: writePercussion,
 };
 
+export function writeNotes(plan: ClipPlan): Note[] {
+  return WRITERS[plan.context.category](plan);
+}
+
 /** The preview engine's composer. The same context and seed always give the same part. */
 export function composeByRules(context: ClipContext, seed: number): Composition {
   const plan = planClip(context, seed);
-  return finishClip(plan, WRITERS[context.category](plan));
+  return finishClip(plan, writeNotes(plan));
 }

@@ -14,8 +14,8 @@ export interface HookFigure {
   isOstinato?: boolean;
   /** How much of every second bar is left empty, when that is not about half. */
   restShare?: number;
-  /** Around a Lead, a Vocal may dart into its shortest rests, or hold a note on beneath it. */
-  aroundLead?: 'darts' | 'holds';
+  /** A Vocal may dart into the Lead's shortest rests, wait for its longest, or hold on beneath it. */
+  aroundLead?: 'darts' | 'waits' | 'holds';
 }
 
 /** Mostly by step, with one high point. */
@@ -127,10 +127,10 @@ export const LEAD_FIGURES = {
   },
   scattered: {
     lines: [
-      'X-----x---+-x--- X-----x-+-x- X---x-x---+- X-----x-+-x---',
-      '..X---x-----x-+- ..X---x---x- ..X-x---x-+- ..X---x---x-+-',
-      'X--x------x---+- X--x----x-+- X--x--x---+- X--x----x---+-',
-      'X-x-----+-x----- X-x---+-x--- X-x---+-x--- X-x---+-x-----',
+      'X---..x---+-x-.. X---..x-+-.. X---x-x---+. X---..x-+-x-..',
+      '..X---x---..x-+- ..X---x---+. ..X-x---x-+. ..X---x---..+-',
+      'X--x---...x---+. X--x---.x-+. X--x--x---+. X--x---.x---+.',
+      'X-x---..+-x---.. X-x---+-x-.. X-x---+-x-.. X-x---+-x---..',
     ],
     contours: [...TUNES, ...PEDALS],
   },
@@ -182,6 +182,7 @@ export const VOCAL_FIGURES = {
     ],
     contours: TUNES,
     glideChance: 0.45,
+    aroundLead: 'holds',
   },
   held: {
     lines: [
@@ -213,6 +214,7 @@ export const VOCAL_FIGURES = {
     contours: SIGNALS,
     isOstinato: true,
     restShare: 1,
+    aroundLead: 'waits',
   },
 } satisfies Record<string, HookFigure>;
 

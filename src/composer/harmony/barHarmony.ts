@@ -19,10 +19,10 @@ export interface BarHarmony {
 
 /**
  * Of two chord tones a semitone apart, such as the E and F of Fmaj7, the upper is played only
- * below this pitch and the lower only from it upwards. They then always meet as a major seventh
+ * up to this pitch and the lower only from it upwards. They then always meet as a major seventh
  * and never as a minor ninth, whichever clips play together.
  */
-const SEMITONE_DIVIDE = 64;
+const SEMITONE_DIVIDE = 65;
 
 const FEWEST_TONES = 3;
 
@@ -60,9 +60,9 @@ function harmonize(chords: number[][], scale: number[], register: Register): Bar
   const isHeard = (pitch: number): boolean => heard.includes(pitchClassOf(pitch));
   const tones = tonesThatSuit(chords);
   const root = rootAmong(tones, chords);
-  const chordPitches = pitchesIn(register, tones).filter(
-    (pitch) => !isHeard(pitch < SEMITONE_DIVIDE ? pitch + 1 : pitch - 1),
-  );
+  const chordPitches = pitchesIn(register, tones)
+    .filter((pitch) => pitch <= SEMITONE_DIVIDE || !isHeard(pitch - 1))
+    .filter((pitch) => pitch >= SEMITONE_DIVIDE || !isHeard(pitch + 1));
   const canPass = (pitch: number): boolean =>
     !isHeard(pitch - 1) && (pitch >= SEMITONE_DIVIDE || !scale.includes(pitchClassOf(pitch + 1)));
   return {

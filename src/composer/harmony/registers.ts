@@ -12,9 +12,9 @@ export interface Register {
 const REGISTERS: Partial<Record<Category, Register>> = {
   Bass: { low: 28, high: 51 },
   Pad: { low: 50, high: 71 },
-  Melody: { low: 55, high: 76 },
+  Melody: { low: 54, high: 76 },
   Vocal: { low: 60, high: 77 },
-  Lead: { low: 69, high: 88 },
+  Lead: { low: 70, high: 88 },
 };
 const NO_PITCHES: Register = { low: 0, high: -1 };
 

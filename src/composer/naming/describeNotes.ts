@@ -1,9 +1,11 @@
 import type { ClipPlan } from '@/src/composer/plan/clipPlan';
 import { isOnBeat } from '@/src/composer/rhythm/grid';
+import type { Category } from '@/src/music/categories';
 import type { Note } from '@/src/music/note';
 
 /** What a listener would notice first about a part. Lengths and rates count felt sixteenths. */
 interface Traits {
+  category: Category;
   isChordal: boolean;
   meanLength: number;
   onsetsPerStep: number;
@@ -25,16 +27,20 @@ const DESCRIPTIONS: readonly [name: string, fits: (traits: Traits) => boolean][]
   ['choppy *', ({ isChordal, onsetsPerStep }) => isChordal && onsetsPerStep >= 0.48],
   ['* stabs', ({ isChordal, meanLength }) => isChordal && meanLength <= 2.2],
   ['* chords', ({ isChordal }) => isChordal],
+  ['* arp', ({ category }) => category === 'Melody'],
+  ['* riff', ({ category, meanLength }) => category === 'Lead' && meanLength <= 2.2],
+  ['* hook', ({ category }) => category === 'Lead'],
   ['rolling *', ({ onsetsPerStep }) => onsetsPerStep >= 0.62],
   [
     'steady *',
     ({ onsetsPerStep, sixteenthShare }) => onsetsPerStep >= 0.42 && sixteenthShare < 0.2,
   ],
   ['sparse *', ({ onsetsPerStep }) => onsetsPerStep <= 0.1],
-  ['bouncy *', ({ sixteenthShare, meanLength }) => sixteenthShare >= 0.4 && meanLength <= 2.2],
-  ['rising *', ({ riseSemitones }) => riseSemitones >= 4 && riseSemitones < 12],
+  ['bouncy *', ({ sixteenthShare, meanLength }) => sixteenthShare >= 0.3 && meanLength <= 2.6],
+  ['deep *', ({ category }) => category === 'Bass'],
+  ['rising *', ({ riseSemitones }) => riseSemitones >= 3],
   ['falling *', ({ riseSemitones }) => riseSemitones <= -3],
-  ['* riff', ({ meanLength }) => meanLength <= 2.6],
+  ['* phrase', () => true],
   ['* line', () => true],
 ];
 
@@ -50,6 +56,7 @@ function measure(plan: ClipPlan, notes: Note[]): Traits {
     .filter(({ step }) => step < onsets[0] + passSteps)
     .map(({ pitch }) => pitch);
   return {
+    category: plan.context.category,
     isChordal: notes.length >= onsets.length * 1.5,
     meanLength: totalSteps / notes.length / stepScale,
     onsetsPerStep: (onsets.length * stepScale) / loopSteps,

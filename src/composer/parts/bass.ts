@@ -4,7 +4,7 @@ import type { BarHarmony } from '@/src/composer/harmony/barHarmony';
 import { pitchClassOf } from '@/src/composer/harmony/registers';
 import type { ClipPlan } from '@/src/composer/plan/clipPlan';
 import { barAt } from '@/src/composer/rhythm/grid';
-import { endOf, toNote, type Hit } from '@/src/composer/rhythm/hits';
+import { endOf, letGoEarly, toNote, type Hit } from '@/src/composer/rhythm/hits';
 import { isSoft } from '@/src/composer/rhythm/notation';
 import { STYLES } from '@/src/composer/styles/styles';
 import { SEMITONES_PER_OCTAVE } from '@/src/music/key';
@@ -47,8 +47,7 @@ function choosePitch(hit: Hit, opensBar: boolean, leap: number, plan: ClipPlan):
 
 function withBreath(hit: Hit, { stepScale, barSteps }: ClipPlan): Hit {
   if (hit.lengthSteps >= barSteps) return hit;
-  const breath = (isSoft(hit.symbol) ? MUTED_BREATH_STEPS : BREATH_STEPS) * stepScale;
-  return { ...hit, lengthSteps: Math.max(hit.lengthSteps - breath, hit.lengthSteps / 2) };
+  return letGoEarly(hit, (isSoft(hit.symbol) ? MUTED_BREATH_STEPS : BREATH_STEPS) * stepScale);
 }
 
 /** One riff that follows the chords: each bar opens on its root, and leaps in the same places. */

@@ -22,7 +22,7 @@ function kickStepsIn(notes: Note[]): number[] {
 }
 
 /** The row's own kicks or, until it has some, those that its Drums are sure to have. */
-function kickSteps(plan: ClipPlan): number[] {
+export function kickSteps(plan: ClipPlan): number[] {
   const heard = kickStepsIn(listenTo('Drums', plan));
   if (heard.length > 0) return heard;
   const chart = chartDrums(STYLES[plan.context.style], neutralControls(), plan.seed);

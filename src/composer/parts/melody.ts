@@ -7,7 +7,6 @@ import { isSoft } from '@/src/composer/rhythm/notation';
 import { STYLES } from '@/src/composer/styles/styles';
 import type { Note } from '@/src/music/note';
 import { createRandom } from '@/src/music/random';
-import { secondsPerStep } from '@/src/music/time';
 
 import { chooseFigure } from './chooseFigure';
 import { playFigure, restrikeOnChanges } from './phrasing';
@@ -25,22 +24,20 @@ const ARPEGGIO_ORDERS = [
 
 const CLOSE_SPACING_SEMITONES = 3.5;
 const DEEPEST_TOP_NOTE_SEMITONES = 7;
-const ROLL_SECONDS_PER_NOTE = 0.018;
-/** A stab is let go a little before its written end, and inner voices yield to the top one. */
-const STAB_RELEASE_STEPS = 0.35;
-const INNER_VOICE_LEVEL = 0.85;
+const TRIAD_SIZE = 3;
+const FULL_HAND_SIZE = 4;
 
 function voiceChords({ touch }: KeysFigure, plan: ClipPlan): Voicing[] {
-  const hasSevenths = plan.harmony.some(({ tones }) => tones.length > 3);
+  const hasSevenths = plan.harmony.some(({ tones }) => tones.length > TRIAD_SIZE);
   const depth = createRandom(plan.seed, 'keys voicing').integer(0, DEEPEST_TOP_NOTE_SEMITONES);
   return leadVoices(plan.harmony, {
-    size: hasSevenths || touch === 'arpeggio' ? 4 : 3,
+    size: hasSevenths || touch === 'arpeggio' ? FULL_HAND_SIZE : TRIAD_SIZE,
     topPitch: plan.register.high - depth,
     spacingSemitones: CLOSE_SPACING_SEMITONES,
   });
 }
 
-function arpeggiate(hits: Hit[], voicings: Voicing[], ringSteps: number, plan: ClipPlan): Note[] {
+function arpeggiate(hits: Hit[], voicings: Voicing[], plan: ClipPlan): Note[] {
   const order = createRandom(plan.seed, 'arpeggio').pick(ARPEGGIO_ORDERS);
   const passOf = ({ step }: Hit): number => Math.floor(step / plan.passSteps);
   let place = 0;
@@ -48,23 +45,14 @@ function arpeggiate(hits: Hit[], voicings: Voicing[], ringSteps: number, plan: C
     place = index > 0 && passOf(hits[index - 1]) === passOf(hit) ? place + 1 : 0;
     const voicing = voicings[barAt(hit.step, plan)];
     const pitch = voicing[order[place % order.length] % voicing.length];
-    return toNote({ ...hit, lengthSteps: ringSteps * plan.stepScale }, pitch);
+    return toNote(hit, pitch);
   });
 }
 
 /** A soft hit brushes only the top of the chord. */
-function strikeChord(hit: Hit, voicing: Voicing, { touch }: KeysFigure, plan: ClipPlan): Note[] {
-  const pitches = isSoft(hit.symbol) ? voicing.slice(-3) : voicing;
-  const rollSteps =
-    touch === 'rolled' ? ROLL_SECONDS_PER_NOTE / secondsPerStep(plan.context.bpm) : 0;
-  const releaseSteps = touch === 'block' ? STAB_RELEASE_STEPS * plan.stepScale : 0;
-  return pitches.map((pitch, voice) => ({
-    step: hit.step,
-    lengthSteps: hit.lengthSteps - releaseSteps,
-    pitch,
-    velocity: hit.velocity * (voice === pitches.length - 1 ? 1 : INNER_VOICE_LEVEL),
-    lateSteps: voice * rollSteps,
-  }));
+function strikeChord(hit: Hit, voicing: Voicing): Note[] {
+  const pitches = isSoft(hit.symbol) ? voicing.slice(-TRIAD_SIZE) : voicing;
+  return pitches.map((pitch) => toNote(hit, pitch));
 }
 
 /** Keys, stabs or an arpeggio, in close voicings under the Lead. */
@@ -76,9 +64,9 @@ export function writeMelody(plan: ClipPlan): Note[] {
   );
   const voicings = voiceChords(figure, plan);
   const hits = playFigure(figure.lines, plan);
-  if (figure.touch === 'arpeggio') return arpeggiate(hits, voicings, figure.ringSteps ?? 1, plan);
+  if (figure.touch === 'arpeggio') return arpeggiate(hits, voicings, plan);
   const ringing = figure.ringSteps ? ringOn(hits, figure.ringSteps, plan) : hits;
   return restrikeOnChanges(ringing, plan).flatMap((hit) =>
-    strikeChord(hit, voicings[barAt(hit.step, plan)], figure, plan),
+    strikeChord(hit, voicings[barAt(hit.step, plan)]),
   );
 }

@@ -3,7 +3,7 @@ import { PAD_FIGURES, type PadFigure } from '@/src/composer/figures/chordFigures
 import { leadVoices, topOf, type Voicing } from '@/src/composer/harmony/voicings';
 import type { ClipPlan } from '@/src/composer/plan/clipPlan';
 import { barAt } from '@/src/composer/rhythm/grid';
-import { endOf, newHit, toNote } from '@/src/composer/rhythm/hits';
+import { newHit, toNote } from '@/src/composer/rhythm/hits';
 import { STYLES } from '@/src/composer/styles/styles';
 import { beatStartSteps } from '@/src/music/meter';
 import type { Note } from '@/src/music/note';
@@ -20,8 +20,7 @@ const BARS_PER_PHRASE = 4;
 const TURN_CHANCE = 0.4;
 const TURN_CHANCE_PER_DENSITY = 0.4;
 const WIDEST_TURN_SEMITONES = 7;
-const BARS_BETWEEN_RENEWALS = 3;
-const GATE_CLOSED_STEPS = 0.35;
+const NARROWEST_GAP_SEMITONES = 3;
 
 /** Open voicings. Each four-bar phrase finds its own, so that eight bars are not four twice. */
 function voiceChords({ harmony, register, controls, seed }: ClipPlan): Voicing[] {
@@ -45,7 +44,7 @@ function holdChord(voicing: Voicing, bar: number, plan: ClipPlan): Note[] {
   const neighbours = harmony[bar].chordPitches.filter(
     (pitch) =>
       pitch !== top.pitch &&
-      pitch > (voicing.at(-2) ?? 0) + 2 &&
+      pitch >= (voicing.at(-2) ?? 0) + NARROWEST_GAP_SEMITONES &&
       Math.abs(pitch - top.pitch) <= WIDEST_TURN_SEMITONES,
   );
   const isTurning = random.chance(TURN_CHANCE + controls.dials.density * TURN_CHANCE_PER_DENSITY);
@@ -59,50 +58,14 @@ function holdChord(voicing: Voicing, bar: number, plan: ClipPlan): Note[] {
   return [...notes.slice(0, -1), { ...top, lengthSteps: turnStep }, turn];
 }
 
-/** Joins each note to one of the same pitch that ends where it starts. */
-function tie(notes: Note[]): Note[] {
-  const tied: Note[] = [];
-  for (const note of notes) {
-    const held = tied.find((other) => other.pitch === note.pitch && endOf(other) === note.step);
-    if (held) held.lengthSteps += note.lengthSteps;
-    else tied.push({ ...note });
-  }
-  return tied;
-}
-
-/** Ties notes over the loop point. One that never ends is renewed in a bar of its own. */
-function hideLoopPoint(notes: Note[], { loopSteps, barSteps, context, seed }: ClipPlan): Note[] {
-  const firstBar = createRandom(seed, 'renewals').integer(0, context.bars - 1);
-  return notes.flatMap((note, voice) => {
-    if (note.lengthSteps === loopSteps) {
-      return [
-        { ...note, step: ((firstBar + voice * BARS_BETWEEN_RENEWALS) % context.bars) * barSteps },
-      ];
-    }
-    const samePitch = notes.filter(({ pitch }) => pitch === note.pitch);
-    const opening = samePitch.find(({ step }) => step === 0);
-    const closing = samePitch.find((other) => endOf(other) === loopSteps);
-    if (!opening || !closing) return [note];
-    if (note === opening) return [];
-    return [
-      note === closing ? { ...note, lengthSteps: note.lengthSteps + opening.lengthSteps } : note,
-    ];
-  });
-}
-
 /** The chords as a bed under everything else: held, or chopped by a gate. */
 export function writePad(plan: ClipPlan): Note[] {
   const figure: PadFigure = chooseFigure(PAD_FIGURES, STYLES[plan.context.style].Pad.plays, plan);
   const voicings = voiceChords(plan).map((voicing) =>
     figure.isTopNoteOnly ? [topOf(voicing)] : voicing,
   );
-  if (figure.lines) {
-    return restrikeOnChanges(playFigure(figure.lines, plan), plan).flatMap((hit) => {
-      const gated = { ...hit, lengthSteps: hit.lengthSteps - GATE_CLOSED_STEPS * plan.stepScale };
-      return voicings[barAt(hit.step, plan)].map((pitch) => toNote(gated, pitch));
-    });
-  }
-  const notes = voicings.flatMap((voicing, bar) => holdChord(voicing, bar, plan));
-  if (!figure.tiesSharedTones) return notes;
-  return figure.isSeamless ? hideLoopPoint(tie(notes), plan) : tie(notes);
+  if (!figure.lines) return voicings.flatMap((voicing, bar) => holdChord(voicing, bar, plan));
+  return restrikeOnChanges(playFigure(figure.lines, plan), plan).flatMap((hit) =>
+    voicings[barAt(hit.step, plan)].map((pitch) => toNote(hit, pitch)),
+  );
 }

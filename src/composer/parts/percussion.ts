@@ -39,7 +39,7 @@ export function writePercussion(plan: ClipPlan): Note[] {
     .map(({ step }) => step);
   return choosePlayers(plan).flatMap((player) =>
     PERCUSSION_PLAYERS[player].flatMap(([line, piece]) =>
-      playPiece(piece, [line], plan)
+      playPiece(piece, [line], plan, STYLES[plan.context.style].Perc.density)
         .filter(({ step, symbol }) => !isOptional(symbol) || !takenSteps.includes(step))
         .flatMap((hit) => strike(hit, piece, plan, plan.seed)),
     ),

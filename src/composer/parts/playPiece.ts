@@ -21,10 +21,15 @@ function densityAskedOf(piece: Piece, { controls }: ClipPlan): number {
 }
 
 /** One piece's hits for the whole loop. */
-export function playPiece(piece: Piece, lines: readonly Line[], plan: ClipPlan): Hit[] {
+export function playPiece(
+  piece: Piece,
+  lines: readonly Line[],
+  plan: ClipPlan,
+  usualDensity = 0,
+): Hit[] {
   const { density, syncopation } = plan.controls.dials;
   const variation = {
-    density: density + densityAskedOf(piece, plan),
+    density: usualDensity + density + densityAskedOf(piece, plan),
     syncopation,
     canFill: TIMEKEEPERS.includes(piece),
   };

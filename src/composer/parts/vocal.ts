@@ -16,7 +16,7 @@ interface Gap {
 }
 
 const STEPS_PER_EIGHTH = 2;
-const SHORTEST_GAP_STEPS = { toDartInto: 2, toSingIn: 4 };
+const WANTED_GAP_STEPS = { darts: 2, holds: 4, waits: 6 };
 /** How much of the Lead's next bar a held note lasts through. */
 const HOLD_ON_SHARE = 0.75;
 
@@ -55,15 +55,19 @@ function answer(
   return phrase;
 }
 
+function gapsToSingIn(gaps: Gap[], { aroundLead }: HookFigure, { stepScale }: ClipPlan): Gap[] {
+  const longest = Math.max(...gaps.map(({ lengthSteps }) => lengthSteps));
+  const wanted = Math.min(longest, WANTED_GAP_STEPS[aroundLead ?? 'holds'] * stepScale);
+  const needed = Math.max(wanted, STEPS_PER_EIGHTH * stepScale);
+  return gaps.filter(({ lengthSteps }) => lengthSteps >= needed);
+}
+
 function answerLead(motif: Sketch[], figure: HookFigure, plan: ClipPlan): Sketch[] {
   const lead = inTimeOrder(listenTo('Lead', plan));
   if (lead.length === 0) return [];
-  const { toDartInto, toSingIn } = SHORTEST_GAP_STEPS;
-  const gapsOf = (steps: number): Gap[] =>
-    gapsIn(lead, plan).filter(({ lengthSteps }) => lengthSteps >= steps * plan.stepScale);
-  const canSing = figure.aroundLead !== 'darts' && gapsOf(toSingIn).length > 0;
-  const gaps = gapsOf(canSing ? toSingIn : toDartInto);
-  return gaps.flatMap((gap, index) => answer(motif, gap, index % 2 === 1, figure, plan));
+  return gapsToSingIn(gapsIn(lead, plan), figure, plan).flatMap((gap, index) =>
+    answer(motif, gap, index % 2 === 1, figure, plan),
+  );
 }
 
 /** Wordless phrases in the gaps of the row's Lead or, where there are none, a hook of their own. */

@@ -46,3 +46,8 @@ export function endOf({ step, lengthSteps }: Hit | Note): number {
 export function inTimeOrder<Item extends Hit | Note>(items: readonly Item[]): Item[] {
   return [...items].sort((first, second) => first.step - second.step);
 }
+
+/** Shortens a note by so many steps, but never by more than half. */
+export function letGoEarly<Item extends Hit | Note>(note: Item, steps: number): Item {
+  return { ...note, lengthSteps: Math.max(note.lengthSteps - steps, note.lengthSteps / 2) };
+}

@@ -70,6 +70,7 @@ export const AMBIENT: Style = {
       ['triangle', 'woodblock'],
       ['triangle', 'clave'],
     ],
+    density: -0.6,
     sound: { brightness: 0.38, delay: 0.35, reverb: 0.5, reverbSeconds: 6 },
   },
 };

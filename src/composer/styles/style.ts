@@ -35,6 +35,13 @@ interface DrumPart {
   sound: Settings;
 }
 
+interface PercussionPart {
+  ensembles: readonly (readonly PercussionPlayer[])[];
+  /** Below 0, the players leave out much of what they would play elsewhere. */
+  density?: number;
+  sound: Settings;
+}
+
 export interface Style {
   usualBpm: number;
   /** 50 is straight and 67 is triplets. */
@@ -52,5 +59,5 @@ export interface Style {
   /** Only sounds that bear looping: risers and impacts come by prompt. */
   FX: { voices: readonly EffectVoice[]; sound: Settings };
   Vocal: PitchedPart<VocalFigureName>;
-  Perc: { ensembles: readonly (readonly PercussionPlayer[])[]; sound: Settings };
+  Perc: PercussionPart;
 }

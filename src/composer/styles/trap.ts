@@ -49,6 +49,7 @@ export const TRAP: Style = {
       ['clave', 'bongos'],
       ['cowbell', 'woodblock'],
     ],
+    density: -0.5,
     sound: { reverb: 0.2 },
   },
 };
