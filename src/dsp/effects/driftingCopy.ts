@@ -1,0 +1,84 @@
+import { centsToRatio } from '@/src/dsp/cents';
+import { fitToLoop, sway, type Curve } from '@/src/dsp/curve';
+import { inFrameBlocks } from '@/src/dsp/frameBlocks';
+import { SAMPLE_RATE_HZ } from '@/src/music/time';
+import type { Work } from '@/src/work/work';
+
+/** A sway in pitch, of this many cents each way. */
+interface Drift {
+  hz: number;
+  cents: number;
+}
+
+interface DriftingCopy {
+  gain: number;
+  delaySeconds: number;
+  slow: Drift;
+  fast: Drift;
+}
+
+/** How much of the loop is repeated at each end, so that a read never has to wrap. */
+const MARGIN_FRAMES = 4096;
+/** The read head keeps one speed for this long. */
+const STRIDE_FRAMES = 256;
+const BLOCK_FRAMES = 8192;
+
+function withMargins(loop: Float32Array): Float32Array {
+  const padded = new Float32Array(loop.length + 2 * MARGIN_FRAMES);
+  padded.set(loop.subarray(-MARGIN_FRAMES));
+  padded.set(loop, MARGIN_FRAMES);
+  padded.set(loop.subarray(0, MARGIN_FRAMES), MARGIN_FRAMES + loop.length);
+  return padded;
+}
+
+/** How far the read head must stray to bend the pitch that much. */
+function strayFrames({ hz, cents }: Drift, loopSeconds: number): Curve {
+  const fittedHz = fitToLoop(hz, loopSeconds);
+  const depthFrames = ((centsToRatio(cents) - 1) * SAMPLE_RATE_HZ) / (2 * Math.PI * fittedHz);
+  const swayAt = sway(fittedHz);
+  return (seconds) => depthFrames * swayAt(seconds);
+}
+
+function addStride(
+  target: Float32Array,
+  source: Float32Array,
+  fromPosition: number,
+  toPosition: number,
+  gain: number,
+): void {
+  const frames = target.length;
+  const speed = (toPosition - fromPosition) / frames;
+  let position = fromPosition;
+  for (let frame = 0; frame < frames; frame++) {
+    const index = position | 0;
+    const before = source[index];
+    target[frame] += (before + (source[index + 1] - before) * (position - index)) * gain;
+    position += speed;
+  }
+}
+
+/** Adds a copy of a loop whose pitch wanders, and is back where it began when the loop ends. */
+export function addDriftingCopy(
+  target: Float32Array,
+  loop: Float32Array,
+  { gain, delaySeconds, slow, fast }: DriftingCopy,
+): Work<void> {
+  const source = withMargins(loop);
+  const slowAt = strayFrames(slow, loop.length / SAMPLE_RATE_HZ);
+  const fastAt = strayFrames(fast, loop.length / SAMPLE_RATE_HZ);
+  const leadFrames = MARGIN_FRAMES - delaySeconds * SAMPLE_RATE_HZ;
+  const positionAt = (frame: number): number => {
+    const seconds = frame / SAMPLE_RATE_HZ;
+    return frame + leadFrames + slowAt(seconds) + fastAt(seconds);
+  };
+
+  return inFrameBlocks(loop.length, BLOCK_FRAMES, (firstFrame, lastFrame) => {
+    let position = positionAt(firstFrame);
+    for (let start = firstFrame; start < lastFrame; start += STRIDE_FRAMES) {
+      const end = Math.min(lastFrame, start + STRIDE_FRAMES);
+      const endPosition = positionAt(end);
+      addStride(target.subarray(start, end), source, position, endPosition, gain);
+      position = endPosition;
+    }
+  });
+}

@@ -1,0 +1,66 @@
+/** The small sounds that voices are layered from. */
+import { fall, rise, secondsToFrames, steady, type Curve } from '@/src/dsp/curve';
+import { applyFilter } from '@/src/dsp/shaping/filter';
+import { mixInto } from '@/src/dsp/shaping/gain';
+import { probeLevel } from '@/src/dsp/shaping/probe';
+import { addOscillator } from '@/src/dsp/sources/oscillator';
+import type { Studio } from '@/src/synth/studio';
+import { HIGHEST_PARTIAL_HZ } from '@/src/synth/waves';
+import type { Work } from '@/src/work/work';
+
+/** One way in which a struck thing rings. */
+interface Mode {
+  hz: number;
+  level: number;
+  decaySeconds: number;
+}
+
+interface NoiseBand {
+  hzAt: Curve;
+  resonance: number;
+  /** The band's RMS, however wide it is. */
+  levelAt: Curve;
+}
+
+const STRIKE = rise(0.001);
+const KNOCK_RESONANCE = 0.9;
+
+export function firstSeconds(samples: Float32Array, seconds: number): Float32Array {
+  return samples.subarray(0, secondsToFrames(seconds));
+}
+
+/** Adds dying sines, each for only as long as it can be heard. */
+export function* addModes(samples: Float32Array, modes: Mode[], studio: Studio): Work<void> {
+  for (const { hz, level, decaySeconds } of modes) {
+    if (hz > HIGHEST_PARTIAL_HZ) continue;
+    const fallAt = fall(decaySeconds);
+    yield* addOscillator(firstSeconds(samples, decaySeconds), {
+      table: studio.sine,
+      hzAt: steady(hz),
+      gainAt: (seconds) => level * STRIKE(seconds) * fallAt(seconds),
+    });
+  }
+}
+
+export function* addNoiseBand(
+  samples: Float32Array,
+  { hzAt, resonance, levelAt }: NoiseBand,
+  studio: Studio,
+): Work<void> {
+  const noise = yield* studio.noise(samples.length);
+  yield* applyFilter(noise, { kind: 'bandPass', cutoffAt: hzAt, resonance });
+  const { rms } = probeLevel(noise);
+  yield* mixInto(samples, noise, (seconds) => levelAt(seconds) / rms);
+}
+
+/** Adds the short noise of a hammer, pick or key. */
+export function addKnock(
+  samples: Float32Array,
+  { hz, level, decaySeconds }: Mode,
+  studio: Studio,
+): Work<void> {
+  const fallAt = fall(decaySeconds);
+  const levelAt: Curve = (seconds) => level * STRIKE(seconds) * fallAt(seconds);
+  const band = { hzAt: steady(hz), resonance: KNOCK_RESONANCE, levelAt };
+  return addNoiseBand(firstSeconds(samples, decaySeconds), band, studio);
+}

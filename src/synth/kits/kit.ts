@@ -1,0 +1,69 @@
+import {
+  KIT_PIECES,
+  PERCUSSION_PIECES,
+  type KitPiece,
+  type PercussionPiece,
+} from '@/src/music/drumPieces';
+import { playDrum, type Drum } from '@/src/synth/engines/drum';
+import type { Voice } from '@/src/synth/voice';
+
+import { HAND_PERCUSSION } from './handPercussion';
+
+export type Kit = Record<KitPiece, Drum>;
+
+type Piece = KitPiece | PercussionPiece;
+
+const PITCHES: Record<Piece, number> = { ...KIT_PIECES, ...PERCUSSION_PIECES };
+const PIECES = Object.keys(PITCHES) as Piece[];
+
+const PANS: Partial<Record<Piece, number>> = {
+  closedHat: 0.15,
+  openHat: 0.15,
+  ride: -0.25,
+  highTom: 0.3,
+  lowTom: -0.3,
+  tambourine: 0.4,
+  cowbell: -0.2,
+  highBongo: 0.4,
+  lowBongo: 0.25,
+  congaSlap: -0.2,
+  highConga: -0.2,
+  lowConga: 0.25,
+  highTimbale: 0.35,
+  lowTimbale: -0.35,
+  shaker: -0.4,
+  clave: 0.3,
+  woodblock: -0.35,
+  triangle: 0.45,
+};
+
+const CHOKE_GROUPS: Partial<Record<Piece, string>> = {
+  kick: 'kick',
+  closedHat: 'hat',
+  openHat: 'hat',
+  congaSlap: 'highConga',
+  highConga: 'highConga',
+  triangle: 'triangle',
+};
+
+/** Pieces that are played in quick runs, where one repeated recording would sound like a machine. */
+const ROUND_ROBIN_PIECES: readonly Piece[] = ['closedHat', 'shaker', 'tambourine'];
+const ROUND_ROBINS = 3;
+
+/** A note number that is no piece's plays the nearest piece. */
+function pieceAt(pitch: number): Piece {
+  const distance = (piece: Piece): number => Math.abs(PITCHES[piece] - pitch);
+  return PIECES.reduce((nearest, piece) => (distance(piece) < distance(nearest) ? piece : nearest));
+}
+
+/** A voice that plays a kit, with the hand percussion beside it. */
+export function kitVoice(kit: Kit): Voice {
+  const drums = { ...kit, ...HAND_PERCUSSION };
+  return {
+    render: ({ pitch, velocity }, studio) => playDrum(drums[pieceAt(pitch)], velocity, studio),
+    panOf: (pitch) => PANS[pieceAt(pitch)] ?? 0,
+    chokeGroupOf: (pitch) => CHOKE_GROUPS[pieceAt(pitch)],
+    variantOf: ({ pitch, step }) =>
+      ROUND_ROBIN_PIECES.includes(pieceAt(pitch)) ? Math.floor(step) % ROUND_ROBINS : 0,
+  };
+}

@@ -1,0 +1,81 @@
+import { blend, steady } from '@/src/dsp/curve';
+import { thicken, widen } from '@/src/dsp/effects/chorus';
+import { channelsInUse, type MidSide } from '@/src/dsp/effects/midSide';
+import { addSpace } from '@/src/dsp/effects/space';
+import { applyTape } from '@/src/dsp/effects/tape';
+import { filterLoop } from '@/src/dsp/shaping/filter';
+import type { StereoAudio } from '@/src/dsp/stereoAudio';
+import { isPitched } from '@/src/music/categories';
+import { clamp } from '@/src/music/numbers';
+import type { Work } from '@/src/work/work';
+
+import { levelClip } from './levels';
+import type { Score, Sound } from './score';
+import { playNotes } from './sequencer';
+import { createStudio, type Studio } from './studio';
+import { VOICES } from './voices/voices';
+
+/** Takes out DC and what no speaker can play. */
+const RUMBLE_CUT_HZ = 22;
+/** Leaves the bottom of the mix to the kick and the bass. */
+const LOW_CUT_HZ = 145;
+/** The two stages of a 24 dB an octave Butterworth filter. */
+const STEEP_RESONANCES = [0.541, 1.307];
+/** D3. From here up a note has nothing under 120 Hz but the thump of its attack. */
+const LOWEST_CLEAR_PITCH = 50;
+
+const FULL_CHORUS = { midGain: 0.6, sideGain: 0.75 };
+/** How far a voice's own stereo copy drifts, against a full chorus. */
+const WIDTH_DRIFT = 0.5;
+const FULL_DELAY_GAIN = 0.75;
+const DELAY_FEEDBACK = { least: 0.32, most: 0.6 };
+const FULL_REVERB_GAIN = 1.25;
+const REVERB_SECONDS = { least: 0.2, most: 15 };
+
+function* cutLows(channel: Float32Array, { category, notes }: Score): Work<void> {
+  const carriesLows = category === 'Drums' || category === 'Bass';
+  const isClear = isPitched(category) && notes.every(({ pitch }) => pitch >= LOWEST_CLEAR_PITCH);
+  const cutoffAt = steady(carriesLows ? RUMBLE_CUT_HZ : LOW_CUT_HZ);
+  for (const resonance of carriesLows || isClear ? [undefined] : STEEP_RESONANCES) {
+    yield* filterLoop(channel, { kind: 'highPass', cutoffAt, resonance });
+  }
+}
+
+function* addChorus(loop: MidSide, { chorus, movement }: Sound, width: number): Work<void> {
+  if (chorus > 0) yield* thicken(loop, chorus * FULL_CHORUS.midGain);
+  const sideGain = Math.max(width, chorus * FULL_CHORUS.sideGain);
+  if (sideGain > 0) yield* widen(loop, sideGain, Math.max(chorus, movement * WIDTH_DRIFT));
+}
+
+function addDelayAndReverb(loop: MidSide, sound: Sound, { stepSeconds }: Studio): Work<void> {
+  return addSpace(
+    loop,
+    {
+      seconds: sound.delaySteps * stepSeconds,
+      gain: sound.delay * FULL_DELAY_GAIN,
+      feedback: blend(DELAY_FEEDBACK.least, DELAY_FEEDBACK.most, sound.delay),
+    },
+    {
+      seconds: clamp(sound.reverbSeconds, REVERB_SECONDS.least, REVERB_SECONDS.most),
+      gain: sound.reverb * FULL_REVERB_GAIN,
+    },
+  );
+}
+
+/** Renders a score as a seamless loop of exactly its length, levelled for its category. */
+export function* renderScore(score: Score): Work<StereoAudio> {
+  const { sound, category } = score;
+  const voice = VOICES[sound.voice];
+  const studio = yield* createStudio(score);
+
+  const loop = yield* playNotes(score, voice, studio);
+  if (voice.animate) yield* voice.animate(loop, studio);
+  for (const channel of channelsInUse(loop)) {
+    yield* cutLows(channel, score);
+    if (sound.tape > 0) yield* applyTape(channel, sound.tape);
+  }
+  yield* addChorus(loop, sound, voice.width ?? 0);
+  yield* addDelayAndReverb(loop, sound, studio);
+
+  return yield* levelClip(category === 'Bass' ? { mid: loop.mid } : loop, category);
+}
