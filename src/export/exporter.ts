@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { explain, ExplainedError } from '@/src/notices/explain';
 import { newId } from '@/src/project/identifiers';
 import type { ProjectStore } from '@/src/project/projectStore';
+import { loadedClips } from '@/src/project/queries';
 import type { ExportJob } from '@/src/project/records';
 import type { FileStore } from '@/src/storage/fileStore';
 import type { Takes } from '@/src/storage/takes';
@@ -14,7 +15,7 @@ import { findObstacle, planExport, type ExportChoices, type ExportPlan } from '.
 import type { ShareSheet } from './shareSheet';
 import { writeExport, type ExportProgress } from './writeExport';
 
-export interface FinishedExport {
+interface FinishedExport {
   plan: ExportPlan;
   /** In the cache. */
   paths: string[];
@@ -36,7 +37,7 @@ export interface Exporter {
   cancel(): void;
   /** Opens the share sheet for the finished export. */
   share(): Promise<void>;
-  /** Puts away the outcome of the last export. */
+  /** Goes back to idle, cancelling a running export without a word. */
   dismiss(): void;
   dispose(): void;
 }
@@ -48,6 +49,8 @@ interface ExporterOptions {
   share: ShareSheet;
   yieldToScreen: YieldToScreen;
 }
+
+const IDLE: ExportState = { status: 'idle' };
 
 function newJob(projectId: string, { choices, range }: ExportPlan): ExportJob {
   return {
@@ -65,10 +68,11 @@ function newJob(projectId: string, { choices, range }: ExportPlan): ExportJob {
 
 export function createExporter(options: ExporterOptions): Exporter {
   const { project, takes, cache, yieldToScreen } = options;
-  const store = createStore<ExportState>(() => ({ status: 'idle' }));
+  const store = createStore<ExportState>(() => IDLE);
   const show = (state: ExportState): void => store.setState(state, true);
   const isRunning = (): boolean => store.getState().status === 'running';
   let cancellation = new AbortController();
+  let isDismissed = false;
 
   function record(exportJob: ExportJob): void {
     project.editInBackground((document) => ({ ...document, exportJob }));
@@ -108,9 +112,12 @@ export function createExporter(options: ExporterOptions): Exporter {
   async function start(choices: ExportChoices): Promise<void> {
     if (isRunning()) return;
     cancellation = new AbortController();
+    isDismissed = false;
     const plan = planExport(project.getState(), choices);
     const job = newJob(project.getState().project.id, plan);
     const folder = `${EXPORTS_FOLDER}/${job.id}`;
+    // A clip that is deleted or regenerated meanwhile would otherwise take its audio with it.
+    const heldTakes = loadedClips(project.getState()).map((clip) => takes.hold(clip.audioPath));
     record(job);
     try {
       const finished = await write(plan, folder);
@@ -119,9 +126,11 @@ export function createExporter(options: ExporterOptions): Exporter {
     } catch (error) {
       await clearExports(cache, folder);
       record({ ...job, status: 'failed' });
-      if (cancellation.signal.aborted) show({ status: 'cancelled' });
+      if (isDismissed) show(IDLE);
+      else if (cancellation.signal.aborted) show({ status: 'cancelled' });
       else show({ status: 'failed', problem: `Nothing was exported. ${explain(error)}` });
     }
+    heldTakes.forEach((held) => held.release());
     await share();
   }
 
@@ -132,7 +141,9 @@ export function createExporter(options: ExporterOptions): Exporter {
     cancel: () => cancellation.abort(),
     dispose: () => cancellation.abort(),
     dismiss() {
-      if (!isRunning()) show({ status: 'idle' });
+      cancellation.abort();
+      isDismissed = true;
+      if (!isRunning()) show(IDLE);
     },
   };
 }

@@ -1,6 +1,7 @@
 /** The live graph's arithmetic, on arrays, as far as the master gain. */
 import { edgeGain, FADE_OUT_FRAMES } from '@/src/audio/edgeFades';
 import { panGains, type Mix } from '@/src/audio/mixRules';
+import type { ClipLoop } from '@/src/audio/prepareLoop';
 import { decibelsToGain } from '@/src/dsp/decibels';
 import { inFrameBlocks } from '@/src/dsp/frameBlocks';
 import { loopSlice } from '@/src/dsp/loopSlice';
@@ -8,7 +9,6 @@ import { createSilence, type StereoAudio } from '@/src/dsp/stereoAudio';
 import type { SongVoice } from '@/src/playback/songVoices';
 import type { Work } from '@/src/work/work';
 
-import type { ClipLoop } from './clipLoops';
 import { weightedSum, type Term } from './weightedSum';
 
 const BLOCK_FRAMES = 2048;

@@ -1,12 +1,12 @@
 import { mixOf, SOFT_CLIP_KNEE, softClip, type Mix } from '@/src/audio/mixRules';
 import { decibelsToGain, gainToDecibels } from '@/src/dsp/decibels';
 import { songVoices } from '@/src/playback/songVoices';
-import { loadedClips, timingOf } from '@/src/project/queries';
+import { timingOf } from '@/src/project/queries';
 import type { Column, ProjectDocument } from '@/src/project/records';
 import type { FileStore } from '@/src/storage/fileStore';
 import type { Takes } from '@/src/storage/takes';
 
-import { createLoopLoader, type RunWork } from './clipLoops';
+import { createLoopLoader, type RunWork } from './loopLoader';
 import type { ExportPlan } from './exportPlan';
 import { writeWav, type Rendering, type WavRecipe } from './writeWav';
 
@@ -101,18 +101,11 @@ export async function writeExport(task: ExportTask): Promise<number> {
     voices: songVoices(document, plan.range.startBar, plan.range.endBar),
     loadLoop: createLoopLoader(takes, timingOf(document.project), run),
   };
-  // A clip that is regenerated meanwhile would otherwise take its old audio with it.
-  const heldTakes = loadedClips(document).map((clip) => takes.hold(clip.audioPath));
-  try {
-    const excessDb = await writeFiles(task, rendering, 0);
-    if (excessDb === 0) return 0;
+  const excessDb = await writeFiles(task, rendering, 0);
+  if (excessDb === 0) return 0;
 
-    const loweredDb =
-      Math.ceil((excessDb + STEM_HEADROOM_DB) / LOWERING_STEP_DB) * LOWERING_STEP_DB;
-    await task.cache.remove(task.folder);
-    await writeFiles(task, rendering, loweredDb);
-    return loweredDb;
-  } finally {
-    heldTakes.forEach((held) => held.release());
-  }
+  const loweredDb = Math.ceil((excessDb + STEM_HEADROOM_DB) / LOWERING_STEP_DB) * LOWERING_STEP_DB;
+  await task.cache.remove(task.folder);
+  await writeFiles(task, rendering, loweredDb);
+  return loweredDb;
 }

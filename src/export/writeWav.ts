@@ -8,7 +8,7 @@ import { SAMPLE_RATE_HZ } from '@/src/music/time';
 import type { SongVoice } from '@/src/playback/songVoices';
 import type { Work } from '@/src/work/work';
 
-import type { LoadLoop, RunWork } from './clipLoops';
+import type { LoadLoop, RunWork } from './loopLoader';
 import type { ExportPlan } from './exportPlan';
 import { mixVoices, soundsIn, type FrameSpan, type LoadedVoice } from './mixVoices';
 

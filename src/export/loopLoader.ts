@@ -1,13 +1,10 @@
-import { bakeClip } from '@/src/audio/bakeClip';
-import { duckEnvelope } from '@/src/audio/duckEnvelope';
-import { DRUMS_COL } from '@/src/audio/mixRules';
-import type { StereoAudio } from '@/src/dsp/stereoAudio';
-import { decodeClipWav } from '@/src/dsp/wav';
+import { prepareLoop, type ClipLoop } from '@/src/audio/prepareLoop';
 import { SAMPLE_RATE_HZ, type Timing } from '@/src/music/time';
+import { explain, ExplainedError } from '@/src/notices/explain';
 import { GRID_COLUMNS } from '@/src/project/limits';
 import type { LoadedClip } from '@/src/project/queries';
 import type { Takes } from '@/src/storage/takes';
-import type { Work } from '@/src/work/work';
+import { CancelledError, type Work } from '@/src/work/work';
 
 /** Five minutes of audio, or about 115 MB: four or five full scenes. */
 const MAX_KEPT_FRAMES = 300 * SAMPLE_RATE_HZ;
@@ -15,13 +12,6 @@ const MAX_KEPT_FRAMES = 300 * SAMPLE_RATE_HZ;
 const MIN_KEPT_LOOPS = GRID_COLUMNS;
 
 export type RunWork = <Result>(work: Work<Result>) => Promise<Result>;
-
-export interface ClipLoop {
-  audio: StereoAudio;
-  /** The sidechain's trigger, which only drums have. */
-  trigger: Float32Array | null;
-}
-
 export type LoadLoop = (clip: LoadedClip) => Promise<ClipLoop>;
 
 /** Bakes clips as the song reaches them, and keeps the most recently used for their next block. */
@@ -29,10 +19,12 @@ export function createLoopLoader(takes: Takes, timing: Timing, run: RunWork): Lo
   const kept = new Map<string, ClipLoop>();
 
   async function bake(clip: LoadedClip): Promise<ClipLoop> {
-    const original = await run(decodeClipWav(await takes.readWav(clip.audioPath)));
-    const details = takes.details.getState()[clip.audioPath] ?? { notes: [] };
-    const audio = await run(bakeClip(original, clip, details, timing));
-    return { audio, trigger: clip.col === DRUMS_COL ? await run(duckEnvelope(audio)) : null };
+    try {
+      return await run(prepareLoop(await takes.readWav(clip.audioPath), clip, takes, timing));
+    } catch (error) {
+      if (error instanceof CancelledError) throw error;
+      throw new ExplainedError(`“${clip.name}” could not be read. ${explain(error)}`);
+    }
   }
 
   function dropOldest(): void {

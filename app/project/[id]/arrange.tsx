@@ -1,0 +1,1 @@
+export { ArrangementScreen as default } from '@/src/components/arrangement/ArrangementScreen';

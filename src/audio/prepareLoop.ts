@@ -1,0 +1,28 @@
+import type { StereoAudio } from '@/src/dsp/stereoAudio';
+import { decodeClipWav } from '@/src/dsp/wav';
+import type { Timing } from '@/src/music/time';
+import type { LoadedClip } from '@/src/project/queries';
+import type { Takes } from '@/src/storage/takes';
+import type { Work } from '@/src/work/work';
+
+import { bakeClip } from './bakeClip';
+import { duckEnvelope } from './duckEnvelope';
+import { DRUMS_COL } from './mixRules';
+
+export interface ClipLoop {
+  audio: StereoAudio;
+  /** The sidechain's trigger, which only drums have. */
+  trigger: Float32Array | null;
+}
+
+/** Turns a take's file into the samples that playback and export both play. */
+export function* prepareLoop(
+  wav: Uint8Array,
+  clip: LoadedClip,
+  takes: Takes,
+  timing: Timing,
+): Work<ClipLoop> {
+  const details = takes.details.getState()[clip.audioPath] ?? { notes: [] };
+  const audio = yield* bakeClip(yield* decodeClipWav(wav), clip, details, timing);
+  return { audio, trigger: clip.col === DRUMS_COL ? yield* duckEnvelope(audio) : null };
+}

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { Text } from '@/src/components/Text';
+import type { BarRange } from '@/src/project/song/blocks';
+import { withOpacity } from '@/src/theme/colors';
+import { themedStyles } from '@/src/theme/themedStyles';
+import { usePalette } from '@/src/theme/usePalette';
+
+import { describeBars } from './describeBars';
+import { LOOP_STRIP_HEIGHT } from './timelineSize';
+import type { Viewport } from './useViewport';
+
+const MAX_FLAG_WIDTH = 96;
+
+/** Shows on the ruler which bars a drag will land on, since the finger covers the block. */
+export function DropGuide({ range, viewport }: { range: BarRange; viewport: Viewport }): ReactNode {
+  const styles = useStyles();
+  const { onAccent } = usePalette();
+  const span = useAnimatedStyle(() => viewport.spanOf(range));
+  const flagPlace = useAnimatedStyle(() => ({
+    left: Math.max(0, Math.min(viewport.xOf(range.startBar), viewport.size.width - MAX_FLAG_WIDTH)),
+  }));
+  return (
+    <>
+      <Animated.View style={[styles.band, span]} />
+      <Animated.View style={[styles.flag, flagPlace]}>
+        <Text variant="tag" color={onAccent} fitted>
+          {describeBars(range)}
+        </Text>
+      </Animated.View>
+    </>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  band: {
+    position: 'absolute',
+    top: LOOP_STRIP_HEIGHT,
+    bottom: 0,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: palette.accent,
+    backgroundColor: withOpacity(palette.accent, 0.06),
+    pointerEvents: 'none',
+  },
+  flag: {
+    position: 'absolute',
+    top: LOOP_STRIP_HEIGHT + 4,
+    height: 20,
+    justifyContent: 'center',
+    paddingHorizontal: 7,
+    borderTopRightRadius: 6,
+    borderBottomRightRadius: 6,
+    backgroundColor: palette.accentFill,
+    pointerEvents: 'none',
+  },
+}));

@@ -1,0 +1,56 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { EmptyState } from '@/src/components/EmptyState';
+import { useProject } from '@/src/hooks/useSession';
+import { loadedClips } from '@/src/project/queries';
+import { RADIUS } from '@/src/theme/sizes';
+import { themedStyles } from '@/src/theme/themedStyles';
+
+import { HEADER_HEIGHT, type TimelineSize } from './timelineSize';
+
+export function EmptySong({ size }: { size: TimelineSize }): ReactNode {
+  const styles = useStyles();
+  const router = useRouter();
+  const projectId = useProject((document) => document.project.id);
+  const hasClips = useProject((document) => loadedClips(document).length > 0);
+  const openGrid = { label: 'Open the grid', run: () => router.navigate(`/project/${projectId}`) };
+
+  return (
+    <View style={[styles.overLanes, { left: size.labelsWidth }]}>
+      <View style={styles.card}>
+        <EmptyState
+          icon={size.hiddenHeight > 0 ? undefined : 'arrange'}
+          title="Drag scenes here to build a song"
+          message={
+            hasClips
+              ? 'Or tap one to add it at the end. Record writes what you play on the grid.'
+              : 'Make a few clips first. Each row of the grid is a scene.'
+          }
+          action={hasClips ? undefined : openGrid}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  overLanes: {
+    position: 'absolute',
+    top: HEADER_HEIGHT,
+    right: 0,
+    bottom: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: 14,
+    pointerEvents: 'box-none',
+  },
+  card: {
+    maxWidth: '100%',
+    borderRadius: RADIUS.dialog,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: palette.separator,
+    backgroundColor: palette.sheet,
+  },
+}));

@@ -1,0 +1,105 @@
+import { useEffect, type ReactNode } from 'react';
+import { View, type AccessibilityActionEvent } from 'react-native';
+import Animated, {
+  useAnimatedReaction,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
+
+import { useEveryFrame } from '@/src/hooks/useEveryFrame';
+import { usePlayback } from '@/src/hooks/usePlayback';
+import { useSession } from '@/src/hooks/useSession';
+import { themedStyles } from '@/src/theme/themedStyles';
+
+import { nudged } from './nudges';
+import { HEADER_HEIGHT, LOOP_STRIP_HEIGHT } from './timelineSize';
+import type { Arranging } from './useArranging';
+import type { Drag } from './useDrag';
+import type { Viewport } from './useViewport';
+
+const LINE_WIDTH = 2;
+const KNOB_SIZE = 10;
+const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+interface PlayheadProps {
+  /** Where a finger is holding it. */
+  draggedBar: number | null;
+  viewport: Viewport;
+  drag: Drag;
+  arranging: Arranging;
+}
+
+export function Playhead({ draggedBar, viewport, drag, arranging }: PlayheadProps): ReactNode {
+  const styles = useStyles();
+  const { playback } = useSession();
+  const restingBar = usePlayback((state) => state.playheadBar);
+  const isMoving = usePlayback((state) => state.song !== 'stopped');
+  const bar = useSharedValue(restingBar);
+  useEveryFrame(() => bar.set(playback.songPosition()), isMoving);
+  useEffect(() => bar.set(playback.songPosition()), [bar, playback, restingBar]);
+
+  // Turns the page when the playhead runs off it, but leaves alone someone who has scrolled away.
+  useAnimatedReaction(
+    () => bar.get(),
+    (now, before) => {
+      const hasLeft = before !== null && viewport.shows(before) && !viewport.shows(now);
+      if (hasLeft && !drag.grab.get()) viewport.firstBar.set(Math.floor(now));
+    },
+  );
+
+  const placed = useAnimatedStyle(() => ({
+    transform: [{ translateX: viewport.xOf(draggedBar ?? bar.get()) }],
+  }));
+
+  function act({ nativeEvent }: AccessibilityActionEvent): void {
+    const nudge = nativeEvent.actionName === 'increment' ? 'later' : 'earlier';
+    const drop = nudged(
+      nudge,
+      { kind: 'playhead' },
+      { startBar: restingBar, endBar: restingBar + 1 },
+    );
+    if (drop) arranging.nudge(drop);
+  }
+
+  return (
+    <>
+      <View
+        accessible
+        accessibilityRole="adjustable"
+        aria-label="Playhead"
+        aria-valuetext={`Bar ${restingBar + 1}`}
+        accessibilityActions={ACTIONS}
+        onAccessibilityAction={act}
+        style={styles.ruler}
+      />
+      <Animated.View style={[styles.line, placed]}>
+        <View style={styles.knob} />
+      </Animated.View>
+    </>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  ruler: {
+    position: 'absolute',
+    top: LOOP_STRIP_HEIGHT,
+    width: '100%',
+    height: HEADER_HEIGHT - LOOP_STRIP_HEIGHT,
+  },
+  line: {
+    position: 'absolute',
+    top: LOOP_STRIP_HEIGHT,
+    bottom: 0,
+    width: LINE_WIDTH,
+    alignItems: 'center',
+    backgroundColor: palette.accent,
+    pointerEvents: 'none',
+  },
+  knob: {
+    width: KNOB_SIZE,
+    height: KNOB_SIZE,
+    marginTop: -KNOB_SIZE / 2,
+    borderRadius: KNOB_SIZE / 2,
+    backgroundColor: palette.accent,
+  },
+}));

@@ -1,0 +1,46 @@
+import { clamp } from '@/src/music/numbers';
+import { GRID_COLUMNS } from '@/src/project/limits';
+
+export const LOOP_STRIP_HEIGHT = 24;
+const RULER_HEIGHT = 28;
+export const HEADER_HEIGHT = LOOP_STRIP_HEIGHT + RULER_HEIGHT;
+export const BLOCK_INSET = 3;
+export const HANDLE_WIDTH = 11;
+
+const MIN_LANE_HEIGHT = 44;
+const MAX_LANE_HEIGHT = 140;
+const ROOMY_FROM_WIDTH = 600;
+
+/** In points, from the top left of the loop strip. */
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface TimelineSize {
+  isRoomy: boolean;
+  labelsWidth: number;
+  /** Of the bars, beside the labels. */
+  width: number;
+  height: number;
+  laneHeight: number;
+  openingBarWidth: number;
+  /** How much of the lanes a short screen has no room for. */
+  hiddenHeight: number;
+}
+
+export function timelineSize(outer: { width: number; height: number }): TimelineSize {
+  const isRoomy = outer.width >= ROOMY_FROM_WIDTH;
+  const labelsWidth = isRoomy ? 92 : 60;
+  const roomForLanes = outer.height - HEADER_HEIGHT;
+  const laneHeight = clamp(roomForLanes / GRID_COLUMNS, MIN_LANE_HEIGHT, MAX_LANE_HEIGHT);
+  return {
+    isRoomy,
+    labelsWidth,
+    width: outer.width - labelsWidth,
+    height: outer.height,
+    laneHeight,
+    openingBarWidth: isRoomy ? 32 : 16,
+    hiddenHeight: Math.max(0, laneHeight * GRID_COLUMNS - roomForLanes),
+  };
+}
