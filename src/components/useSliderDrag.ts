@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
-import { clamp, useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { DOUBLE_TAP_MS } from '@/src/theme/touch';
@@ -53,7 +53,7 @@ export function useSliderDrag({
     .onUpdate(({ translationX, translationY }) => {
       'worklet';
       const movedPoints = vertical ? -translationY : translationX;
-      position.set(clamp(grabbedAt.get() + movedPoints / travelPoints, 0, 1));
+      position.set(Math.min(1, Math.max(0, grabbedAt.get() + movedPoints / travelPoints)));
       scheduleOnRN(onMove, position.get());
     })
     .onEnd(() => {

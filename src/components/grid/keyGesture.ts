@@ -44,7 +44,9 @@ export function keyGesture(
       lightOpacity.set(LIT_OPACITY);
       scheduleOnRN(touchDown, Date.now());
     })
-    .onStart(() => scheduleOnRN(onRelease, Date.now()))
+    .onEnd((_event, wasReleased) => {
+      if (wasReleased) scheduleOnRN(onRelease, Date.now());
+    })
     .onFinalize(() => lightOpacity.set(withTiming(0, FADE)));
 
   if (!onHold) return tap;

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -22,10 +21,11 @@ import { bpmInput } from '@/src/project/inputs';
 import { TOUCH_TARGET } from '@/src/theme/sizes';
 
 import { newProjectForm, startingValues } from './newProjectForm';
+import { useSwitchToProject } from './useSwitchToProject';
 
 export function NewProjectSheet(): ReactNode {
   const { workspace } = useCore();
-  const router = useRouter();
+  const switchToProject = useSwitchToProject();
   const [defaultValues] = useState(() => startingValues(workspace.projects.getState()));
   const { control, handleSubmit, setValue, setError, formState } = useForm({
     resolver: zodResolver(newProjectForm),
@@ -37,9 +37,7 @@ export function NewProjectSheet(): ReactNode {
 
   const create = handleSubmit(async (choices) => {
     try {
-      const projectId = await workspace.create(choices);
-      router.dismissTo('/');
-      router.push(`/project/${projectId}`);
+      switchToProject(await workspace.create(choices));
     } catch (error) {
       setError('root', { message: `The project could not be created. ${explain(error)}` });
     }

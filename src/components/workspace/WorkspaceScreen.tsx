@@ -1,10 +1,10 @@
-import { useRouter } from 'expo-router';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { ProjectSidebar } from '@/src/components/projects/ProjectSidebar';
+import { useSwitchToProject } from '@/src/components/projects/useSwitchToProject';
 import { TransportBar } from '@/src/components/transport/TransportBar';
 import { useAndroidBack } from '@/src/hooks/useAndroidBack';
 import { useIsWide } from '@/src/hooks/useIsWide';
@@ -19,7 +19,7 @@ function renderTransport({ state, navigation }: BottomTabBarProps): ReactNode {
 
 /** The frame around the grid, the mixer and the arrangement. */
 export function WorkspaceScreen(): ReactNode {
-  const router = useRouter();
+  const switchToProject = useSwitchToProject();
   const projectId = useProject(({ project }) => project.id);
   const [wantsSidebar, setWantsSidebar] = useState(false);
   const isSidebarOpen = useIsWide() && wantsSidebar;
@@ -27,7 +27,7 @@ export function WorkspaceScreen(): ReactNode {
 
   function open(chosenId: string): void {
     if (chosenId === projectId) setWantsSidebar(false);
-    else router.replace(`/project/${chosenId}`);
+    else switchToProject(chosenId);
   }
 
   return (

@@ -40,7 +40,7 @@ export function WorkspaceTopBar({
       onPress={onToggleSidebar}
     />
   ) : (
-    <HeaderButton icon="back" label="Back to projects" onPress={() => router.dismissTo('/')} />
+    <HeaderButton icon="back" label="Projects" onPress={() => router.dismissTo('/')} />
   );
 
   return (

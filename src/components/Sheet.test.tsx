@@ -1,0 +1,53 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { passMs, press, renderApp, typeInto } from '@/test/renderApp';
+import { startTestCore } from '@/test/startTestCore';
+
+const isOpen = () => screen.queryByLabelText('Name') !== null;
+
+async function pullDown(translationY) {
+  fireGestureHandler(getByGestureTestId('sheet-pull'), [{ translationY }]);
+  await passMs(0);
+}
+
+beforeEach(async () => {
+  await renderApp(await startTestCore(), '/new-project');
+});
+
+test('a tap outside closes a sheet', () => {
+  fireEvent.press(screen.getByTestId('backdrop'));
+  expect(isOpen()).toBe(false);
+});
+
+test.each([
+  [40, true],
+  [200, false],
+])('after a pull of %d points, the sheet being open is %s', async (distance, expected) => {
+  await pullDown(distance);
+  expect(isOpen()).toBe(expected);
+});
+
+test('closing asks before typed text is lost, and can be taken back', async () => {
+  await typeInto('Name', 'Night Drive');
+  await press('Close');
+  await press('Keep editing');
+  expect(screen.getByDisplayValue('Night Drive')).toBeOnTheScreen();
+});
+
+test('Discard closes the sheet', async () => {
+  await typeInto('Name', 'Night Drive');
+  await press('Close');
+  await press('Discard');
+  expect(isOpen()).toBe(false);
+});
+
+if (Platform.OS === 'android') {
+  test('the back button asks before typed text is lost', async () => {
+    await typeInto('Name', 'Night Drive');
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+    await passMs(0);
+    expect(screen.getByText('Discard what you typed?')).toBeOnTheScreen();
+  });
+}

@@ -1,0 +1,117 @@
+import { act, fireEvent } from '@testing-library/react-native';
+import { screen } from 'expo-router/testing-library';
+
+import { changeProject } from '@/src/project/edits';
+import { openTestSession } from '@/test/openTestSession';
+import { passMs, renderApp } from '@/test/renderApp';
+import { doubleTapKey, holdKey, keyLabel, tapKey, touchAndSlideOff } from '@/test/touchGrid';
+
+/** At 240 BPM in 4/4. */
+const BAR_MS = 1000;
+const START_UP_MS = 300;
+
+/** Drums and Bass in row 1, and Drums in row 2. */
+async function showGrid() {
+  const app = await openTestSession({ choices: { bpm: 240 } });
+  const drums = await app.fill(0, 0);
+  await app.fill(0, 1);
+  await app.fill(1, 0);
+  await renderApp(app, `/project/${app.projectId}`);
+  return { ...app, drums };
+}
+
+async function showPlayingGrid() {
+  const app = await showGrid();
+  await tapKey('scene-0');
+  await passMs(START_UP_MS);
+  return app;
+}
+
+const stateOf = (key) => keyLabel(key).split(', ')[1];
+const statesOfClips = () => ['pad-0-0', 'pad-0-1', 'pad-1-0'].map(stateOf);
+const propsOfPads = () => screen.getAllByTestId(/^pad-/).map((pad) => pad.props);
+
+test('tapped pads generate one at a time, in order', async () => {
+  const { engine } = await showGrid();
+  engine.delayMs = 100;
+  await tapKey('pad-2-0');
+  await tapKey('pad-2-7');
+  expect(['pad-2-0', 'pad-2-7'].map(stateOf)).toEqual(['Generating', 'Queued']);
+  await passMs(150);
+  expect(['pad-2-0', 'pad-2-7'].map(stateOf)).toEqual(['Loaded', 'Generating']);
+});
+
+test('a tap on a failed pad tries again', async () => {
+  const { engine } = await showGrid();
+  engine.failure = new Error('Out of memory');
+  await tapKey('pad-2-0');
+  expect(stateOf('pad-2-0')).toBe('Failed');
+  engine.failure = null;
+  await tapKey('pad-2-0');
+  expect(stateOf('pad-2-0')).toBe('Loaded');
+});
+
+test('touch-down gives the haptic, and only release acts', async () => {
+  const { fakes } = await showGrid();
+  await touchAndSlideOff('pad-2-0');
+  expect(fakes.playedHaptics).toEqual(['light']);
+  expect(stateOf('pad-2-0')).toBe('Empty');
+});
+
+test("a tapped clip waits for the bar, then takes its column's place", async () => {
+  await showPlayingGrid();
+  await tapKey('pad-1-0');
+  expect(statesOfClips()).toEqual(['Queued to stop', 'Playing', 'Queued to play']);
+  await passMs(BAR_MS);
+  expect(statesOfClips()).toEqual(['Loaded', 'Playing', 'Playing']);
+});
+
+test('a tap and the bar that follows re-render only the pads they changed', async () => {
+  await showPlayingGrid();
+  const before = propsOfPads();
+  await tapKey('pad-1-0');
+  await passMs(BAR_MS);
+  const rendered = propsOfPads().filter((props) => !before.includes(props));
+  expect(rendered.map(({ testID }) => testID)).toEqual(['pad-0-0', 'pad-1-0']);
+});
+
+test.each([
+  ['stop-1', ['Playing', 'Queued to stop', 'Loaded']],
+  ['stop-all', ['Queued to stop', 'Queued to stop', 'Loaded']],
+])('the %s button stops its clips on the bar', async (key, states) => {
+  await showPlayingGrid();
+  await tapKey(key);
+  expect(statesOfClips()).toEqual(states);
+});
+
+test('a double-tap opens the editor and leaves the sound as it was', async () => {
+  const { drums } = await showPlayingGrid();
+  await doubleTapKey('pad-0-0');
+  expect(screen).toHavePathnameWithParams(`/clip?id=${drums.id}`);
+  expect(stateOf('pad-0-0')).toBe('Playing');
+});
+
+test('a hold opens the Generate sheet and leaves the sound as it was', async () => {
+  await showPlayingGrid();
+  await holdKey('pad-0-1');
+  expect(screen).toHavePathnameWithParams('/generate?row=0&col=1');
+  expect(stateOf('pad-0-1')).toBe('Playing');
+});
+
+test('a screen reader opens the editor without a double-tap', async () => {
+  const { drums } = await showGrid();
+  fireEvent(screen.getByTestId('pad-0-0'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'edit' },
+  });
+  await passMs(0);
+  expect(screen).toHavePathnameWithParams(`/clip?id=${drums.id}`);
+});
+
+test('a pad tells its clip, its length and both of its badges', async () => {
+  const { session } = await showGrid();
+  act(() => session.project.edit(changeProject({ keyRoot: 'C' })));
+  await passMs(0);
+  expect(keyLabel('pad-0-1')).toBe(
+    'Bass row 1, Loaded, Bass tone, 4 bars, preview, key or tempo mismatch',
+  );
+});

@@ -1,0 +1,63 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { PALETTES } from '@/src/theme/palettes';
+import { openTestSession } from '@/test/openTestSession';
+import { passMs, press, renderApp } from '@/test/renderApp';
+import { startTestCore } from '@/test/startTestCore';
+
+async function showNotice(notice) {
+  const app = await startTestCore();
+  await renderApp(app);
+  act(() => app.core.notices.show({ message: 'Something happened.', ...notice }));
+  await passMs(0);
+}
+
+const isNoticeShowing = () => screen.queryByText('Something happened.') !== null;
+
+afterEach(() => jest.restoreAllMocks());
+
+test('the appearance setting overrides the system', async () => {
+  await renderApp(await startTestCore({ preferences: { appearance: 'dark' } }));
+  expect(screen.getByText('Projects')).toHaveStyle({ color: PALETTES.dark.text });
+});
+
+test('news goes by itself', async () => {
+  await showNotice({ tone: 'info' });
+  expect(isNoticeShowing()).toBe(true);
+  await passMs(5000);
+  expect(isNoticeShowing()).toBe(false);
+});
+
+test('a problem stays until it is dismissed', async () => {
+  await showNotice({ tone: 'problem' });
+  await passMs(60_000);
+  await press('Dismiss');
+  expect(isNoticeShowing()).toBe(false);
+});
+
+test("a notice's button can still be pressed after nine seconds", async () => {
+  const run = jest.fn();
+  await showNotice({ tone: 'info', action: { label: 'Undo', run } });
+  await passMs(9000);
+  await press('Undo');
+  expect(run).toHaveBeenCalledTimes(1);
+});
+
+test('a link that leads nowhere offers the way back', async () => {
+  await renderApp(await startTestCore(), '/no/such/screen');
+  await press('Back to projects');
+  expect(screen.getByText('No projects yet')).toBeOnTheScreen();
+});
+
+test('a screen that throws offers the way back', async () => {
+  const app = await openTestSession();
+  await app.fill(0, 0);
+  jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  jest.spyOn(app.session.takes.details, 'getState').mockImplementation(() => {
+    throw new Error('Broken');
+  });
+  await renderApp(app, `/project/${app.projectId}`);
+  expect(screen.getByText('This screen stopped working')).toBeOnTheScreen();
+  await press('Back to projects');
+  expect(screen.getByText('1 project')).toBeOnTheScreen();
+});
