@@ -7,6 +7,7 @@ import { GRID_ROWS } from '@/src/project/limits';
 
 import { ClipPad } from './ClipPad';
 import { ColumnHeader } from './ColumnHeader';
+import { ControllerRows } from './ControllerRows';
 import { FirstTapHint } from './FirstTapHint';
 import { gridLayoutFor } from './gridLayout';
 import { SceneButton } from './SceneButton';
@@ -37,6 +38,7 @@ export function GridScreen(): ReactNode {
             <SceneButton row={row} layout={layout} />
           </View>
         ))}
+        <ControllerRows layout={layout} />
         <FirstTapHint />
       </View>
       <View style={[styles.line, { gap, height: stopsHeight }]}>

@@ -1,0 +1,49 @@
+import type { Page } from '@playwright/test';
+
+import { button, pad, skipSetup } from '@/e2e/helpers/app';
+
+import type { WalkThrough } from './scene';
+
+const LONGEST_NAME = 'A slow Sunday morning sketch with the window open, take five';
+
+async function submitAs(page: Page, name: string): Promise<void> {
+  await page.getByRole('textbox', { name: 'Name' }).fill(name);
+  await button(page, 'Create').click();
+  await pad(page, 0, 0).waitFor();
+}
+
+export const walkThrough: WalkThrough = async (page, capture) => {
+  await skipSetup(page);
+  await capture('projects-empty');
+
+  await button(page, 'Create project').click();
+  await page.getByRole('radio', { name: 'Drum & bass' }).click();
+  await capture('new-project');
+  await page.getByRole('textbox', { name: 'Name' }).fill('');
+  await page.getByRole('textbox', { name: 'BPM' }).fill('300');
+  await button(page, 'Create').click();
+  await capture('new-project-refused');
+
+  await button(page, 'Use 174').click();
+  await submitAs(page, 'Night Drive');
+  await page.goto('/new-project');
+  await submitAs(page, LONGEST_NAME);
+  await capture('grid-empty');
+  await button(page, 'More').click();
+  await capture('project-menu');
+  await button(page, 'Delete').click();
+  await capture('project-delete');
+
+  await page.goto('/');
+  await button(page, 'Actions for Night Drive').waitFor();
+  await capture('projects');
+  await button(page, 'Actions for Night Drive').click();
+  await button(page, 'Duplicate').click();
+  await button(page, 'Actions for Night Drive').click();
+  await button(page, 'Rename').click();
+  await capture('project-rename');
+
+  await page.goto('/project/missing');
+  await button(page, 'Try again').waitFor();
+  await capture('project-unopened');
+};
