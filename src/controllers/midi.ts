@@ -7,7 +7,7 @@ import { createStreamParser, type StreamParser } from './streamParser';
 export interface MidiListener {
   onConnect(device: MidiDevice): void;
   onDisconnect(device: MidiDevice): void;
-  onMessage(device: MidiDevice, portIndex: number, message: MidiMessage): void;
+  onMessage(device: MidiDevice, message: MidiMessage): void;
   /** The platform would not list its devices. */
   onUnavailable(error: unknown): void;
 }
@@ -55,7 +55,7 @@ export function listenToMidi(driver: MidiDriver, listener: MidiListener): void {
     const sender = attached.get(deviceId);
     if (!sender) return;
     for (const message of sender.parsers.get(portIndex)?.(chunk) ?? []) {
-      listener.onMessage(sender.device, portIndex, message);
+      listener.onMessage(sender.device, message);
     }
   });
   driver.onDevicesChanged(rescan);

@@ -1,0 +1,1 @@
+export { ControllersScreen as default } from '@/src/components/controllers/ControllersScreen';
