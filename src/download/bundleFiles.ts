@@ -1,21 +1,17 @@
+import type { BundleRelease } from '@/src/model/releasedBundle';
 import type { FileStore } from '@/src/storage/fileStore';
 import { readJsonFile, writeJsonFile } from '@/src/storage/jsonFile';
 import { createTurnTaker } from '@/src/work/createTurnTaker';
 
 import type { BundleNetwork } from './bundleNetwork';
-import {
-  absentBundle,
-  modelBundleSchema,
-  type BundleRelease,
-  type ModelBundle,
-} from './modelBundle';
+import { absentBundle, modelBundleSchema, type ModelBundle } from './modelBundle';
 
 export const MODEL_FOLDER = 'model';
 const RECORD_PATH = `${MODEL_FOLDER}/bundle.json`;
 
 /** The bundle on disk. It takes its final name only once its checksum is known to be right. */
 export interface BundleFiles {
-  readyUri: string;
+  readyPath: string;
   load(): Promise<ModelBundle>;
   saveRecord(bundle: ModelBundle): Promise<void>;
   partialBytes(): Promise<number>;
@@ -78,7 +74,7 @@ export function createBundleFiles(
   }
 
   return {
-    readyUri: files.uri(readyPath),
+    readyPath,
     load,
     verify,
     partialBytes,

@@ -59,7 +59,7 @@ describe('with healthy hosts', () => {
 
     await rig.restartApp();
 
-    expect(rig.downloader.readyUri.getState()).toMatch(/\.onnx$/);
+    expect(rig.downloader.readyPath.getState()).toMatch(/\.onnx$/);
   });
 
   test('deleting the model leaves no file', async () => {
@@ -67,7 +67,7 @@ describe('with healthy hosts', () => {
 
     await rig.downloader.deleteModel();
 
-    expect([rig.documents.paths(), rig.downloader.readyUri.getState()]).toEqual([[], null]);
+    expect([rig.documents.paths(), rig.downloader.readyPath.getState()]).toEqual([[], null]);
   });
 });
 

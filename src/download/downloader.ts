@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import type { BundleRelease } from '@/src/model/releasedBundle';
 import { explain, ExplainedError } from '@/src/notices/explain';
 import type { FileStore } from '@/src/storage/fileStore';
 import { createTurnTaker } from '@/src/work/createTurnTaker';
@@ -11,12 +12,7 @@ import { attemptTransfer } from './attempt';
 import { createBundleFiles } from './bundleFiles';
 import type { BundleNetwork, BundleUrls } from './bundleNetwork';
 import { freeSpaceRefusal } from './freeSpace';
-import {
-  absentBundle,
-  type BundleRelease,
-  type BundleSource,
-  type ModelBundle,
-} from './modelBundle';
+import { absentBundle, type BundleSource, type ModelBundle } from './modelBundle';
 
 const FAILURES_PER_SOURCE = 3;
 
@@ -30,7 +26,7 @@ export interface Downloader {
   /** Subscribe to it for progress. */
   store: ReadonlyStore<DownloadState>;
   /** Where the verified model file is, while there is one. */
-  readyUri: ReadonlyStore<string | null>;
+  readyPath: ReadonlyStore<string | null>;
   /** Finds what an earlier launch left, and goes on with a download that was under way. */
   load(): Promise<void>;
   /** Starts, resumes or retries, from the bytes already there. Resolves when the download stops. */
@@ -57,9 +53,9 @@ export function createDownloader({
     bundle: absentBundle(release),
     problem: null,
   }));
-  const readyUri = createStore<string | null>(() => null);
+  const readyPath = createStore<string | null>(() => null);
   store.subscribe(({ bundle }) =>
-    readyUri.setState(bundle.status === 'ready' ? files.readyUri : null),
+    readyPath.setState(bundle.status === 'ready' ? files.readyPath : null),
   );
 
   const takeTurn = createTurnTaker();
@@ -148,7 +144,7 @@ export function createDownloader({
 
   return {
     store,
-    readyUri,
+    readyPath,
     start,
     pause,
     async load() {

@@ -1,12 +1,6 @@
 import { z } from 'zod';
 
-/** The model file that this build of the app expects. The app carries these, not the host. */
-export interface BundleRelease {
-  version: string;
-  sizeBytes: number;
-  /** SHA-256, in lower-case hexadecimal. */
-  checksum: string;
-}
+import type { BundleRelease } from '@/src/model/releasedBundle';
 
 export const modelBundleSchema = z.object({
   version: z.string(),

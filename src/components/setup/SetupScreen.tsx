@@ -1,0 +1,103 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { useCore } from '@/src/hooks/useCore';
+import { useStorageUsed } from '@/src/hooks/useStorageUsed';
+import { GUTTER } from '@/src/theme/sizes';
+import { themedStyles } from '@/src/theme/themedStyles';
+
+import { Button } from '../Button';
+import { formatBytes } from '../format';
+import { GroupedList } from '../GroupedList';
+import { ListRow } from '../ListRow';
+import { Text } from '../Text';
+
+import { Bloom } from './Bloom';
+import { DownloadStatusRow } from './DownloadStatusRow';
+import { useDownload, type DownloadStage } from './useDownload';
+import { useDownloadAction } from './useDownloadAction';
+
+const COLUMN_WIDTH = 460;
+const ON_ITS_WAY: DownloadStage[] = ['downloading', 'waiting', 'verifying', 'ready'];
+
+function footnoteFor(stage: DownloadStage): string {
+  if (stage === 'ready') return 'The model writes your clips from now on, with no connection.';
+  if (stage === 'unavailable')
+    return 'This build has no address to download the model from. The built-in preview engine makes your clips.';
+  if (ON_ITS_WAY.includes(stage)) return 'No need to wait. The download goes on while you play.';
+  return 'Without it, the built-in preview engine makes your clips. You can download it later in Settings.';
+}
+
+/** The first launch: offers the model, and never makes anyone wait for it. */
+export function SetupScreen(): ReactNode {
+  const styles = useStyles();
+  const router = useRouter();
+  const { settings } = useCore();
+  const { bundle, stage } = useDownload();
+  const action = useDownloadAction();
+  const storage = useStorageUsed();
+  const isOnItsWay = ON_ITS_WAY.includes(stage);
+
+  function leave(): void {
+    void settings.change({ hasSeenModelSetup: true });
+    router.replace('/');
+  }
+
+  return (
+    <SafeAreaView style={styles.page}>
+      <View style={styles.column}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          style={styles.scroller}
+          contentContainerStyle={styles.content}
+        >
+          <View style={styles.welcome}>
+            <Bloom />
+            <Text accessibilityRole="header" variant="sidebarTitle" style={styles.centred}>
+              Welcome to Padbloom
+            </Text>
+            <Text tone="secondary" style={styles.centred}>
+              Tap a pad and a loop is made on this device, in key and in time. Your music never
+              leaves it.
+            </Text>
+          </View>
+          <GroupedList heading="Note model" footnote={footnoteFor(stage)}>
+            <DownloadStatusRow />
+            <ListRow icon="download" title="Size" value={formatBytes(bundle.sizeBytes)} />
+            <ListRow
+              icon="storage"
+              title="Free space"
+              value={storage ? formatBytes(storage.freeBytes) : '…'}
+            />
+          </GroupedList>
+        </ScrollView>
+        <View style={styles.buttons}>
+          {action && (
+            <Button
+              kind={isOnItsWay ? 'secondary' : 'primary'}
+              label={action.label}
+              onPress={action.run}
+            />
+          )}
+          <Button
+            kind={isOnItsWay || !action ? 'primary' : 'plain'}
+            label={isOnItsWay ? 'Continue' : 'Skip'}
+            onPress={leave}
+          />
+        </View>
+      </View>
+    </SafeAreaView>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  page: { flex: 1, alignItems: 'center', backgroundColor: palette.canvas },
+  column: { flex: 1, justifyContent: 'center', width: '100%', maxWidth: COLUMN_WIDTH },
+  scroller: { flexGrow: 0 },
+  content: { gap: 24, padding: GUTTER },
+  welcome: { alignItems: 'center', gap: 12 },
+  centred: { textAlign: 'center' },
+  buttons: { gap: 8, paddingHorizontal: GUTTER, paddingVertical: 8 },
+}));
