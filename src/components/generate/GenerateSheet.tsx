@@ -8,6 +8,7 @@ import { Button } from '@/src/components/Button';
 import { ButtonRow } from '@/src/components/ButtonRow';
 import { formatBpm, joinDetails } from '@/src/components/format';
 import { Sheet } from '@/src/components/Sheet';
+import { readPrompt } from '@/src/composer/prompt/readPrompt';
 import { useGoBack } from '@/src/hooks/useGoBack';
 import { useHaptics } from '@/src/hooks/useHaptics';
 import { useProject, useSession } from '@/src/hooks/useSession';
@@ -47,6 +48,7 @@ export function GenerateSheet({ pad }: { pad: Pad }): ReactNode {
     resolver: zodResolver(generateForm),
     defaultValues,
   });
+  const category = CATEGORIES[pad.col];
   const hasTypedPrompt = formState.dirtyFields.prompt === true;
   const { chosen } = variations;
 
@@ -57,7 +59,8 @@ export function GenerateSheet({ pad }: { pad: Pad }): ReactNode {
   function generate(): Promise<void> {
     return handleSubmit((choices) => {
       Keyboard.dismiss();
-      variations.generate(choices);
+      const promptStyle = readPrompt(choices.prompt, category).controls.style;
+      variations.generate({ ...choices, style: promptStyle ?? choices.style });
       showResults();
     })();
   }
@@ -96,7 +99,7 @@ export function GenerateSheet({ pad }: { pad: Pad }): ReactNode {
 
   return (
     <Sheet
-      title={`Generate ${CATEGORIES[pad.col]}`}
+      title={`Generate ${category}`}
       subtitle={subtitle}
       footer={footer}
       hasUnsavedInput={hasTypedPrompt}
