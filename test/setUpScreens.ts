@@ -1,3 +1,8 @@
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+
+// The router's test renderer turns fake timers on, so what a test starts before that needs them too.
+beforeEach(() => {
+  jest.useFakeTimers();
+});

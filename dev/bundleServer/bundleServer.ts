@@ -8,7 +8,7 @@ import type { BundleSource } from '@/src/download/modelBundle';
 
 import type { HostBehaviour } from './hostBehaviour';
 
-export const LOOPBACK = '127.0.0.1';
+const LOOPBACK = '127.0.0.1';
 const PIECE_BYTES = 65_536;
 const OK = 200;
 const PARTIAL_CONTENT = 206;
@@ -29,10 +29,6 @@ export interface BundleServer {
   behaviour: Record<BundleSource, HostBehaviour>;
   requests: { source: BundleSource; method?: string; range?: string }[];
   close(): void;
-}
-
-export function bundleUrlsAt(host: string, port: number): BundleUrls {
-  return { primary: `http://${host}:${port}/primary`, mirror: `http://${host}:${port}/mirror` };
 }
 
 async function sendBody(
@@ -83,12 +79,8 @@ function answer(
   }
 }
 
-/** Port 0 takes any free port. */
-export async function startBundleServer(
-  file: Uint8Array,
-  port = 0,
-  host = LOOPBACK,
-): Promise<BundleServer> {
+/** Listens on any free port. */
+export async function startBundleServer(file: Uint8Array, host = LOOPBACK): Promise<BundleServer> {
   const behaviour: BundleServer['behaviour'] = { primary: {}, mirror: {} };
   const requests: BundleServer['requests'] = [];
 
@@ -100,10 +92,11 @@ export async function startBundleServer(
     requests.push({ source, method: request.method, range: request.headers.range });
     answer(request, response, file, behaviour[source]);
   });
-  await once(server.listen(port, host), 'listening');
+  await once(server.listen(0, host), 'listening');
+  const origin = `http://${host}:${(server.address() as AddressInfo).port}`;
 
   return {
-    urls: bundleUrlsAt(host, (server.address() as AddressInfo).port),
+    urls: { primary: `${origin}/primary`, mirror: `${origin}/mirror` },
     behaviour,
     requests,
     close: () => server.close().closeAllConnections(),

@@ -1,6 +1,10 @@
+import type { Controllers } from '@/src/controllers/controllers';
+import type { Downloader } from '@/src/download/downloader';
+import type { EngineStatus } from '@/src/generation/engineChooser';
 import type { Notices } from '@/src/notices/notices';
 import type { Workspace } from '@/src/session/workspace';
 import type { Settings } from '@/src/storage/settings';
+import type { ReadonlyStore } from '@/src/work/stores';
 
 import type { Services } from './services';
 
@@ -10,4 +14,8 @@ export interface Core {
   notices: Notices;
   settings: Settings;
   workspace: Workspace;
+  downloader: Downloader;
+  controllers: Controllers;
+  engineStatus: ReadonlyStore<EngineStatus>;
+  grantedBufferFrames: ReadonlyStore<number | null>;
 }

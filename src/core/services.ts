@@ -1,7 +1,13 @@
 import type { AudioEngine } from '@/src/audio/audioEngine';
+import type { MidiDriver } from '@/src/controllers/midiDriver';
+import type { BundleNetwork } from '@/src/download/bundleNetwork';
+import type { ShareSheet } from '@/src/export/shareSheet';
+import type { Inference } from '@/src/model/inference';
 import type { FileStore } from '@/src/storage/fileStore';
 import type { ReadonlyStore } from '@/src/work/stores';
 import type { YieldToScreen } from '@/src/work/work';
+
+import type { BufferSizeControl } from './bufferSize';
 
 /** `selection` for switching, `light` for pads and snapping, `medium` for a hold or Record. */
 export type HapticKind = 'selection' | 'light' | 'medium' | 'success';
@@ -13,6 +19,12 @@ export interface Services {
   /** Exports, which the system may clear. */
   cache: FileStore;
   audio: AudioEngine;
+  /** Null where the system sets the buffer size itself. */
+  bufferSize: BufferSizeControl | null;
+  inference: Inference;
+  bundleNetwork: BundleNetwork;
+  midi: MidiDriver;
+  share: ShareSheet;
   isInForeground: ReadonlyStore<boolean>;
   isBatteryLow: ReadonlyStore<boolean>;
   yieldToScreen: YieldToScreen;

@@ -68,6 +68,8 @@ export function createWorkspace(
   async function open(id: string): Promise<Session> {
     if (current?.id === id) return current.session;
     const opened = await library.open(id);
+    // Stopping ends a recording, which has to be in the project before its last save.
+    current?.session.playback.stop();
     await saveCurrent();
     await endCurrent();
     current = { id, ...opened, ...startSession(opened) };

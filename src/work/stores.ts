@@ -7,3 +7,11 @@ export type ReadonlyStore<State> = Pick<
 >;
 
 export type Unsubscribe = () => void;
+
+export function subscribeToAll(
+  stores: readonly ReadonlyStore<unknown>[],
+  listener: () => void,
+): Unsubscribe {
+  const subscriptions = stores.map((store) => store.subscribe(listener));
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+}

@@ -1,0 +1,35 @@
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import { createStore } from 'zustand/vanilla';
+
+import { createApp } from '@/src/createApp';
+import { watchForeground } from '@/src/device/foreground';
+
+import { createBrowserAudio } from './standIns/audio';
+import { createBrowserBundleNetwork } from './standIns/bundleNetwork';
+import { createBrowserFileStore } from './standIns/fileStore';
+import { createBrowserInference } from './standIns/inference';
+import { createBrowserMidiDriver } from './standIns/midiDriver';
+import { createBrowserShare } from './standIns/share';
+import { yieldToScreen } from './standIns/yieldToScreen';
+
+const cache = createBrowserFileStore('padbloom-cache');
+
+registerRootComponent(
+  createApp({
+    documents: createBrowserFileStore('padbloom-documents'),
+    cache,
+    audio: createBrowserAudio(),
+    bufferSize: null,
+    inference: createBrowserInference(),
+    bundleNetwork: createBrowserBundleNetwork(),
+    midi: createBrowserMidiDriver(),
+    share: createBrowserShare(cache),
+    isInForeground: watchForeground(),
+    yieldToScreen,
+    // A desk has mains power, nothing to buzz, and a screen that stays on.
+    isBatteryLow: createStore(() => false),
+    haptics: () => undefined,
+    keepAwake: () => undefined,
+  }),
+);

@@ -1,0 +1,7 @@
+import type { Page } from '@playwright/test';
+
+/** Saves what is on screen under this name. */
+export type Capture = (name: string) => Promise<void>;
+
+/** Each `*.scenes.ts` file in this folder exports one as `walkThrough`. It gets a fresh install. */
+export type WalkThrough = (page: Page, capture: Capture) => Promise<void>;
