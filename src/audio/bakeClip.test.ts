@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { METERS } from '@/src/music/meter';
 import { barsToFrames } from '@/src/music/time';

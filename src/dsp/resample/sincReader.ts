@@ -71,6 +71,13 @@ function convolveFrame(
   output.right[outputFrame] = rightSum;
 }
 
+/** Stems rest for bars at a time. Where there is sound, this stops at the first sample. */
+function isSilent({ left, right }: StereoAudio, firstFrame: number, lastFrame: number): boolean {
+  return [left, right].every((channel) =>
+    channel.subarray(firstFrame, lastFrame + 1).every((sample) => sample === 0),
+  );
+}
+
 /** `speed` is input frames per output frame. Above 1 the filter narrows, so that nothing aliases. */
 export function createSincReader(speed: number): SincReader {
   const narrowing = Math.max(1, speed);
@@ -82,6 +89,10 @@ export function createSincReader(speed: number): SincReader {
   function* read(input: StereoAudio, firstPosition: number, frames: number): Work<StereoAudio> {
     const output = createSilence(frames);
     yield* inFrameBlocks(frames, Math.ceil(TAPS_PER_BLOCK / (2 * reachFrames)), (start, end) => {
+      const firstRead = Math.floor(firstPosition + start * speed) - reachFrames;
+      const lastRead = Math.floor(firstPosition + end * speed) + reachFrames;
+      if (isSilent(input, firstRead, lastRead)) return;
+
       for (let frame = start; frame < end; frame += 1) {
         const position = firstPosition + frame * speed;
         const whole = position | 0;

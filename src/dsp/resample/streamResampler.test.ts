@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { runToEnd } from '@/src/work/work';
 import { hitLoop, toneLoop } from '@/test/loops';

@@ -1,5 +1,6 @@
 import { clamp } from '@/src/music/numbers';
 
+import type { Anchor } from './anchors';
 import { FRAMES_PER_MS, LONGEST_CYCLE_FRAMES } from './frames';
 
 /** The part of the source between two anchors in which splices may be made, and their sizes. */
@@ -29,6 +30,11 @@ const FADE_SHARE_OF_RUN = 0.3;
 /** A repeat and its fade must both fit inside the segment. */
 const FADE_SHARE_OF_SEGMENT = 1 / 3;
 
+function attackLength({ spreadFrames }: Anchor, roomFrames: number): number {
+  const lastNoteFrames = Math.min(ATTACK_FRAMES, roomFrames * ATTACK_SHARE);
+  return Math.floor(Math.min(spreadFrames, roomFrames * ATTACK_SHARE) + lastNoteFrames);
+}
+
 function longestJump(frames: number, skipFrames: number): number {
   const wanted = Math.min(frames / JUMPS_PER_SEGMENT, Math.abs(skipFrames) / 2);
   const usual = clamp(wanted, LONGEST_CYCLE_FRAMES, LONGEST_JUMP_FRAMES);
@@ -37,9 +43,9 @@ function longestJump(frames: number, skipFrames: number): number {
 }
 
 /** The segment after an anchor, where `sourceFrames` up to the next must last `outputFrames`. */
-export function segmentAfter(anchor: number, sourceFrames: number, outputFrames: number): Segment {
+export function segmentAfter(anchor: Anchor, sourceFrames: number, outputFrames: number): Segment {
   const shorterFrames = Math.min(sourceFrames, outputFrames);
-  const attackFrames = Math.floor(Math.min(ATTACK_FRAMES, shorterFrames * ATTACK_SHARE));
+  const attackFrames = attackLength(anchor, shorterFrames);
   const runUpFrames = Math.floor(Math.min(RUN_UP_FRAMES, shorterFrames * RUN_UP_SHARE));
   const frames = sourceFrames - attackFrames - runUpFrames;
   const skipFrames = sourceFrames - outputFrames;
@@ -48,6 +54,6 @@ export function segmentAfter(anchor: number, sourceFrames: number, outputFrames:
   const fadeFrames = Math.floor(
     Math.min(LONGEST_FADE_FRAMES, runFrames * FADE_SHARE_OF_RUN, frames * FADE_SHARE_OF_SEGMENT),
   );
-  const startFrame = anchor + attackFrames;
+  const startFrame = anchor.frame + attackFrames;
   return { startFrame, endFrame: startFrame + frames, skipFrames, longestJumpFrames, fadeFrames };
 }

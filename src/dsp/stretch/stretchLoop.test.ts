@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { runToEnd } from '@/src/work/work';
 import { buildLoop, hitLoop, sineAt, toneLoop } from '@/test/loops';
@@ -90,6 +90,13 @@ describe.each(SPEEDS)('at %f times the speed', (speed) => {
     }
   });
 
+  it('tied notes on a 41 Hz bass keep their pitch within 5 cents', () => {
+    const noteFrames = [0, 2, 4, 6, 8, 10, 12, 14].map((step) => step * STEP_FRAMES);
+    const stretched = stretch(toneLoop(BAR_FRAMES, 41), speed, { noteFrames, isPitched: true });
+
+    expect(Math.abs(centsBetween(pitchHz(stretched), 41))).toBeLessThan(5);
+  });
+
   it('a bass held under other hits has no holes', () => {
     const noteFrames = Array.from({ length: 16 }, (_, step) => step * STEP_FRAMES);
     const stretched = stretch(toneLoop(BAR_FRAMES, 52.5), speed, { noteFrames });
@@ -102,6 +109,14 @@ describe.each(SPEEDS)('at %f times the speed', (speed) => {
     const stretched = stretch(toneLoop(BAR_FRAMES, 52.5), speed, { noteFrames });
 
     expect(bandShare(stretched, 500, Infinity)).toBeLessThan(1e-5);
+  });
+
+  it('a swell keeps its crest', () => {
+    const swell = buildLoop(BAR_FRAMES, (frame) =>
+      frame < 90_000 ? sineAt(frame, 440) * Math.exp((frame - 90_000) / 4800) : 0,
+    );
+
+    expect(peak(stretch(swell, speed))).toBeGreaterThan(0.7);
   });
 
   it('a short note does not sound again after it has ended', () => {

@@ -45,23 +45,24 @@ export function* stretchLoop(loop: StereoAudio, frames: number, rhythm: Rhythm):
   const loopFrames = loop.left.length;
   if (frames === loopFrames) return loop;
   const outline = yield* measureOutline(loop);
-  const anchors = chooseAnchors(rhythm, yield* findAttacks(loop, outline), loopFrames, frames);
-  yield;
+  const attacks = yield* findAttacks(loop, outline);
+  const anchors = yield* chooseAnchors(loop, rhythm, attacks, frames);
 
   // One pass runs from the first anchor round to the same again, so the seam is no special place.
-  const [firstAnchor] = anchors;
-  const passEndFrame = firstAnchor + loopFrames;
+  const passStartFrame = anchors[0].frame;
+  const passEndFrame = passStartFrame + loopFrames;
   const source = loopSlice(loop, 0, passEndFrame);
   const pass = createSilence(frames);
-  const dubber = createDubber(source, firstAnchor, pass);
+  const dubber = createDubber(source, passStartFrame, pass);
   const stretched = (sourceFrames: number): number =>
     Math.round((sourceFrames * frames) / loopFrames);
 
   for (const [index, anchor] of anchors.entries()) {
-    const next = anchors[index + 1] ?? passEndFrame;
-    const outputFrames = stretched(next - firstAnchor) - stretched(anchor - firstAnchor);
-    const segment = segmentAfter(anchor, next - anchor, outputFrames);
-    for (const splice of planSplices(source, outline, segment)) {
+    const nextFrame = anchors[index + 1]?.frame ?? passEndFrame;
+    const outputFrames =
+      stretched(nextFrame - passStartFrame) - stretched(anchor.frame - passStartFrame);
+    const segment = segmentAfter(anchor, nextFrame - anchor.frame, outputFrames);
+    for (const splice of planSplices({ audio: source, outline }, segment)) {
       yield;
       dubber.splice(splice);
     }
@@ -69,6 +70,6 @@ export function* stretchLoop(loop: StereoAudio, frames: number, rhythm: Rhythm):
   dubber.playUntil(passEndFrame);
   yield;
 
-  const leadInFrames = stretched(firstAnchor);
+  const leadInFrames = stretched(passStartFrame);
   return leadInFrames === 0 ? pass : loopSlice(pass, -leadInFrames, frames - leadInFrames);
 }
