@@ -1,0 +1,34 @@
+import type { Page } from '@playwright/test';
+
+import { button, createProject, fillPads, pad, skipSetup } from '@/e2e/helpers/app';
+import { drag, pointOn } from '@/e2e/helpers/timeline';
+
+import type { Capture } from './scene';
+
+/** Long enough for the playhead to be well into the clip. */
+const LISTEN_MS = 2500;
+
+export async function walkThrough(page: Page, capture: Capture): Promise<void> {
+  await skipSetup(page);
+  await createProject(page);
+  await fillPads(page, 0, [0, 1, 3]);
+  await fillPads(page, 1, [0, 7]);
+
+  await pad(page, 0, 3).dblclick();
+  await button(page, 'Play clip').click();
+  await page.waitForTimeout(LISTEN_MS);
+  await capture('clip-editor');
+
+  for (const name of [/^1\.5×/, 'Tape', 'Reverse']) await page.getByRole('radio', { name }).click();
+  const pitch = page.getByRole('slider', { name: 'Pitch' });
+  await pitch.scrollIntoViewIfNeeded();
+  await drag(page, await pointOn(pitch), await pointOn(pitch, 0.3));
+  await capture('clip-editor-edited');
+
+  await button(page, 'Delete').click();
+  await capture('clip-delete');
+  await button(page, 'Cancel').click();
+
+  await button(page, 'Duplicate').click();
+  await capture('clip-duplicate');
+}
