@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { changeProject, removeClip } from '@/src/project/edits';
 import { isLoaded } from '@/src/project/queries';

@@ -1,0 +1,49 @@
+import type { Page } from '@playwright/test';
+
+import { button, createProject, fillPads, hold, pad, skipSetup } from '@/e2e/helpers/app';
+
+import type { Capture } from './scene';
+
+/** Long enough for the playhead to be well into the clip. */
+const LISTEN_MS = 2000;
+
+async function generateBass(page: Page, capture: Capture): Promise<void> {
+  await hold(pad(page, 0, 1));
+  await button(page, 'Generate').waitFor();
+  await capture('generate-empty');
+
+  await page.getByRole('textbox', { name: 'Prompt' }).fill('dark rolling acid, not too busy');
+  await button(page, 'Generate').click();
+  await capture('generate-waiting');
+  await button(page, 'Play variation 2').click();
+  await page.waitForTimeout(LISTEN_MS);
+  await capture('generate');
+  await button(page, 'Use on pad').click();
+}
+
+export async function walkThrough(page: Page, capture: Capture): Promise<void> {
+  await skipSetup(page);
+  await createProject(page);
+  await fillPads(page, 0, [0, 7]);
+  await fillPads(page, 1, [0]);
+  await generateBass(page, capture);
+
+  await hold(page.getByTestId('scene-0'));
+  await page.getByRole('radio', { name: 'Techno' }).click();
+  await capture('scene');
+  await button(page, 'Close').click();
+
+  await button(page, /^Key and tempo/).click();
+  await page.getByRole('textbox', { name: 'BPM' }).fill('128');
+  await page.getByRole('radio', { name: 'D', exact: true }).click();
+  await button(page, 'Apply').click();
+  await capture('key-and-tempo');
+  await button(page, 'Done').click();
+
+  await hold(pad(page, 0, 1));
+  await button(page, 'Regenerate').waitFor();
+  await capture('generate-loaded');
+  await button(page, 'Regenerate').click();
+  await button(page, 'Undo').waitFor();
+  await capture('generate-undo');
+}
