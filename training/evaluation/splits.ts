@@ -1,0 +1,48 @@
+import { share } from '@/src/model/statistics';
+import { cutExamples } from '@/training/corpus/excerpts';
+import { isByPeople, readCorpus, type Split } from '@/training/corpus/sources';
+import { withoutRepeats, type Example } from '@/training/example';
+
+import { countPitches, describeLine } from './lines';
+
+const BARS = 4;
+/** A line with this many pitches is unlikely to turn up in another piece by chance. */
+const LEAST_TELLING_PITCHES = 4;
+const MOST_SHARED_LINES = 0.1;
+
+export interface Splits extends Record<Split, Example[]> {
+  /** Every four-bar line of the whole corpus, starting on any bar. */
+  lines: Set<string>;
+  /** Held-out pieces that turned out to be versions of training pieces, and were left out. */
+  leakedPieces: string[];
+}
+
+/** The four-bar parts that people wrote or played, by the split of their piece. */
+export function readSplits(corpus: string): Splits {
+  const splits: Splits = {
+    training: [],
+    validation: [],
+    test: [],
+    lines: new Set(),
+    leakedPieces: [],
+  };
+  const files = readCorpus(corpus);
+  const trainingLines = new Set<string>();
+  for (const file of files) {
+    for (const { frames } of cutExamples(file, [{ bars: BARS, everyBars: 1 }])) {
+      const line = describeLine(frames);
+      splits.lines.add(line);
+      if (file.split === 'training') trainingLines.add(line);
+    }
+  }
+
+  for (const file of files.filter(({ origin }) => isByPeople(origin))) {
+    const examples = withoutRepeats(cutExamples(file, [{ bars: BARS, everyBars: BARS }]));
+    const telling = examples.filter(({ frames }) => countPitches(frames) >= LEAST_TELLING_PITCHES);
+    const shared = share(telling, ({ frames }) => trainingLines.has(describeLine(frames)));
+    if (file.split !== 'training' && shared > MOST_SHARED_LINES)
+      splits.leakedPieces.push(file.name);
+    else splits[file.split].push(...examples);
+  }
+  return splits;
+}
