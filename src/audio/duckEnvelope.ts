@@ -1,7 +1,7 @@
 import { decibelsToGain } from '@/src/dsp/decibels';
 import { inFrameBlocks } from '@/src/dsp/frameBlocks';
 import type { StereoAudio } from '@/src/dsp/stereoAudio';
-import { clamp } from '@/src/music/numbers';
+import { clamp, wrap } from '@/src/music/numbers';
 import { SAMPLE_RATE_HZ } from '@/src/music/time';
 import type { Work } from '@/src/work/work';
 
@@ -14,8 +14,8 @@ const ATTACK_MS = 5;
 const RELEASE_MS = 150;
 /** Half a cycle of the lowest kick, so that the duck does not flutter with the wave. */
 const HOLD_MS = 12;
-/** How late the low band comes out of its filter. The clip is known ahead, so this is taken back. */
-const FILTER_DELAY_MS = 4;
+/** By now a kick has swept down into the low band, and the thump of any other hit has passed. */
+const BODY_DELAY_MS = 10;
 
 const LOW_BAND_HZ = 120;
 const FOURTH_ORDER_BUTTERWORTH_QS = [0.5412, 1.3066];
@@ -63,12 +63,27 @@ function createLowPass(quality: number): (value: number) => number {
   };
 }
 
-function createFollower(fullDuckLevel: number): (lowBand: number) => number {
+/** A hit counts from its very start, but only for as much as its body then has in the low band. */
+function* kickLevels(hits: Float32Array, lowBand: Float32Array): Work<Float32Array> {
+  const levels = new Float32Array(hits.length);
+  yield* inFrameBlocks(hits.length, READINGS_PER_BLOCK, (start, end) => {
+    for (let reading = start; reading < end; reading += 1) {
+      let body = 0;
+      for (let aheadMs = BODY_DELAY_MS; aheadMs < BODY_DELAY_MS + HOLD_MS; aheadMs += 1) {
+        body = Math.max(body, Math.abs(lowBand[(reading + aheadMs) % hits.length]));
+      }
+      levels[reading] = Math.min(body, Math.abs(hits[reading]));
+    }
+  });
+  return levels;
+}
+
+function createFollower(fullDuckLevel: number): (level: number) => number {
   let target = 0;
   let heldMs = 0;
   let envelope = 0;
-  return (lowBand) => {
-    const strength = clamp((2 * Math.abs(lowBand)) / fullDuckLevel - 1, 0, 1);
+  return (level) => {
+    const strength = clamp((2 * level) / fullDuckLevel - 1, 0, 1);
     heldMs = strength >= target ? 0 : heldMs + 1;
     if (heldMs === 0 || heldMs > HOLD_MS) target = strength;
     envelope = clamp(target, envelope - 1 / RELEASE_MS, envelope + 1 / ATTACK_MS);
@@ -83,8 +98,8 @@ function spreadInto(
   end: number,
 ): void {
   for (let reading = start; reading < end; reading += 1) {
-    const from = readings[(reading + FILTER_DELAY_MS - 1) % readings.length];
-    const to = readings[(reading + FILTER_DELAY_MS) % readings.length];
+    const from = readings[wrap(reading - 1, readings.length)];
+    const to = readings[reading];
     if (from === 0 && to === 0) continue;
     const slope = (to - from) / FRAMES_PER_READING;
     const firstFrame = reading * FRAMES_PER_READING;
@@ -107,9 +122,10 @@ export function* duckEnvelope(drums: StereoAudio): Work<Float32Array> {
   for (const quality of FOURTH_ORDER_BUTTERWORTH_QS) {
     lowBand = yield* aroundLoop(lowBand, createLowPass(quality));
   }
-  const strongest = lowBand.reduce((peak, value) => Math.max(peak, Math.abs(value)), 0);
+  const levels = yield* kickLevels(averages, lowBand);
+  const strongest = levels.reduce((peak, level) => Math.max(peak, level), 0);
   const fullDuckLevel = Math.max(QUIETEST_KICK, strongest * FULL_DUCK_SHARE);
-  const readings = yield* aroundLoop(lowBand, createFollower(fullDuckLevel));
+  const readings = yield* aroundLoop(levels, createFollower(fullDuckLevel));
 
   yield* inFrameBlocks(readings.length, READINGS_PER_BLOCK, (start, end) =>
     spreadInto(envelope, readings, start, end),

@@ -9,7 +9,7 @@ import * as launcher from './launcher';
 import { launch, request, stopTransport, type Performance } from './performance';
 import { recordBar } from './recording';
 import { firstSongBar } from './songPlan';
-import { heardBar, launcherOf, STOPPED, type Transport } from './transport';
+import { heardBar, launcherOf, STOPPED, withoutHeldSound, type Transport } from './transport';
 
 export type Intent = (performance: Performance, material: Material, frame: number) => Performance;
 
@@ -87,9 +87,13 @@ export function audition(clipId: string): Intent {
 }
 
 export function auditionVariation(wanted: LoadedClip | null): Intent {
-  return (performance) => {
-    if (!wanted) return { ...performance, variation: null };
-    return { ...performance, auditions: [], variation: { ...performance.variation, wanted } };
+  return (performance, material, frame) => {
+    const { variation } = performance;
+    if (wanted) return { ...performance, auditions: [], variation: { ...variation, wanted } };
+    if (!variation?.heard) return { ...performance, variation: null };
+    // If the variation has been chosen, the take that it replaced must not come back.
+    const transport = withoutHeldSound(performance.transport, variation.heard.clip.col);
+    return carryOn({ ...performance, transport, variation: null }, material, frame);
   };
 }
 

@@ -109,9 +109,14 @@ export function keepClips(launcher: Launcher, isKept: (clipId: string) => boolea
   };
 }
 
+function involvesSong({ songBar, requestedSongBar }: Launcher): boolean {
+  return songBar !== null || requestedSongBar !== null;
+}
+
 /** Undoes a tap in one column, given the launcher as it would now be without that tap. */
 export function restoreColumn(launcher: Launcher, untapped: Launcher, col: number): Launcher {
-  if (untapped.songBar !== null || untapped.requestedSongBar !== null) return untapped;
+  if (involvesSong(untapped)) return untapped;
+  if (involvesSong(launcher)) return launcher;
   return {
     ...launcher,
     clipIds: withColumn(launcher.clipIds, col, untapped.clipIds[col]),

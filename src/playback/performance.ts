@@ -84,7 +84,8 @@ export function launch(
   material: Material,
 ): Performance {
   if (performance.transport.phase !== 'stopped') return request(performance, change, material);
-  const cued = { ...performance, transport: cue(material.document), auditions: [] };
+  const recording = performance.recording && { ...performance.recording, nextBar: 0 };
+  const cued = { ...performance, transport: cue(material.document), auditions: [], recording };
   return request(cued, change, material);
 }
 

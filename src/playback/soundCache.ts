@@ -31,18 +31,23 @@ interface Order {
   timing: Timing;
 }
 
-/** A take's sound in Drums differs from its sound elsewhere, as it carries the duck envelope. */
-function keyOf(clip: LoadedClip, timing: Timing): string {
-  return `${bakeKey(clip, timing)}|${clip.col === DRUMS_COL}`;
-}
-
-function ordersFor(clips: readonly LoadedClip[], timing: Timing): Order[] {
-  return clips.map((clip) => ({ key: keyOf(clip, timing), clip, timing }));
+/** Every tap looks each sounding clip up several times, so a record's order is worked out once. */
+function createOrderBook(): (clip: LoadedClip, timing: Timing) => Order {
+  const orders = new WeakMap<LoadedClip, Order>();
+  return (clip, timing) => {
+    const known = orders.get(clip);
+    if (known?.timing.bpm === timing.bpm) return known;
+    // A take's sound in Drums differs from its sound elsewhere: it carries the duck envelope.
+    const order = { key: `${bakeKey(clip, timing)}|${clip.col === DRUMS_COL}`, clip, timing };
+    orders.set(clip, order);
+    return order;
+  };
 }
 
 export function createSoundCache({ load, onLoaded, onFailed }: SoundCacheOptions): SoundCache {
   /** In the order in which they were last asked for. */
   const sounds = new Map<string, Sound>();
+  const orderFor = createOrderBook();
   let needed: Order[] = [];
   let preloads: Order[] = [];
   let loading: { key: string; controller: AbortController } | null = null;
@@ -53,8 +58,9 @@ export function createSoundCache({ load, onLoaded, onFailed }: SoundCacheOptions
   }
 
   function dropOldest(): void {
-    const spare = [...sounds].filter(([key]) => !needed.some((order) => order.key === key));
-    let spareBytes = spare.reduce((total, [, sound]) => total + sound.bytes, 0);
+    const spare = new Map(sounds);
+    needed.forEach(({ key }) => spare.delete(key));
+    let spareBytes = [...spare.values()].reduce((total, { bytes }) => total + bytes, 0);
     for (const [key, sound] of spare) {
       if (spareBytes <= CACHE_BUDGET_BYTES) return;
       sounds.delete(key);
@@ -80,7 +86,8 @@ export function createSoundCache({ load, onLoaded, onFailed }: SoundCacheOptions
 
   function tidyAndLoad(): void {
     dropOldest();
-    const open = [...needed, ...preloads].filter(({ key }) => !sounds.has(key));
+    const isMissing = ({ key }: Order): boolean => !sounds.has(key);
+    const open = (needed.some(isMissing) ? needed : preloads).filter(isMissing);
     if (loading) {
       if (!open.some(({ key }) => key === loading?.key)) loading.controller.abort();
     } else if (open.length > 0) {
@@ -90,14 +97,14 @@ export function createSoundCache({ load, onLoaded, onFailed }: SoundCacheOptions
   }
 
   return {
-    get: (clip, timing) => sounds.get(keyOf(clip, timing)),
+    get: (clip, timing) => sounds.get(orderFor(clip, timing).key),
     need(clips, timing) {
-      needed = ordersFor(clips, timing);
+      needed = clips.map((clip) => orderFor(clip, timing));
       needed.forEach(({ key }) => keepAsNewest(key));
       tidyAndLoad();
     },
     preload(clips, timing) {
-      const orders = ordersFor(clips, timing);
+      const orders = clips.map((clip) => orderFor(clip, timing));
       orders.forEach(({ key }) => keepAsNewest(key));
       preloads = [...orders.filter(({ key }) => !sounds.has(key)), ...preloads];
       tidyAndLoad();

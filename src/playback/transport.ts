@@ -70,6 +70,13 @@ export function revise(
   return rolling(transport.previous, { ...transport.current, ...plan }, material);
 }
 
+/** Lets a column change to its clip's latest sound without waiting for the bar line. */
+export function withoutHeldSound(transport: Transport, col: number): Transport {
+  if (transport.phase !== 'rolling') return transport;
+  const parts = transport.current.parts.filter(({ clip }) => clip.col !== col);
+  return { ...transport, current: { ...transport.current, parts } };
+}
+
 /** The parts that need a voice now or at the coming bar line. */
 export function dueParts(transport: Transport, material: Material): Part[] {
   if (transport.phase === 'stopped') return [];

@@ -1,0 +1,144 @@
+import { changeClip, removeClip } from '@/src/project/edits';
+import { createOfflineRig } from '@/test/playback/offlineAudio';
+import { between, constant, largestStep, levelsAt, ramp } from '@/test/playback/signals';
+import { twoScenes } from '@/test/playback/twoScenes';
+
+describe('the audition of a fresh clip', () => {
+  it('plays it once from its top, with the transport left stopped', async () => {
+    const { playback, addClip, playUntil, render } = createOfflineRig();
+    const clip = await addClip({ row: 0, col: 2 }, ramp(0.4));
+    playback.audition(clip.id);
+    await playUntil(3);
+
+    expect(levelsAt(await render(), 0.5, 1.5, 2.5)).toEqual([0.1, 0.3, 0]);
+  });
+
+  it('shows its progress on a pad that is still stopped, until it is over', async () => {
+    const { playback, lead1, playUntil } = await twoScenes();
+    playback.audition(lead1.id);
+
+    await playUntil(0.5);
+    expect(playback.clipProgress(lead1.id)).toBe(0.25);
+    expect(playback.store.getState()).toMatchObject({
+      isRunning: false,
+      auditionClipIds: [lead1.id],
+    });
+    await playUntil(2);
+    expect(playback.store.getState().auditionClipIds).toEqual([]);
+  });
+
+  it('joins a running phrase straight away, for one pass', async () => {
+    const { playback, addClip, playUntil, render } = createOfflineRig();
+    await addClip({ row: 0, col: 2 }, constant(0));
+    playback.launchScene(0);
+    await playUntil(2.9);
+    const twoBars = await addClip({ row: 0, col: 3, bars: 2 }, ramp(0.4));
+    playback.audition(twoBars.id);
+    await playUntil(7.1);
+
+    expect(levelsAt(await render(), 3, 6.9, 7)).toEqual([0.3, 0.29, 0]);
+  });
+
+  it('joins another audition of its row in time', async () => {
+    const { playback, addClip, playUntil, render } = createOfflineRig();
+    const first = await addClip({ row: 0, col: 2 }, constant(0.01));
+    const second = await addClip({ row: 0, col: 3 }, ramp(0.4));
+    playback.audition(first.id);
+    await playUntil(0.7);
+    playback.audition(second.id);
+    await playUntil(1.1);
+
+    expect(levelsAt(await render(), 1)).toEqual([0.21]);
+  });
+
+  it('takes over from an audition in another row', async () => {
+    const { playback, lead1, vocal2, playUntil, render } = await twoScenes();
+    playback.audition(lead1.id);
+    await playUntil(0.5);
+    playback.audition(vocal2.id);
+    await playUntil(0.7);
+
+    expect(levelsAt(await render(), 0.4, 0.6)).toEqual([0.01, 0.2]);
+  });
+
+  it.each([
+    ['its own column', 'lead1'],
+    ['another row', 'vocal2'],
+  ])('stays silent while %s is playing', async (_, name) => {
+    const rig = await twoScenes();
+    rig.playback.toggleClip(rig.lead1.id);
+    await rig.playUntil(0.2);
+    rig.playback.audition(rig[name].id);
+    await rig.playUntil(0.5);
+
+    expect(levelsAt(await rig.render(), 0.4)).toEqual([0.01]);
+  });
+
+  it('ends on the bar line at which another row is launched', async () => {
+    const { playback, melody1, playUntil, render } = await twoScenes();
+    playback.play();
+    await playUntil(1);
+    playback.audition(melody1.id);
+    await playUntil(1.5);
+    playback.launchScene(1);
+    await playUntil(2.1);
+
+    expect(levelsAt(await render(), 1.99, 2.01)).toEqual([0.02, 0.3]);
+  });
+
+  it('runs on into the clip’s own launch with no break', async () => {
+    const { playback, lead2, vocal2, playUntil, render } = await twoScenes();
+    playback.toggleClip(lead2.id);
+    await playUntil(1);
+    playback.audition(vocal2.id);
+    await playUntil(1.5);
+    playback.toggleClip(vocal2.id);
+    await playUntil(3.5);
+
+    expect(largestStep(between(await render(), 1.1, 3.5))).toBeLessThan(1e-4);
+  });
+});
+
+describe('the audition of a variation', () => {
+  async function withVariation(loop) {
+    const rig = await twoScenes();
+    const take = await rig.addClip({ row: 7, col: 2, bars: 2 }, loop);
+    rig.project.edit(removeClip(take.id));
+    return { ...rig, variation: { ...take, id: rig.lead1.id, row: 0 } };
+  }
+
+  it('loops with the transport stopped, until it is ended', async () => {
+    const { playback, variation, playUntil, render } = await withVariation(ramp(0.4));
+    playback.auditionVariation(variation);
+    await playUntil(5.5);
+    playback.auditionVariation(null);
+    await playUntil(5.7);
+
+    expect(levelsAt(await render(), 1, 5, 5.6)).toEqual([0.1, 0.1, 0]);
+  });
+
+  it('plays in time in place of its column’s clip, which then comes back', async () => {
+    const { playback, variation, playUntil, render } = await withVariation(ramp(0.4));
+    playback.launchScene(0);
+    await playUntil(2.5);
+    playback.auditionVariation(variation);
+    await playUntil(5.2);
+    playback.auditionVariation(null);
+    await playUntil(5.4);
+
+    expect(levelsAt(await render(), 2.4, 3, 5, 5.3)).toEqual([0.03, 0.32, 0.12, 0.03]);
+  });
+
+  it('plays on with no return to the old take when it is chosen', async () => {
+    const { playback, project, variation, playUntil, render } = await withVariation(constant(0.4));
+    playback.launchScene(0);
+    await playUntil(0.2);
+    playback.auditionVariation(variation);
+    await playUntil(1);
+    project.edit(changeClip(variation.id, variation));
+    playback.auditionVariation(null);
+    await playUntil(2.5);
+
+    expect(largestStep(between(await render(), 0.5, 2.5))).toBeLessThan(1e-4);
+  });
+});
