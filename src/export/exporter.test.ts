@@ -184,10 +184,9 @@ describe('an export that is stopped leaves no file', () => {
     );
   });
 
-  it.each([0, ...APPENDS])('when it is cancelled after %i appends', async (appends) => {
+  it.each([0, 30, 50, 80, 100])('when it is cancelled at %i%%', async (percent) => {
     const { exporter, cache, share, state } = await setUp();
-    let reports = 0;
-    exporter.store.subscribe(() => reports++ === appends && exporter.cancel());
+    exporter.store.subscribe(({ fraction }) => fraction >= percent / 100 && exporter.cancel());
     await exporter.start(STEMS);
     expect([state(), cache.paths(), share.sheets]).toEqual([{ status: 'cancelled' }, [], []]);
   });

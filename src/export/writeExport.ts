@@ -13,6 +13,8 @@ import { writeWav, type Rendering, type WavRecipe } from './writeWav';
 /** Stems are lowered by a round figure, which a mixer can put back, with a little to spare. */
 const LOWERING_STEP_DB = 0.5;
 const STEM_HEADROOM_DB = 0.1;
+/** Each report redraws the sheet, on the thread that is doing the work. */
+const PROGRESS_STEPS = 100;
 
 export interface ExportProgress {
   fraction: number;
@@ -71,6 +73,9 @@ async function writeFiles(
 ): Promise<number> {
   const { document, plan, cache, folder, onProgress } = task;
   let writtenBytes = 0;
+  const fractionWritten = (): number =>
+    Math.floor((PROGRESS_STEPS * writtenBytes) / (plan.files.length * plan.bytesPerFile)) /
+    PROGRESS_STEPS;
   let peak = 1;
   const watchPeak = (samples: Float32Array): void => {
     peak = peakAbove(peak, samples);
@@ -82,8 +87,9 @@ async function writeFiles(
       : { mix: mixOf(document), finishSamples: softClipInPlace };
     await writeWav(rendering, recipe, async (bytes) => {
       await cache.append(`${folder}/${name}`, bytes);
+      const before = fractionWritten();
       writtenBytes += bytes.length;
-      onProgress({ fraction: writtenBytes / (plan.files.length * plan.bytesPerFile), loweredDb });
+      if (fractionWritten() > before) onProgress({ fraction: fractionWritten(), loweredDb });
     });
   }
   return gainToDecibels(peak);

@@ -35,7 +35,6 @@ const styles = StyleSheet.create({
     top: -CARD_HEIGHT / 2,
     borderRadius: RADIUS.panel,
     boxShadow: SHADOW.floating,
-    opacity: 0.94,
     pointerEvents: 'none',
   },
 });

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { Text } from '@/src/components/Text';
@@ -8,7 +9,7 @@ import { themedStyles } from '@/src/theme/themedStyles';
 import { usePalette } from '@/src/theme/usePalette';
 
 import { describeBars } from './describeBars';
-import { LOOP_STRIP_HEIGHT } from './timelineSize';
+import { LOOP_STRIP_HEIGHT, RULER_HEIGHT } from './timelineSize';
 import type { Viewport } from './useViewport';
 
 const MAX_FLAG_WIDTH = 96;
@@ -23,7 +24,9 @@ export function DropGuide({ range, viewport }: { range: BarRange; viewport: View
   }));
   return (
     <>
-      <Animated.View style={[styles.band, span]} />
+      <Animated.View style={[styles.band, span]}>
+        <View style={styles.onRuler} />
+      </Animated.View>
       <Animated.View style={[styles.flag, flagPlace]}>
         <Text variant="tag" color={onAccent} fitted>
           {describeBars(range)}
@@ -41,9 +44,9 @@ const useStyles = themedStyles((palette) => ({
     borderLeftWidth: 1,
     borderRightWidth: 1,
     borderColor: palette.accent,
-    backgroundColor: withOpacity(palette.accent, 0.06),
     pointerEvents: 'none',
   },
+  onRuler: { height: RULER_HEIGHT, backgroundColor: withOpacity(palette.accent, 0.14) },
   flag: {
     position: 'absolute',
     top: LOOP_STRIP_HEIGHT + 4,

@@ -12,7 +12,7 @@ import { useSession } from '@/src/hooks/useSession';
 import { themedStyles } from '@/src/theme/themedStyles';
 
 import { nudged } from './nudges';
-import { HEADER_HEIGHT, LOOP_STRIP_HEIGHT } from './timelineSize';
+import { LOOP_STRIP_HEIGHT, RULER_HEIGHT } from './timelineSize';
 import type { Arranging } from './useArranging';
 import type { Drag } from './useDrag';
 import type { Viewport } from './useViewport';
@@ -37,6 +37,10 @@ export function Playhead({ draggedBar, viewport, drag, arranging }: PlayheadProp
   const bar = useSharedValue(restingBar);
   useEveryFrame(() => bar.set(playback.songPosition()), isMoving);
   useEffect(() => bar.set(playback.songPosition()), [bar, playback, restingBar]);
+  useEffect(() => {
+    const startBar = playback.songPosition();
+    if (isMoving && !viewport.shows(startBar)) viewport.reveal({ startBar, endBar: Infinity });
+  }, [isMoving, playback, viewport]);
 
   // Turns the page when the playhead runs off it, but leaves alone someone who has scrolled away.
   useAnimatedReaction(
@@ -84,7 +88,7 @@ const useStyles = themedStyles((palette) => ({
     position: 'absolute',
     top: LOOP_STRIP_HEIGHT,
     width: '100%',
-    height: HEADER_HEIGHT - LOOP_STRIP_HEIGHT,
+    height: RULER_HEIGHT,
   },
   line: {
     position: 'absolute',

@@ -84,7 +84,7 @@ export function Timeline({
         collapsable={false}
         style={[styles.surface, { marginLeft: viewport.size.labelsWidth }]}
       >
-        <View style={styles.loopStrip}>
+        <View testID="loop-strip" style={styles.loopStrip}>
           {!shownLoop && blocks.length > 0 && (
             <Text aria-hidden variant="small" tone="secondary" fitted>
               Drag here to set a loop

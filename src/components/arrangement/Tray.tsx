@@ -22,7 +22,11 @@ export const Tray = memo(function Tray(links: TrayLinks): ReactNode {
 
   return (
     <View style={[styles.tray, isRoomy && styles.roomyTray]}>
-      <View accessibilityRole="radiogroup" aria-label="Tray" style={styles.kinds}>
+      <View
+        accessibilityRole="radiogroup"
+        aria-label="Tray"
+        style={[styles.kinds, isRoomy && styles.roomyKinds]}
+      >
         {TRAY_KINDS.map((option) => (
           <Pill
             key={option}
@@ -58,6 +62,7 @@ const styles = StyleSheet.create({
   tray: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingLeft: 6, paddingBottom: 8 },
   roomyTray: { gap: GUTTER, paddingLeft: GUTTER, paddingBottom: 10 },
   kinds: { flexDirection: 'row', gap: 4 },
+  roomyKinds: { gap: 8 },
   snugPill: { paddingHorizontal: 8 },
   cards: { height: CARD_HEIGHT, alignItems: 'center', gap: 8, paddingRight: GUTTER },
 });

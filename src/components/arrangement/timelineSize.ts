@@ -2,7 +2,7 @@ import { clamp } from '@/src/music/numbers';
 import { GRID_COLUMNS } from '@/src/project/limits';
 
 export const LOOP_STRIP_HEIGHT = 24;
-const RULER_HEIGHT = 28;
+export const RULER_HEIGHT = 28;
 export const HEADER_HEIGHT = LOOP_STRIP_HEIGHT + RULER_HEIGHT;
 export const BLOCK_INSET = 3;
 export const HANDLE_WIDTH = 11;

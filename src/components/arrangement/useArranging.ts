@@ -5,7 +5,7 @@ import { useCore } from '@/src/hooks/useCore';
 import { useSession } from '@/src/hooks/useSession';
 import { MAX_SONG_BARS } from '@/src/project/limits';
 import type { ArrangementBlock, Clip } from '@/src/project/records';
-import { overlaps, rangeOf, songEndBar } from '@/src/project/song/blocks';
+import { changedBlocks, overlaps, rangeOf, songEndBar } from '@/src/project/song/blocks';
 import { SONG_FULL_MESSAGE } from '@/src/project/song/songEditor';
 import type { Session } from '@/src/session/session';
 
@@ -27,6 +27,8 @@ export interface Arranging {
   append(clips: readonly Clip[], after: 'song' | 'lane'): void;
   duplicate(blockId: string): void;
   remove(blockId: string): void;
+  undo(): void;
+  redo(): void;
 }
 
 function createArranging(
@@ -43,6 +45,16 @@ function createArranging(
     haptics('light');
     viewport.reveal(rangeOf(block));
     viewport.revealLane(block.col);
+  }
+
+  /** An undo that happens out of sight looks like one that did nothing. */
+  function showingChange(step: () => void): void {
+    const before = project.getState().blocks;
+    step();
+    const changed = changedBlocks(before, project.getState().blocks);
+    const inView = { startBar: viewport.barAt(0), endBar: viewport.barAt(viewport.size.width) };
+    if (changed.length === 0 || changed.some((block) => overlaps(block, inView))) return;
+    viewport.reveal(rangeOf(changed[0]));
   }
 
   function dropBlock(blockId: string, drop: Drop): void {
@@ -90,6 +102,8 @@ function createArranging(
     tap,
     drop,
     remove: song.deleteBlock,
+    undo: () => showingChange(song.undo),
+    redo: () => showingChange(song.redo),
     snap({ subject }) {
       haptics('light');
       if (subject.kind === 'block') select(subject.blockId);

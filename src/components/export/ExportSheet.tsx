@@ -85,9 +85,9 @@ export function ExportSheet(): ReactNode {
       )}
       {planToStop === plan && state.status === 'running' && (
         <ConfirmDialog
-          title="Stop exporting?"
+          title="Stop the export?"
           message="No files will be kept."
-          confirmLabel="Stop"
+          confirmLabel="Stop exporting"
           cancelLabel="Keep going"
           destructive
           onConfirm={goBack}

@@ -26,6 +26,18 @@ export function countBlocksUsing(blocks: readonly ArrangementBlock[], clipId: st
   return blocks.filter((block) => block.clipId === clipId).length;
 }
 
+/** The blocks that are new or altered, then the forms that they replaced and those that are gone. */
+export function changedBlocks(
+  before: ArrangementBlock[],
+  after: ArrangementBlock[],
+): ArrangementBlock[] {
+  const [earlier, later] = [new Set(before), new Set(after)];
+  return [
+    ...after.filter((block) => !earlier.has(block)),
+    ...before.filter((block) => !later.has(block)),
+  ];
+}
+
 /** Moves a block's edges while its music stays where it is in the song. */
 export function withRange(block: ArrangementBlock, range: BarRange): ArrangementBlock {
   return {
