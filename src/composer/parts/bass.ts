@@ -21,8 +21,17 @@ const MUTED_BREATH_STEPS = 0.45;
 /** Of two approach notes equally near, the one from below pulls harder. */
 const APPROACH_FROM_BELOW_SEMITONES = 0.5;
 
+const PASSES_PER_RIFF = 2;
+
 function rootPitchOf({ root, chordPitches }: BarHarmony): number {
   return chordPitches.find((pitch) => pitchClassOf(pitch) === root) ?? chordPitches[0];
+}
+
+/** Where the key lacks the very interval, as a maj7 chord lacks a flat seventh, a chord tone serves. */
+function leapFrom(root: number, semitones: number, harmony: BarHarmony): number {
+  const target = root + semitones;
+  const exact = harmony.passingPitches.find((pitch) => Math.abs(pitch - target) < 1);
+  return exact ?? nearest(harmony.chordPitches, target);
 }
 
 /** The pitch that a written symbol asks for, before the beat has its say. */
@@ -34,8 +43,8 @@ function wishedPitch(hit: Hit, leap: number, plan: ClipPlan): number {
     const others = harmony.passingPitches.filter((pitch) => pitch !== nextRoot);
     return nearest(others, nextRoot - APPROACH_FROM_BELOW_SEMITONES);
   }
-  if (hit.symbol === '8') return nearest(harmony.chordPitches, root + SEMITONES_PER_OCTAVE);
-  return '*+>'.includes(hit.symbol) ? nearest(harmony.passingPitches, root + leap) : root;
+  if (hit.symbol === '8') return leapFrom(root, SEMITONES_PER_OCTAVE, harmony);
+  return '*+>'.includes(hit.symbol) ? leapFrom(root, leap, harmony) : root;
 }
 
 function choosePitch(hit: Hit, opensBar: boolean, leap: number, plan: ClipPlan): number {
@@ -50,7 +59,7 @@ function withBreath(hit: Hit, { stepScale, barSteps }: ClipPlan): Hit {
   return letGoEarly(hit, (isSoft(hit.symbol) ? MUTED_BREATH_STEPS : BREATH_STEPS) * stepScale);
 }
 
-/** One riff that follows the chords: each bar opens on its root, and leaps in the same places. */
+/** A two-bar riff that follows the chords, opening each bar on its root. */
 export function writeBass(plan: ClipPlan): Note[] {
   const figure: BassFigure = chooseFigure(
     BASS_FIGURES,
@@ -59,10 +68,12 @@ export function writeBass(plan: ClipPlan): Note[] {
   );
   const random = createRandom(plan.seed, 'bass leaps');
   const favourites = [random.pick(figure.leaps), random.pick(figure.leaps)];
-  const leaps = Array.from({ length: plan.barSteps }, () => random.pick(favourites));
+  const leaps = Array.from({ length: plan.barSteps * PASSES_PER_RIFF }, () =>
+    random.pick(favourites),
+  );
   const notes = writeBassRhythm(figure, plan).map((hit, index, hits) => {
     const opensBar = index === 0 || barAt(hits[index - 1].step, plan) !== barAt(hit.step, plan);
-    const leap = leaps[Math.floor((hit.step % plan.passSteps) / plan.stepScale)];
+    const leap = leaps[Math.floor(hit.step / plan.stepScale) % leaps.length];
     return toNote(withBreath(hit, plan), choosePitch(hit, opensBar, leap, plan));
   });
   return addGlides(notes, figure.glideChance ?? 0, plan);

@@ -1,3 +1,4 @@
+import { EFFECT_LINES } from '@/src/composer/figures/effectFigures';
 import type { ClipPlan } from '@/src/composer/plan/clipPlan';
 import { newHit, toNote, type Hit } from '@/src/composer/rhythm/hits';
 import type { Line } from '@/src/composer/rhythm/notation';
@@ -11,24 +12,15 @@ type Gesture = (plan: ClipPlan, random: Random) => Hit[];
 
 /** Effects have no pitch, but a note must have one. */
 const MIDDLE_C = 60;
-const STEPS_PER_EIGHTH = 2;
-const SECOND_GESTURE_CHANCE = 0.65;
-const CHANCE_PER_DENSITY = 0.6;
+/** Where in the loop a sweep may start, end and start again. */
+const SWEEP_MARKS = [
+  [0, 0.25],
+  [0.45, 0.7],
+  [0.45, 0.88],
+];
+const SECOND_GESTURE_CHANCE = 0.9;
+const CHANCE_PER_DENSITY = 0.9;
 const SWELL_STEPS = { shortest: 3, longest: 10 };
-
-/** Two bars each: a mark or two in the first, and a flurry that leads out of the second. */
-const METAL_LINES: readonly Line[] = [
-  '..?...X....?..+. ..?..X..?.+. ..?.X...?.+. ..?...X..?..+.',
-  '...?...+..X..?.? ...?.+..X?.? ...?.+..X?.? ...?...+..X?.?',
-];
-const ZAP_LINES: readonly Line[] = [
-  '...X..?...?...?. ...X..?...?. ...X.?..?.?. ...X..?...?.?.',
-  '.......?..+X.++? .....?.X.++? .....?.+X.+? .......?.X.++?',
-];
-const SCRATCH_LINES: readonly Line[] = [
-  'X-?+......?..... X-?+....?... X-?+....?... X-?+.....?....',
-  '......?.X+x-?+x- ....?.X+x-?+ ....?.X+x-?+ ......?.X+x-?+',
-];
 
 function wantsSecondGesture({ controls }: ClipPlan, random: Random): boolean {
   return random.chance(SECOND_GESTURE_CHANCE + controls.dials.density * CHANCE_PER_DENSITY);
@@ -43,13 +35,14 @@ const transition: Gesture = ({ loopSteps, controls }) => {
   return [newHit(0, half, 'X'), newHit(half, half, 'X')];
 };
 
-/** A long breath, and perhaps a softer one after it. */
+/** A long breath and, most times, a softer one after it. */
 const sweep: Gesture = (plan, random) => {
-  const eighths = plan.loopSteps / STEPS_PER_EIGHTH;
-  const start = random.integer(0, Math.floor(eighths / 4)) * STEPS_PER_EIGHTH;
-  const turn = random.integer(Math.ceil(plan.loopSteps * 0.45), Math.floor(plan.loopSteps * 0.85));
-  if (!wantsSecondGesture(plan, random)) return [newHit(start, plan.loopSteps - start)];
-  return [newHit(start, turn - start), newHit(turn, plan.loopSteps - turn, 'o')];
+  const { loopSteps } = plan;
+  const [start, end, restart] = SWEEP_MARKS.map(([earliest, latest]) =>
+    Math.round(loopSteps * random.between(earliest, latest)),
+  );
+  if (!wantsSecondGesture(plan, random)) return [newHit(start, loopSteps - start)];
+  return [newHit(start, end - start), newHit(restart, loopSteps - restart, 'o')];
 };
 
 /** Swells into the top of the loop, and perhaps into a beat on the way there. */
@@ -77,9 +70,9 @@ const GESTURES: Record<EffectVoice, Gesture> = {
   impact: transition,
   reverseHit: swell,
   sweep,
-  metal: pattern(METAL_LINES),
-  zap: pattern(ZAP_LINES),
-  scratch: pattern(SCRATCH_LINES),
+  metal: pattern(EFFECT_LINES.metal),
+  zap: pattern(EFFECT_LINES.zap),
+  scratch: pattern(EFFECT_LINES.scratch),
   vinyl: texture,
   rain: texture,
   wind: texture,

@@ -1,7 +1,7 @@
 import { KEYS_FIGURES, type KeysFigure } from '@/src/composer/figures/chordFigures';
 import { leadVoices, type Voicing } from '@/src/composer/harmony/voicings';
 import type { ClipPlan } from '@/src/composer/plan/clipPlan';
-import { barAt, ringOn } from '@/src/composer/rhythm/grid';
+import { barAt, passAt, ringOn } from '@/src/composer/rhythm/grid';
 import { toNote, type Hit } from '@/src/composer/rhythm/hits';
 import { isSoft } from '@/src/composer/rhythm/notation';
 import { STYLES } from '@/src/composer/styles/styles';
@@ -39,10 +39,11 @@ function voiceChords({ touch }: KeysFigure, plan: ClipPlan): Voicing[] {
 
 function arpeggiate(hits: Hit[], voicings: Voicing[], plan: ClipPlan): Note[] {
   const order = createRandom(plan.seed, 'arpeggio').pick(ARPEGGIO_ORDERS);
-  const passOf = ({ step }: Hit): number => Math.floor(step / plan.passSteps);
+
   let place = 0;
   return hits.map((hit, index) => {
-    place = index > 0 && passOf(hits[index - 1]) === passOf(hit) ? place + 1 : 0;
+    place =
+      index > 0 && passAt(hits[index - 1].step, plan) === passAt(hit.step, plan) ? place + 1 : 0;
     const voicing = voicings[barAt(hit.step, plan)];
     const pitch = voicing[order[place % order.length] % voicing.length];
     return toNote(hit, pitch);

@@ -2,6 +2,7 @@ import { cheapest, nearest } from '@/src/composer/cheapest';
 import type { HookFigure } from '@/src/composer/figures/hookFigures';
 import { pitchClassOf, pitchesIn } from '@/src/composer/harmony/registers';
 import type { ClipPlan } from '@/src/composer/plan/clipPlan';
+import { passAt } from '@/src/composer/rhythm/grid';
 import { endOf, readHits, toNote, type Hit } from '@/src/composer/rhythm/hits';
 import { barOf } from '@/src/composer/rhythm/notation';
 import { drawLuck, varyBar } from '@/src/composer/rhythm/varyBar';
@@ -31,15 +32,15 @@ const WIDEST_EASY_LEAP_SEMITONES = 7;
 /** What a pitch pays, on top of one for each semitone that it lies from the sketch. */
 const COST = {
   wrongDirection: 3.5,
-  passingNote: 1.2,
-  wrongEnding: 5,
+  passingNote: 0.8,
+  wrongEnding: 7,
   cutShort: 4,
   perSemitoneOfStrain: 1.5,
 };
 
-/** One bar's idea: a rhythm and a shape. */
-export function inventMotif({ lines, contours }: HookFigure, plan: ClipPlan): Sketch[] {
-  const random = createRandom(plan.seed, `${plan.context.category} motif`);
+/** One bar's idea: a rhythm and a shape. Each `idea` number gives another. */
+export function inventMotif({ lines, contours }: HookFigure, plan: ClipPlan, idea = 0): Sketch[] {
+  const random = createRandom(plan.seed, `${plan.context.category} motif ${idea}`);
   const bar = barOf(random.pick(lines), plan.writtenMeter);
   const contour = random.pick(contours);
   const variation = { ...plan.controls.dials, canFill: true };
@@ -74,10 +75,21 @@ function costInHarmony(pitch: number, sketch: Sketch, tonic: number, plan: ClipP
   return costOfHolding + (isAtRest === (sketch.ending === 'closed') ? 0 : COST.wrongEnding);
 }
 
-function costOfMove(semitones: number, idealSemitones: number): number {
-  const strain = Math.max(0, Math.abs(semitones) - WIDEST_EASY_LEAP_SEMITONES);
-  const isSameWay = Math.sign(semitones) === Math.sign(idealSemitones);
-  return strain * COST.perSemitoneOfStrain + (isSameWay ? 0 : COST.wrongDirection);
+/** Where a note would go if the chords allowed, and where the tune has just been. */
+interface Aim {
+  ideal: number;
+  previous?: { pitch: number; ideal: number };
+}
+
+function costInTune(pitch: number, { ending }: Sketch, { ideal, previous }: Aim): number {
+  if (!previous) return Math.abs(pitch - ideal);
+  const move = pitch - previous.pitch;
+  // A final note takes the shortest way home, wherever the sketch would have gone.
+  if (ending === 'closed') return move === 0 ? COST.wrongDirection : Math.abs(move);
+  const strain =
+    Math.max(0, Math.abs(move) - WIDEST_EASY_LEAP_SEMITONES) * COST.perSemitoneOfStrain;
+  const isSameWay = Math.sign(move) === Math.sign(ideal - previous.ideal);
+  return Math.abs(pitch - ideal) + strain + (isSameWay ? 0 : COST.wrongDirection);
 }
 
 /**
@@ -87,20 +99,19 @@ function costOfMove(semitones: number, idealSemitones: number): number {
 export function fitToChords(sketches: readonly Sketch[], plan: ClipPlan): Note[] {
   const scale = scalePitchClasses(plan.context.key);
   const ideals = idealPitches(sketches, scale, plan);
-  const passOf = ({ step }: Note | Sketch): number => Math.floor(step / plan.passSteps);
+  const passes = sketches.map(({ step }) => passAt(step, plan));
   const notes: Note[] = [];
   for (const [index, sketch] of sketches.entries()) {
     const { chordPitches, passingPitches } = harmonyAt(sketch.step, plan);
-    const next = sketches[index + 1];
-    const endsPhrase = !next || passOf(next) !== passOf(sketch);
+    const endsPhrase = passes[index + 1] !== passes[index];
     const choices = endsPhrase || needsChordTone(sketch, plan) ? chordPitches : passingPitches;
-    const previous = notes.at(-1);
-    const pitch = cheapest(choices, (choice) => {
-      const cost = Math.abs(choice - ideals[index]) + costInHarmony(choice, sketch, scale[0], plan);
-      if (!previous || passOf(previous) !== passOf(sketch)) return cost;
-      return cost + costOfMove(choice - previous.pitch, ideals[index] - ideals[index - 1]);
-    });
-    notes.push(toNote(sketch, pitch));
+    const aim: Aim = { ideal: ideals[index] };
+    if (passes[index - 1] === passes[index] || (index > 0 && sketch.ending)) {
+      aim.previous = { pitch: notes[index - 1].pitch, ideal: ideals[index - 1] };
+    }
+    const costOf = (pitch: number): number =>
+      costInTune(pitch, sketch, aim) + costInHarmony(pitch, sketch, scale[0], plan);
+    notes.push(toNote(sketch, cheapest(choices, costOf)));
   }
   return notes;
 }

@@ -1,10 +1,12 @@
-import { nearest } from '@/src/composer/cheapest';
 import { PAD_FIGURES, type PadFigure } from '@/src/composer/figures/chordFigures';
+import type { BarHarmony } from '@/src/composer/harmony/barHarmony';
+import { pitchClassOf } from '@/src/composer/harmony/registers';
 import { leadVoices, topOf, type Voicing } from '@/src/composer/harmony/voicings';
 import type { ClipPlan } from '@/src/composer/plan/clipPlan';
 import { barAt } from '@/src/composer/rhythm/grid';
 import { newHit, toNote } from '@/src/composer/rhythm/hits';
 import { STYLES } from '@/src/composer/styles/styles';
+import { scalePitchClasses, type Key } from '@/src/music/key';
 import { beatStartSteps } from '@/src/music/meter';
 import type { Note } from '@/src/music/note';
 import { clamp } from '@/src/music/numbers';
@@ -17,9 +19,10 @@ const VOICES = { fewest: 2, usual: 4, most: 5 };
 const OPEN_SPACING_SEMITONES = { least: 4, most: 6.5 };
 const DEEPEST_TOP_NOTE_SEMITONES = 6;
 const BARS_PER_PHRASE = 4;
-const TURN_CHANCE = 0.4;
+/** In the first and the second of every two bars. */
+const TURN_CHANCES = [0.22, 0.55];
 const TURN_CHANCE_PER_DENSITY = 0.4;
-const WIDEST_TURN_SEMITONES = 7;
+const WIDEST_TURN_SEMITONES = 5;
 const NARROWEST_GAP_SEMITONES = 3;
 
 /** Open voicings. Each four-bar phrase finds its own, so that eight bars are not four twice. */
@@ -35,26 +38,38 @@ function voiceChords({ harmony, register, controls, seed }: ClipPlan): Voicing[]
   );
 }
 
-/** Holds a chord for a bar. In some even bars the top voice turns to a neighbouring chord tone. */
+/** Where the top voice can go and stay: a near chord tone, or a suspension that rubs on nothing. */
+function turnsFrom(
+  voicing: Voicing,
+  { chordPitches, passingPitches }: BarHarmony,
+  key: Key,
+): number[] {
+  const scale = scalePitchClasses(key);
+  const top = topOf(voicing);
+  const lowest = (voicing.at(-2) ?? 0) + NARROWEST_GAP_SEMITONES;
+  const canRub = (pitch: number): boolean =>
+    [pitch - 1, pitch + 1].some((next) => scale.includes(pitchClassOf(next)));
+  return passingPitches
+    .filter(
+      (pitch) => pitch !== top && pitch >= lowest && Math.abs(pitch - top) <= WIDEST_TURN_SEMITONES,
+    )
+    .filter((pitch) => chordPitches.includes(pitch) || !canRub(pitch));
+}
+
+/** Holds a chord for a bar. In some bars the top voice moves on before the rest. */
 function holdChord(voicing: Voicing, bar: number, plan: ClipPlan): Note[] {
   const { barSteps, harmony, controls, context } = plan;
   const notes = voicing.map((pitch) => toNote(newHit(bar * barSteps, barSteps), pitch));
   const random = createRandom(plan.seed, `turn in bar ${bar}`);
-  const top = notes[notes.length - 1];
-  const neighbours = harmony[bar].chordPitches.filter(
-    (pitch) =>
-      pitch !== top.pitch &&
-      pitch >= (voicing.at(-2) ?? 0) + NARROWEST_GAP_SEMITONES &&
-      Math.abs(pitch - top.pitch) <= WIDEST_TURN_SEMITONES,
+  const isTurning = random.chance(
+    TURN_CHANCES[bar % 2] + controls.dials.density * TURN_CHANCE_PER_DENSITY,
   );
-  const isTurning = random.chance(TURN_CHANCE + controls.dials.density * TURN_CHANCE_PER_DENSITY);
-  if (bar % 2 === 0 || !isTurning || neighbours.length === 0) return notes;
+  const turns = isTurning ? turnsFrom(voicing, harmony[bar], context.key) : [];
+  if (turns.length === 0) return notes;
 
+  const top = notes[notes.length - 1];
   const turnStep = random.pick(beatStartSteps(context.meter).slice(1));
-  const turn = toNote(
-    newHit(top.step + turnStep, barSteps - turnStep),
-    nearest(neighbours, top.pitch),
-  );
+  const turn = toNote(newHit(top.step + turnStep, barSteps - turnStep), random.pick(turns));
   return [...notes.slice(0, -1), { ...top, lengthSteps: turnStep }, turn];
 }
 

@@ -7,7 +7,6 @@ import { createRandom } from '@/src/music/random';
 
 import { chooseFigure } from './chooseFigure';
 
-const BARS_BETWEEN_RENEWALS = 3;
 const GATE_CLOSED_STEPS = 0.35;
 
 /** Joins each note to one of the same pitch that ends where it starts. */
@@ -21,23 +20,19 @@ function tie(notes: Note[]): Note[] {
   return tied;
 }
 
-/** Ties notes over the loop point. One that never ends is renewed in a bar of its own. */
+/** Holds notes over the loop point. One that never ends is renewed somewhere else. */
 function hideLoopPoint(notes: Note[], { loopSteps, barSteps, context, seed }: ClipPlan): Note[] {
-  const firstBar = createRandom(seed, 'renewals').integer(0, context.bars - 1);
-  return notes.flatMap((note, voice) => {
+  const random = createRandom(seed, 'renewals');
+  return notes.flatMap((note) => {
     if (note.lengthSteps === loopSteps) {
-      return [
-        { ...note, step: ((firstBar + voice * BARS_BETWEEN_RENEWALS) % context.bars) * barSteps },
-      ];
+      return [{ ...note, step: (random.integer(1, context.bars * 2 - 1) * barSteps) / 2 }];
     }
     const samePitch = notes.filter(({ pitch }) => pitch === note.pitch);
     const opening = samePitch.find(({ step }) => step === 0);
     const closing = samePitch.find((other) => endOf(other) === loopSteps);
-    if (!opening || !closing) return [note];
-    if (note === opening) return [];
-    return [
-      note === closing ? { ...note, lengthSteps: note.lengthSteps + opening.lengthSteps } : note,
-    ];
+    if (note === opening && closing) return [];
+    const extraSteps = note === closing ? (opening?.lengthSteps ?? barSteps / 2) : 0;
+    return [{ ...note, lengthSteps: note.lengthSteps + extraSteps }];
   });
 }
 

@@ -13,11 +13,12 @@ const TIMEKEEPERS: readonly Piece[] = [
   'woodblock',
 ];
 const DENSITY_PER_WEIGHT = 2;
+const WEIGHT_AS_WRITTEN = 0.75;
 
-/** "Hats" asks for a piece as it is written; "more hats" and "fewer hats" change how much it plays. */
+/** "Hats" brings a piece forward a little, "more hats" a lot, and "fewer hats" thins it out. */
 function densityAskedOf(piece: Piece, { controls }: ClipPlan): number {
-  const weight = controls.pieces[piece] ?? 1;
-  return (weight < 0 ? weight : weight - 1) * DENSITY_PER_WEIGHT;
+  const weight = controls.pieces[piece] ?? 0;
+  return (weight > 0 ? weight - WEIGHT_AS_WRITTEN : weight) * DENSITY_PER_WEIGHT;
 }
 
 /** One piece's hits for the whole loop. */

@@ -1,5 +1,6 @@
 import { VOCAL_FIGURES, type HookFigure } from '@/src/composer/figures/hookFigures';
 import type { ClipPlan } from '@/src/composer/plan/clipPlan';
+import { passAt } from '@/src/composer/rhythm/grid';
 import { endOf, inTimeOrder } from '@/src/composer/rhythm/hits';
 import { STYLES } from '@/src/composer/styles/styles';
 import type { Note } from '@/src/music/note';
@@ -16,6 +17,8 @@ interface Gap {
 }
 
 const STEPS_PER_EIGHTH = 2;
+/** Which idea each two bars sing: A B A C. */
+const IDEA_OF_PHRASE = [0, 1, 0, 2];
 const WANTED_GAP_STEPS = { darts: 2, holds: 4, waits: 6 };
 /** How much of the Lead's next bar a held note lasts through. */
 const HOLD_ON_SHARE = 0.75;
@@ -30,7 +33,7 @@ function gapsIn(lead: Note[], { loopSteps, stepScale }: ClipPlan): Gap[] {
   }));
 }
 
-/** As much of the motif as fits in the gap. Every second answer comes to rest. */
+/** As much of the motif as fits in the gap. The final answer comes to rest. */
 function answer(
   motif: Sketch[],
   gap: Gap,
@@ -62,12 +65,23 @@ function gapsToSingIn(gaps: Gap[], { aroundLead }: HookFigure, { stepScale }: Cl
   return gaps.filter(({ lengthSteps }) => lengthSteps >= needed);
 }
 
-function answerLead(motif: Sketch[], figure: HookFigure, plan: ClipPlan): Sketch[] {
+function phraseAt(step: number, plan: ClipPlan): number {
+  return Math.floor(passAt(step, plan) / 2) % IDEA_OF_PHRASE.length;
+}
+
+function answerLead(motifs: Sketch[][], figure: HookFigure, plan: ClipPlan): Sketch[] {
   const lead = inTimeOrder(listenTo('Lead', plan));
   if (lead.length === 0) return [];
-  return gapsToSingIn(gapsIn(lead, plan), figure, plan).flatMap((gap, index) =>
-    answer(motif, gap, index % 2 === 1, figure, plan),
+  return gapsToSingIn(gapsIn(lead, plan), figure, plan).flatMap((gap, index, gaps) =>
+    answer(motifs[phraseAt(gap.step, plan)], gap, index === gaps.length - 1, figure, plan),
   );
+}
+
+function singAlone(motifs: Sketch[][], figure: HookFigure, plan: ClipPlan): Sketch[] {
+  const phrases = motifs.flatMap((motif, phrase) =>
+    developMotif(motif, figure, plan).filter(({ step }) => phraseAt(step, plan) === phrase),
+  );
+  return inTimeOrder(phrases);
 }
 
 /** Wordless phrases in the gaps of the row's Lead or, where there are none, a hook of their own. */
@@ -77,8 +91,8 @@ export function writeVocal(plan: ClipPlan): Note[] {
     STYLES[plan.context.style].Vocal.plays,
     plan,
   );
-  const motif = inventMotif(figure, plan);
-  const answers = answerLead(motif, figure, plan);
-  const sketches = answers.length > 0 ? answers : developMotif(motif, figure, plan);
+  const motifs = IDEA_OF_PHRASE.map((idea) => inventMotif(figure, plan, idea));
+  const answers = answerLead(motifs, figure, plan);
+  const sketches = answers.length > 0 ? answers : singAlone(motifs, figure, plan);
   return addGlides(fitToChords(sketches, plan), figure.glideChance ?? 0, plan);
 }

@@ -35,7 +35,7 @@ function lanesAskedFor({ figure }: Controls): readonly Lane[] {
 }
 
 function isSteady(lines: readonly Line[] | undefined): boolean {
-  return lines !== undefined && /x/i.test(lines[0]);
+  return lines !== undefined && [...lines[0]].some(isDefining);
 }
 
 /** A clap that is asked for doubles the style's snare, and the other way round. */

@@ -39,6 +39,10 @@ export function barAt(step: number, { barSteps }: Grid): number {
   return Math.floor(step / barSteps);
 }
 
+export function passAt(step: number, { passSteps }: Grid): number {
+  return Math.floor(step / passSteps);
+}
+
 export function isOnBeat(step: number, { beats, barSteps }: Grid): boolean {
   return beats.includes(step % barSteps);
 }

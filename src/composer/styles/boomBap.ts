@@ -14,7 +14,7 @@ export const BOOM_BAP: Style = {
     lanes: [
       ['X..?...X..X..... X..?...x.... X....x....?. X..?...xX.....', 'kick'],
       ['....X....?..X... ....X...X..? ...?..X..?.. ....X....?..o.', 'snare'],
-      ['x.o?x.o?x.o?x.o? x.o?x?o?x?o? x?o?o.x?o?o? x.o?x.o?x.o?o?', 'closedHat'],
+      ['X.o?x.o?x.o?x.o? X.o?x?o?x?o? X?o?o.x?o?o? X.o?x.o?x.o?o?', 'closedHat'],
       ['......?.......+. ..........+. ..........+. ..........+...', 'openHat'],
     ],
     secondBar: [['X.+....X..X..?.. X.+....x..+. X.+..x....+. X.+....xX..?..', 'kick']],

@@ -14,7 +14,7 @@ export const DRUM_AND_BASS: Style = {
     lanes: [
       ['X.........X..... X.....x..... X.........x. X.......X.....', 'kick'],
       ['.?..X..O.O..X.?o .?..X..O.?X? ...O.?X..O.? .?..X..O.?.OX?', 'snare'],
-      ['x.x?x.x.x.x?x?x. x.x?x?x.x.x. x?x.x.x?x.x. x.x?x?x.x.x.x.', 'closedHat'],
+      ['X.x?x.x.x.x?x?x. X.x?x?x.x.x. X?x.x.x?x.x. X.x?x?x.x.x.x.', 'closedHat'],
       ['......?.......?. ..?.....?... ....?.....?. ......?...?...', 'openHat'],
     ],
     secondBar: [['X.+.......X?.... X.+...x..... X.+.......x. X.+.....X.....', 'kick']],
@@ -34,7 +34,7 @@ export const DRUM_AND_BASS: Style = {
     sound: { delay: 0.35, delaySteps: 6, reverb: 0.4, reverbSeconds: 3 },
   },
   Melody: {
-    plays: { comping: ['electricPiano', 'piano'], broken: ['electricPiano'] },
+    plays: { comping: ['electricPiano', 'piano'], broken: ['electricPiano', 'piano', 'guitar'] },
     sound: { chorus: 0.25, delay: 0.2, delaySteps: 6, reverb: 0.35, reverbSeconds: 2.6 },
   },
   Pad: {

@@ -14,7 +14,7 @@ export const FUNK: Style = {
     lanes: [
       ['X.X...X...X..x.. X.X...X...+. X.X......x+. X.X.....X..x..', 'kick'],
       ['.?..X..O.O.oX.?o .?..X..OX?.o .?.O.?X.?O.o .?..X..O.O?.xo', 'snare'],
-      ['xoxox?xoxox?xox? xox?x?xoxox? xox?x?xox?xo xox?x?xoxox?xo', 'closedHat'],
+      ['Xoxox?xoxox?xox? Xox?x?xoxox? Xox?x?xox?xo Xox?x?xoxox?xo', 'closedHat'],
       ['.....?....+...+. ......+...+. ....+.....+. ......+...+...', 'openHat'],
     ],
     fills: [
@@ -43,7 +43,10 @@ export const FUNK: Style = {
     },
     sound: { reverb: 0.25, reverbSeconds: 1.8 },
   },
-  FX: { voices: ['zap'], sound: { brightness: 0.4, reverb: 0.2, reverbSeconds: 1.4 } },
+  FX: {
+    voices: ['zap', 'zap', 'scratch'],
+    sound: { brightness: 0.4, reverb: 0.2, reverbSeconds: 1.4 },
+  },
   Vocal: {
     plays: { singing: ['choir'], shout: ['choir', 'singer'] },
     sound: { delay: 0, reverb: 0.2, reverbSeconds: 1.4 },

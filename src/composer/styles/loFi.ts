@@ -19,7 +19,7 @@ export const LO_FI: Style = {
     lanes: [
       ['X..?...O..X..... X......O..?. X....O....?. X..?...OX.....', 'kick'],
       ['....X.......X... ....X...X... ......X..... ....X.......o.', 'rim'],
-      ['x.o?x.oOx?o?x.oo x?o?x.oOx?o? x?o?oOx?o?o? x?o?x.oOx?o?oo', 'closedHat'],
+      ['X.o?x.oOx?o?x.oo X?o?x.oOx?o? X?o?oOx?o?o? X?o?x.oOx?o?oo', 'closedHat'],
       ['.........?.....? .....?.....? ...?.......? .........?...?', 'snare'],
     ],
     fills: [

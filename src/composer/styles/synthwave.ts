@@ -20,7 +20,7 @@ export const SYNTHWAVE: Style = {
     lanes: [
       ['X.....+.X.+..... X.....+...+. X...+.....+. X.....+.X.+...', 'kick'],
       ['....X.......X... ....X...X... ......X..... ....X.......o.', 'snare'],
-      ['x.x?x.x?x?x?x.x? x?x?x.x?x?x? x?x?x?x.x?x? x?x?x.x?x.x?x?', 'closedHat'],
+      ['X.x?x.x?x?x?x.x? X?x?x.x?x?x? X?x?x?x.x?x? X?x?x.x?x.x?x?', 'closedHat'],
       ['..............+. ..........+. ..........+. ..........+...', 'openHat'],
     ],
     fills: [
@@ -49,7 +49,10 @@ export const SYNTHWAVE: Style = {
     plays: { held: ['warmPad', 'stringPad', 'glassPad'], swelling: ['warmPad', 'brass'] },
     sound: { chorus: 0.7, tape: 0.2 },
   },
-  FX: { voices: ['sweep'], sound: { chorus: 0.4, reverb: 0.45, reverbSeconds: 3.5 } },
+  FX: {
+    voices: ['sweep', 'sweep', 'reverseHit', 'zap'],
+    sound: { chorus: 0.4, reverb: 0.45, reverbSeconds: 3.5 },
+  },
   Vocal: { plays: { singing: ['vocoder'], held: ['vocoder'] }, sound: { chorus: 0.5 } },
   Perc: {
     ensembles: [

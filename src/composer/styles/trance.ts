@@ -15,7 +15,7 @@ export const TRANCE: Style = {
       ['X...X...X...X... X...X...X... X.....X..... X...X...X.....', 'kick'],
       ['....X.......X... ....X...X... ......X..... ....X.......o.', 'clap'],
       ['..X...X...X...X. ..X...X...X. ....X.....X. ..X...X...X...', 'openHat'],
-      ['xo.ox?.oxo.ox?.o xo.ox?.ox?.o xoxo.?x?xo.? xo.ox?.ox?.oxo', 'closedHat'],
+      ['Xo.ox?.oxo.ox?.o Xo.ox?.ox?.o Xoxo.?x?xo.? Xo.ox?.ox?.oxo', 'closedHat'],
       ['...?..?..?.?..?. ...?..?..?.? ..?..?..?..? ...?..?..?.?..', 'rim'],
     ],
     fills: [

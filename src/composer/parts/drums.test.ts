@@ -1,0 +1,85 @@
+import { composeByRules } from '@/src/composer/composeByRules';
+import { METERS, beatStartSteps } from '@/src/music/meter';
+import { secondsPerStep } from '@/src/music/time';
+import { buildContext } from '@/test/buildContext';
+import { hitsOn, onsetsOf } from '@/test/composing/noteMeasures';
+import { seedsUpTo } from '@/test/composing/sampleRows';
+
+const drums = (fields, seed = 1) => composeByRules(buildContext(fields), seed);
+const stepsOf = (piece, fields, seed) => onsetsOf(hitsOn(drums(fields, seed), piece));
+
+describe.each(METERS)('in %s', (meter) => {
+  test.each(['house', 'techno', 'trance', 'reggaeton'])(
+    '%s has a kick at the start of every group',
+    (style) => {
+      expect(stepsOf('kick', { style, meter, bars: 1 })).toEqual(beatStartSteps(meter));
+    },
+  );
+});
+
+test.each([
+  ['3/4', [4, 8]],
+  ['6/8', [6]],
+  ['7/8', [4, 12]],
+])('the backbeat is written for %s', (meter, steps) => {
+  expect(stepsOf('clap', { meter, bars: 1 })).toEqual(steps);
+});
+
+test('house plays in half time at 240 BPM', () => {
+  expect(stepsOf('kick', { bpm: 240, bars: 1 })).toEqual([0, 8]);
+});
+
+test('house plays in double time at 60 BPM', () => {
+  expect(stepsOf('kick', { bpm: 60, bars: 1 })).toEqual([0, 2, 4, 6, 8, 10, 12, 14]);
+});
+
+test('the lo-fi backbeat is 10 to 25 ms late', () => {
+  const [{ lateSteps }] = hitsOn(drums({ style: 'lo-fi', bpm: 80 }), 'rim');
+  const lateMs = lateSteps * secondsPerStep(80) * 1000;
+  expect(lateMs).toBeGreaterThanOrEqual(10);
+  expect(lateMs).toBeLessThanOrEqual(25);
+});
+
+test('extra kicks fall only where a Bass that follows the kick has a note', () => {
+  const bassSteps = [0, 2, 7, 10];
+  const notes = bassSteps.map((step) => ({ step, lengthSteps: 1, pitch: 33, velocity: 1 }));
+  const fields = {
+    style: 'boom-bap',
+    bars: 1,
+    rowParts: [{ category: 'Bass', prompt: '', bars: 1, notes }],
+  };
+  const kicks = seedsUpTo(20).flatMap((seed) => stepsOf('kick', fields, seed));
+  expect(bassSteps).toEqual(expect.arrayContaining(kicks));
+});
+
+describe('a prompt', () => {
+  test('can add a piece that the style lacks', () => {
+    expect(stepsOf('ride', { prompt: 'ride' })).not.toEqual([]);
+  });
+
+  test('can remove even a defining piece', () => {
+    expect(stepsOf('kick', { prompt: 'no kick' })).toEqual([]);
+  });
+
+  test('can leave one piece alone in the loop', () => {
+    const clip = drums({ prompt: 'kick only' });
+    expect(hitsOn(clip, 'kick')).toEqual(clip.notes);
+  });
+
+  test('can thin one piece and fill it out', () => {
+    const hats = (prompt) => stepsOf('closedHat', { style: 'boom-bap', prompt }).length;
+    expect(hats('fewer hats')).toBeLessThan(hats(''));
+    expect(hats('more hats')).toBeGreaterThan(hats(''));
+  });
+
+  test("lays a clap on the style's own backbeat", () => {
+    expect(stepsOf('clap', { style: 'reggaeton', bars: 1, prompt: 'claps' })).toEqual([
+      3, 6, 11, 14,
+    ]);
+  });
+
+  test('cannot silence the clip', () => {
+    const prompt = 'no kick or snare or clap or rim or hats or toms or ride';
+    expect(drums({ prompt }).notes).not.toEqual([]);
+  });
+});

@@ -1,0 +1,111 @@
+import fc from 'fast-check';
+
+import { CATEGORIES } from '@/src/music/categories';
+
+import { readPrompt } from './readPrompt';
+
+const understood = (prompt, category = 'Drums') => readPrompt(prompt, category).understood;
+const dials = (prompt) => readPrompt(prompt, 'Lead').controls.dials;
+
+describe('the words understood', () => {
+  test('are shown in the order they were typed', () => {
+    expect(understood('dark rolling acid, not too busy', 'Bass')).toEqual([
+      'dark',
+      'rolling',
+      'acid',
+      'less busy',
+    ]);
+  });
+
+  test.each([
+    'no hi-hats',
+    'NO HI HAT!',
+    '  No   Hi-Hats. ',
+    'without any hi hats',
+    'I’d like no hi‑hat',
+  ])('include the hats in "%s"', (prompt) => {
+    expect(understood(prompt)).toEqual(['no hi-hats']);
+  });
+
+  test.each(['Drum & Bass', 'drum and bass', "drum 'n' bass", 'DnB', 'D&B'])(
+    'include the style in "%s"',
+    (prompt) => {
+      expect(readPrompt(prompt, 'Drums').controls.style).toBe('drum-and-bass');
+    },
+  );
+
+  test('include a word typed with its accent', () => {
+    expect(understood('Reggaetón')).toEqual(['reggaeton']);
+  });
+
+  test('leave out what belongs to another column', () => {
+    expect(understood('dark piano with high hats and a riser', 'Bass')).toEqual(['dark']);
+  });
+
+  test('leave out keys and tempos', () => {
+    expect(understood('F# major at 90 bpm')).toEqual([]);
+  });
+
+  test('leave out a word inside a longer one', () => {
+    expect(understood('darkness that follows')).toEqual([]);
+  });
+
+  test('leave out a second instrument, which the clip cannot also play', () => {
+    expect(understood('piano and organ', 'Melody')).toEqual(['piano']);
+  });
+
+  test('prefer a phrase to the words in it', () => {
+    expect(readPrompt('electric piano', 'Melody').controls.voice).toBe('electricPiano');
+  });
+
+  test('mean what they mean in that column', () => {
+    const voices = ['Drums', 'Bass'].map((category) => readPrompt('808s', category).controls.voice);
+    expect(voices).toEqual(['kit808', 'bass808']);
+  });
+});
+
+describe('modifiers', () => {
+  test('grade a word from "not" up to "very"', () => {
+    const graded = ['not', 'less', 'a bit', '', 'more', 'very'].map(
+      (modifier) => dials(`${modifier} bright`).brightness,
+    );
+    expect(graded).toEqual([-1, -0.5, 0.5, 1, 1.4, 1.7]);
+  });
+
+  test.each([
+    ['no hats dark', ['no hats', 'dark']],
+    ['no, dark', ['dark']],
+    ['no vocals dark', ['dark']],
+    ['no hats and dark', ['no hats', 'dark']],
+  ])('reach only the next word in "%s"', (prompt, expected) => {
+    expect(understood(prompt)).toEqual(expected);
+  });
+
+  test.each([
+    ['no reverb or delay', ['no reverb', 'no delay']],
+    ['without kick and snare', ['no kick', 'no snare']],
+    ['kick and hats only', ['only kick', 'only hats']],
+  ])('cover a whole list in "%s"', (prompt, expected) => {
+    expect(understood(prompt)).toEqual(expected);
+  });
+
+  test('stay negative when they pile up', () => {
+    expect(understood('no more hats, not too much reverb')).toEqual(['no hats', 'less reverb']);
+  });
+});
+
+test('repeating a word cannot turn a dial past its end', () => {
+  expect(dials('very dark '.repeat(30)).brightness).toBe(-2);
+});
+
+test('any text at all leaves every dial a number', () => {
+  fc.assert(
+    fc.property(
+      fc.string({ unit: 'binary', maxLength: 300 }),
+      fc.constantFrom(...CATEGORIES),
+      (prompt, category) =>
+        Object.values(readPrompt(prompt, category).controls.dials).every(Number.isFinite),
+    ),
+    { seed: 1, examples: [['constructor __proto__ toString', 'Drums']] },
+  );
+});
