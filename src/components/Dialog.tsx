@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 
@@ -46,8 +46,7 @@ export function Dialog({
 }: DialogProps): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
-  const entrance = useEntrance();
-  const fadingIn = useAnimatedStyle(() => ({ opacity: entrance.get() }));
+  const fadingIn = useEntrance();
   const isMenu = kind === 'menu';
   return (
     <TopLayer onClose={onClose}>

@@ -1,8 +1,9 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useRef, useState, type ReactNode, type RefObject } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import { useAndroidBack } from '@/src/hooks/useAndroidBack';
 import { useGoBack } from '@/src/hooks/useGoBack';
+import { useRevealFocusedField } from '@/src/hooks/useRevealFocusedField';
 import { GUTTER } from '@/src/theme/sizes';
 
 import { Backdrop } from './Backdrop';
@@ -22,7 +23,7 @@ interface SheetProps {
   hasUnsavedInput?: boolean;
   /** Leaves the route, unless given. */
   onClose?(): void;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
   children: ReactNode;
 }
 
@@ -40,6 +41,9 @@ export function Sheet({
   const goBack = useGoBack();
   const close = onClose ?? goBack;
   const [isAsking, setIsAsking] = useState(false);
+  const ownScrollRef = useRef<ScrollView>(null);
+  const contentRef = scrollRef ?? ownScrollRef;
+  const onScroll = useRevealFocusedField(contentRef);
 
   function requestClose(): void {
     Keyboard.dismiss();
@@ -69,7 +73,8 @@ export function Sheet({
     <Backdrop onClose={requestClose}>
       <SheetFrame label={title} header={header} onClose={requestClose}>
         <ScrollView
-          ref={scrollRef}
+          ref={contentRef}
+          onScroll={onScroll}
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}

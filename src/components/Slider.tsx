@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import {
   StyleSheet,
   View,
@@ -70,9 +70,17 @@ export function Slider({
   const lengthPoints = vertical ? size.height : size.width;
   const thumbSize = smallThumb ? SMALL_THUMB_SIZE : THUMB_SIZE;
 
+  // Moves can arrive faster than renders, so `value` may be several of them behind.
+  const latestValue = useRef(value);
+  useEffect(() => {
+    latestValue.current = value;
+  });
+
   function changeTo(wanted: number): void {
     const snapped = snapToStep(wanted, step, range);
-    if (snapped !== value && !disabled) onChange(snapped);
+    if (snapped === latestValue.current || disabled) return;
+    latestValue.current = snapped;
+    onChange(snapped);
   }
 
   function reset(): void {

@@ -1,10 +1,12 @@
 import { useEffect } from 'react';
+import type { ViewStyle } from 'react-native';
 import {
   cancelAnimation,
+  useAnimatedStyle,
   useSharedValue,
   withRepeat,
   withTiming,
-  type SharedValue,
+  type AnimatedStyle,
 } from 'react-native-reanimated';
 
 import { FOREVER } from '@/src/theme/motion';
@@ -12,8 +14,8 @@ import { FOREVER } from '@/src/theme/motion';
 const DIMMEST = 0.35;
 const HALF_BLINK = { duration: 280 };
 
-/** An opacity that blinks while something waits for its bar. With Reduce Motion on it stays lit. */
-export function useBlink(isBlinking = true): SharedValue<number> {
+/** A style that blinks while something waits for its bar. With Reduce Motion on it stays lit. */
+export function useBlink(isBlinking = true): AnimatedStyle<ViewStyle> {
   const opacity = useSharedValue(1);
 
   useEffect(() => {
@@ -25,5 +27,5 @@ export function useBlink(isBlinking = true): SharedValue<number> {
     };
   }, [isBlinking, opacity]);
 
-  return opacity;
+  return useAnimatedStyle(() => ({ opacity: opacity.get() }));
 }

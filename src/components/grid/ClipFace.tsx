@@ -16,6 +16,7 @@ import { LoopProgress } from './LoopProgress';
 import { WaitingOutline } from './WaitingOutline';
 
 const LIT_WAVEFORM_OPACITY = 0.78;
+const NAME_LINE_HEIGHT = 14;
 
 interface ClipFaceProps {
   clip: LoadedClip;
@@ -27,7 +28,7 @@ interface ClipFaceProps {
 export function ClipFace({
   clip,
   view,
-  layout: { padSize, cornerRadius },
+  layout: { padSize, nameLines, cornerRadius },
 }: ClipFaceProps): ReactNode {
   const palette = usePalette();
   const peaks = usePeaks(clip.audioPath);
@@ -52,7 +53,13 @@ export function ClipFace({
           marks
         ) : (
           <View style={styles.heading}>
-            <Text variant="tag" color={ink} fitted style={styles.name}>
+            <Text
+              variant="tag"
+              color={ink}
+              fitted
+              numberOfLines={nameLines}
+              style={[styles.name, { minHeight: nameLines * NAME_LINE_HEIGHT }]}
+            >
               {clip.name}
             </Text>
             {padSize === 'large' && marks}
@@ -77,11 +84,11 @@ export function ClipFace({
 }
 
 const styles = StyleSheet.create({
-  large: { gap: 6, padding: 8, paddingTop: 7, paddingBottom: 9 },
+  large: { gap: 8, padding: 8, paddingTop: 7, paddingBottom: 10 },
   medium: { gap: 3, padding: 6 },
   small: { gap: 1, paddingHorizontal: 4, paddingTop: 2, paddingBottom: '22%' },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 2 },
-  name: { flex: 1 },
+  name: { flex: 1, lineHeight: NAME_LINE_HEIGHT },
   middle: { flex: 1, justifyContent: 'center' },
   waveform: { flex: 1, maxHeight: 44 },
 });

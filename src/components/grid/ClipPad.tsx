@@ -46,7 +46,7 @@ export const ClipPad = memo(function ClipPad({
   const openEditor = (): void => clip && router.navigate(`/clip?id=${clip.id}`);
 
   const actions: KeyAction[] = [
-    { name: 'activate', run: tap },
+    { name: 'activate', label: isLoaded(clip) ? 'Play or stop' : 'Generate', run: tap },
     { name: 'longpress', label: 'Generate with a prompt', run: openGenerate },
     ...(isLoaded(clip) ? [{ name: 'edit', label: 'Edit clip', run: openEditor }] : []),
   ];

@@ -7,7 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useSharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import { useHaptics } from '@/src/hooks/useHaptics';
 import { themedStyles } from '@/src/theme/themedStyles';
@@ -17,7 +17,7 @@ import { keyGesture, type KeyTouches } from './keyGesture';
 /** What a screen reader offers in place of a gesture. */
 export interface KeyAction {
   name: string;
-  label?: string;
+  label: string;
   run(): void;
 }
 
@@ -41,6 +41,7 @@ export function GridKey({
   const styles = useStyles();
   const haptics = useHaptics();
   const lightOpacity = useSharedValue(0);
+  const lighting = useAnimatedStyle(() => ({ opacity: lightOpacity.get() }));
 
   function onAction({ nativeEvent }: AccessibilityActionEvent): void {
     actions.find(({ name }) => name === nativeEvent.actionName)?.run();
@@ -53,12 +54,12 @@ export function GridKey({
         accessible
         accessibilityRole="button"
         aria-label={label}
-        accessibilityActions={actions.map(({ run: _run, ...offered }) => offered)}
+        accessibilityActions={actions.map((action) => ({ name: action.name, label: action.label }))}
         onAccessibilityAction={onAction}
         style={[styles.key, style]}
       >
         {children}
-        <Animated.View style={[StyleSheet.absoluteFill, styles.light, { opacity: lightOpacity }]} />
+        <Animated.View style={[StyleSheet.absoluteFill, styles.light, lighting]} />
       </View>
     </GestureDetector>
   );

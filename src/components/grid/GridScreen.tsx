@@ -17,8 +17,8 @@ const ROWS = Array.from({ length: GRID_ROWS }, (_, row) => row);
 
 /** Always fills the room it is given: the grid never scrolls. */
 export function GridScreen(): ReactNode {
-  const [{ width }, onLayout] = useMeasuredSize(useWindowDimensions());
-  const layout = gridLayoutFor(width);
+  const [{ width, height }, onLayout] = useMeasuredSize(useWindowDimensions());
+  const layout = gridLayoutFor(width, height);
   const { gap, margin, padSize, sceneShare, stopsHeight } = layout;
 
   return (

@@ -52,7 +52,7 @@ export const SceneButton = memo(function SceneButton({ row, layout }: SceneButto
       testID={`scene-${row}`}
       label={`Launch ${name}, ${STYLE_LABELS[style]}${STATE_WORDS[state]}`}
       actions={[
-        { name: 'activate', run: launch },
+        { name: 'activate', label: 'Launch', run: launch },
         { name: 'longpress', label: 'Edit scene', run: edit },
       ]}
       onTouchDown={() =>

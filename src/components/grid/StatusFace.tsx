@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { PadView } from '@/src/actions/padView';
 import { Icon } from '@/src/components/Icon';
 import { Spinner } from '@/src/components/Spinner';
 import { Text } from '@/src/components/Text';
+import { themedStyles } from '@/src/theme/themedStyles';
 import { usePalette } from '@/src/theme/usePalette';
 
 import type { PadSize } from './gridLayout';
@@ -17,10 +18,22 @@ interface StatusFaceProps {
   padSize: PadSize;
 }
 
+/** Two plain views, since a new project draws this 64 times. */
+function Plus(): ReactNode {
+  const styles = useStyles();
+  return (
+    <>
+      <View style={[styles.stroke, styles.level]} />
+      <View style={[styles.stroke, styles.upright]} />
+    </>
+  );
+}
+
 /** A pad that has nothing to play yet. */
 export function StatusFace({ content, col, padSize }: StatusFaceProps): ReactNode {
+  const styles = useStyles();
   const palette = usePalette();
-  if (content === 'empty') return <Icon name="add" size={MARK_SIZE} color={palette.faint} />;
+  if (content === 'empty') return <Plus />;
 
   const { icon, words, color } = (
     {
@@ -46,7 +59,10 @@ export function StatusFace({ content, col, padSize }: StatusFaceProps): ReactNod
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((palette) => ({
+  stroke: { position: 'absolute', backgroundColor: palette.faint },
+  level: { width: 11, height: 1 },
+  upright: { width: 1, height: 11 },
   face: { alignItems: 'center', gap: 6 },
   oneLine: { flexDirection: 'row' },
-});
+}));

@@ -22,7 +22,7 @@ function ColumnStop({ col, layout }: { col: number; layout: GridLayout }): React
     <GridKey
       testID={`stop-${col}`}
       label={`Stop ${CATEGORIES[col]}`}
-      actions={[{ name: 'activate', run: stop }]}
+      actions={[{ name: 'activate', label: 'Stop', run: stop }]}
       onRelease={stop}
       style={{ borderRadius: layout.cornerRadius, backgroundColor: palette.panel }}
     >
@@ -49,7 +49,7 @@ export const StopButtons = memo(function StopButtons({
       <GridKey
         testID="stop-all"
         label="Stop all"
-        actions={[{ name: 'activate', run: stopAll }]}
+        actions={[{ name: 'activate', label: 'Stop', run: stopAll }]}
         onRelease={stopAll}
         style={{
           flex: layout.sceneShare,

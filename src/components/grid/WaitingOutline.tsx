@@ -8,10 +8,10 @@ import { themedStyles } from '@/src/theme/themedStyles';
 /** Marks a key whose start or stop is waiting for the bar. */
 export function WaitingOutline({ cornerRadius }: { cornerRadius: number }): ReactNode {
   const styles = useStyles();
-  const opacity = useBlink();
+  const blinking = useBlink();
   return (
     <Animated.View
-      style={[StyleSheet.absoluteFill, styles.outline, { borderRadius: cornerRadius, opacity }]}
+      style={[StyleSheet.absoluteFill, styles.outline, { borderRadius: cornerRadius }, blinking]}
     />
   );
 }

@@ -6,6 +6,7 @@ export type PadSize = 'large' | 'medium' | 'small';
 
 export interface GridLayout {
   padSize: PadSize;
+  nameLines: number;
   gap: number;
   margin: number;
   cornerRadius: number;
@@ -16,6 +17,7 @@ export interface GridLayout {
 
 const LARGE: GridLayout = {
   padSize: 'large',
+  nameLines: 1,
   gap: 6,
   margin: GUTTER,
   cornerRadius: RADIUS.control,
@@ -23,8 +25,10 @@ const LARGE: GridLayout = {
   stopsHeight: 44,
 };
 const MEDIUM: GridLayout = { ...LARGE, padSize: 'medium', sceneShare: 1.3 };
+const MEDIUM_AND_TALL: GridLayout = { ...MEDIUM, nameLines: 2 };
 const SMALL: GridLayout = {
   padSize: 'small',
+  nameLines: 0,
   gap: 3,
   margin: 6,
   cornerRadius: 8,
@@ -34,13 +38,15 @@ const SMALL: GridLayout = {
 
 const LARGE_PAD_WIDTH = 116;
 const MEDIUM_PAD_WIDTH = 66;
+const TALL_GRID_HEIGHT = 860;
 
 function padWidth({ gap, margin, sceneShare }: GridLayout, gridWidth: number): number {
   return (gridWidth - 2 * margin - GRID_COLUMNS * gap) / (GRID_COLUMNS + sceneShare);
 }
 
-/** Always one of the same three objects, so a resize that keeps the layout re-renders no pad. */
-export function gridLayoutFor(gridWidth: number): GridLayout {
+/** Always one of the same few objects, so a resize that keeps the layout re-renders no pad. */
+export function gridLayoutFor(gridWidth: number, gridHeight: number): GridLayout {
   if (padWidth(LARGE, gridWidth) >= LARGE_PAD_WIDTH) return LARGE;
-  return padWidth(MEDIUM, gridWidth) >= MEDIUM_PAD_WIDTH ? MEDIUM : SMALL;
+  if (padWidth(MEDIUM, gridWidth) < MEDIUM_PAD_WIDTH) return SMALL;
+  return gridHeight >= TALL_GRID_HEIGHT ? MEDIUM_AND_TALL : MEDIUM;
 }

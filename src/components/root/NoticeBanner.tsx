@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
 import { Icon } from '@/src/components/Icon';
 import { Text } from '@/src/components/Text';
@@ -23,8 +23,7 @@ export function NoticeBanner({ notice }: { notice: Notice }): ReactNode {
   const { notices } = useCore();
   const styles = useStyles();
   const palette = usePalette();
-  const entrance = useEntrance();
-  const fadingIn = useAnimatedStyle(() => ({ opacity: entrance.get() }));
+  const fadingIn = useEntrance();
   useAnnouncement(message);
 
   useEffect(() => {

@@ -18,7 +18,7 @@ export function RecordButton(): ReactNode {
   const { playback } = useSession();
   const haptics = useHaptics();
   const recording = usePlayback((state) => state.recording);
-  const opacity = useBlink(recording === 'armed');
+  const blinking = useBlink(recording === 'armed');
   const isOff = recording === 'off';
 
   return (
@@ -31,7 +31,7 @@ export function RecordButton(): ReactNode {
       }}
       style={[styles.button, !isOff && styles.ringed]}
     >
-      <Animated.View style={[styles.disc, { opacity }]}>
+      <Animated.View style={[styles.disc, blinking]}>
         <View style={[styles.dot, !isOff && styles.square]} />
       </Animated.View>
     </Touchable>
