@@ -1,11 +1,9 @@
-import { blend, steady } from '@/src/dsp/curve';
+import { blend } from '@/src/dsp/curve';
 import { thicken, widen } from '@/src/dsp/effects/chorus';
 import { channelsInUse, type MidSide } from '@/src/dsp/effects/midSide';
 import { addSpace } from '@/src/dsp/effects/space';
 import { applyTape } from '@/src/dsp/effects/tape';
-import { filterLoop } from '@/src/dsp/shaping/filter';
 import type { StereoAudio } from '@/src/dsp/stereoAudio';
-import { isPitched } from '@/src/music/categories';
 import { clamp } from '@/src/music/numbers';
 import type { Work } from '@/src/work/work';
 
@@ -15,15 +13,6 @@ import { playNotes } from './sequencer';
 import { createStudio, type Studio } from './studio';
 import { VOICES } from './voices/voices';
 
-/** Takes out DC and what no speaker can play. */
-const RUMBLE_CUT_HZ = 22;
-/** Leaves the bottom of the mix to the kick and the bass. */
-const LOW_CUT_HZ = 145;
-/** The two stages of a 24 dB an octave Butterworth filter. */
-const STEEP_RESONANCES = [0.541, 1.307];
-/** D3. From here up a note has nothing under 120 Hz but the thump of its attack. */
-const LOWEST_CLEAR_PITCH = 50;
-
 const FULL_CHORUS = { midGain: 0.6, sideGain: 0.75 };
 /** How far a voice's own stereo copy drifts, against a full chorus. */
 const WIDTH_DRIFT = 0.5;
@@ -31,15 +20,6 @@ const FULL_DELAY_GAIN = 0.75;
 const DELAY_FEEDBACK = { least: 0.32, most: 0.6 };
 const FULL_REVERB_GAIN = 1.25;
 const REVERB_SECONDS = { least: 0.2, most: 15 };
-
-function* cutLows(channel: Float32Array, { category, notes }: Score): Work<void> {
-  const carriesLows = category === 'Drums' || category === 'Bass';
-  const isClear = isPitched(category) && notes.every(({ pitch }) => pitch >= LOWEST_CLEAR_PITCH);
-  const cutoffAt = steady(carriesLows ? RUMBLE_CUT_HZ : LOW_CUT_HZ);
-  for (const resonance of carriesLows || isClear ? [undefined] : STEEP_RESONANCES) {
-    yield* filterLoop(channel, { kind: 'highPass', cutoffAt, resonance });
-  }
-}
 
 function* addChorus(loop: MidSide, { chorus, movement }: Sound, width: number): Work<void> {
   if (chorus > 0) yield* thicken(loop, chorus * FULL_CHORUS.midGain);
@@ -70,12 +50,12 @@ export function* renderScore(score: Score): Work<StereoAudio> {
 
   const loop = yield* playNotes(score, voice, studio);
   if (voice.animate) yield* voice.animate(loop, studio);
-  for (const channel of channelsInUse(loop)) {
-    yield* cutLows(channel, score);
-    if (sound.tape > 0) yield* applyTape(channel, sound.tape);
+  if (sound.tape > 0) {
+    for (const channel of channelsInUse(loop)) yield* applyTape(channel, sound.tape);
   }
-  yield* addChorus(loop, sound, voice.width ?? 0);
+  const isMono = category === 'Bass';
+  yield* addChorus(loop, sound, isMono ? 0 : (voice.width ?? 0));
   yield* addDelayAndReverb(loop, sound, studio);
 
-  return yield* levelClip(category === 'Bass' ? { mid: loop.mid } : loop, category);
+  return yield* levelClip(isMono ? { mid: loop.mid } : loop, category);
 }

@@ -7,10 +7,11 @@ import { mixAroundLoop } from '@/src/dsp/shaping/gain';
 import { barsToFrames, SAMPLE_RATE_HZ } from '@/src/music/time';
 import type { Work } from '@/src/work/work';
 
+import { addDrive } from './engines/drive';
 import { gainLine, planFades, soundingFrames, type Fades } from './fades';
+import { cutLows } from './lowCut';
 import { pitchCurve, planPhrases, type Phrase } from './phrases';
 import type { Score } from './score';
-import { addDrive } from './engines/drive';
 import type { Studio } from './studio';
 import type { Tone, Voice } from './voice';
 
@@ -53,12 +54,14 @@ function toneFor(cues: Cue[], voice: Voice, loopSeconds: number): Tone {
   const [first] = cues;
   const hz = Midi.midiToFreq(first.note.pitch);
   const heldSeconds = Math.max(...cues.map((cue) => cue.heldFrames)) / SAMPLE_RATE_HZ;
+  const pathHz = first.path.map(({ pitch }) => Midi.midiToFreq(pitch));
   const isDrone = first.path.length === 1 && heldSeconds >= loopSeconds;
   return {
     pitch: first.note.pitch,
     hz,
     hzAt: isDrone ? steady(droneHz(hz, loopSeconds)) : pitchCurve(first, voice.glide?.seconds ?? 0),
-    topHz: Midi.midiToFreq(Math.max(...first.path.map(({ pitch }) => pitch))),
+    bottomHz: Math.min(...pathHz),
+    topHz: Math.max(...pathHz),
     velocity: first.note.velocity,
     variant: first.variant,
     heldSeconds,
@@ -79,6 +82,7 @@ export function* playNotes(score: Score, voice: Voice, studio: Studio): Work<Mid
     const samples = yield* voice.render(tone, studio);
     // Driven one note at a time, a chord gains overtones and no mud.
     yield* addDrive(samples, score.sound.drive, tone.topHz);
+    yield* cutLows(samples, tone, score);
     return samples;
   }
 

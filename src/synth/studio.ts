@@ -1,11 +1,12 @@
 import { createNoiseSource, type NoiseSource } from '@/src/dsp/sources/noise';
 import { createWavetable, type Wavetable } from '@/src/dsp/sources/wavetable';
+import { HIGHEST_PARTIAL_HZ } from '@/src/dsp/sources/wavetable';
 import { createRandom, type Random } from '@/src/music/random';
 import { barsToFrames, SAMPLE_RATE_HZ, secondsPerStep } from '@/src/music/time';
 import type { Work } from '@/src/work/work';
 
 import type { Score } from './score';
-import { HIGHEST_PARTIAL_HZ, SINE, type Wave } from './waves';
+import { SINE, type Wave } from './waves';
 
 /** What a voice has to hand while one score is rendered. */
 export interface Studio {

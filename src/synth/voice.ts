@@ -12,7 +12,8 @@ export interface Tone {
   pitch: number;
   hz: number;
   hzAt: Curve;
-  /** The highest frequency that it slides to. */
+  /** The lowest and highest frequencies that it slides to. */
+  bottomHz: number;
   topHz: number;
   /** Sets the timbre. The sequencer sets the loudness. */
   velocity: number;

@@ -1,9 +1,6 @@
 /** A waveform, as the amplitudes of its harmonics from the fundamental up. */
 export type Wave = readonly number[];
 
-/** Leaves room under half the sample rate for detune, vibrato and bends. */
-export const HIGHEST_PARTIAL_HZ = 18_000;
-
 const MOST_HARMONICS = 160;
 
 export function waveOf(amplitudeOf: (harmonic: number) => number, count = MOST_HARMONICS): Wave {

@@ -6,7 +6,7 @@ import { DIED_AWAY, fitToLoop, sway } from '@/src/dsp/curve';
 import { clamp } from '@/src/music/numbers';
 import type { Work } from '@/src/work/work';
 
-import { diffuse } from './diffuser';
+import { diffuse, DIFFUSION_SECONDS } from './diffuser';
 import { HALF_RATE_HZ, smoothingFor } from './halfRate';
 import type { MidSide } from './midSide';
 
@@ -102,7 +102,8 @@ export function* addReverb(
 ): Work<void> {
   const lines = createLines(seconds);
   const keptPerTrip = lines.reduce((total, line) => total + line.gain ** 2, 0) / lines.length;
-  yield* diffuse(send, gain * Math.sqrt(1 - keptPerTrip));
+  const sounding = send.subarray(0, (loopSeconds + DIFFUSION_SECONDS) * HALF_RATE_HZ);
+  yield* diffuse(sounding, gain * Math.sqrt(1 - keptPerTrip));
 
   const turnAt = sway(fitToLoop(TURN_HZ, loopSeconds));
   for (let frame = 0, step = 1; frame < send.length; step++) {

@@ -2,12 +2,20 @@ import { inFrameBlocks } from '@/src/dsp/frameBlocks';
 import { SAMPLE_RATE_HZ } from '@/src/music/time';
 import type { Work } from '@/src/work/work';
 
-const BLOCK_FRAMES = 16_384;
+const BLOCK_FRAMES = 8192;
 
-/** Makes a sound ring at every multiple of `hz`, or with negative feedback halfway between them. */
-export function applyComb(samples: Float32Array, hz: number, feedback: number): Work<void> {
-  const later = samples.subarray(Math.round(SAMPLE_RATE_HZ / hz));
-  return inFrameBlocks(later.length, BLOCK_FRAMES, (start, end) => {
-    for (let frame = start; frame < end; frame++) later[frame] += samples[frame] * feedback;
+/** Adds `source` to `target`, ringing at every multiple of `hz`. The source is used up. */
+export function addComb(
+  target: Float32Array,
+  source: Float32Array,
+  hz: number,
+  feedback: number,
+): Work<void> {
+  const cycleFrames = Math.round(SAMPLE_RATE_HZ / hz);
+  return inFrameBlocks(source.length, BLOCK_FRAMES, (start, end) => {
+    for (let frame = start; frame < end; frame++) {
+      const echo = frame < cycleFrames ? 0 : source[frame - cycleFrames] * feedback;
+      target[frame] += source[frame] += echo;
+    }
   });
 }

@@ -19,7 +19,7 @@ interface Tract {
 }
 
 const FIRST_BANDWIDTH_HZ = 120;
-const SECOND_BANDWIDTH_HZ = 160;
+const SECOND_BANDWIDTH_HZ = 220;
 /** Wide enough to stand for the cluster of upper formants that gives a trained voice its ring. */
 const THIRD_BANDWIDTH_HZ = 650;
 

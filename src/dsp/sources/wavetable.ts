@@ -6,6 +6,9 @@ export type Wavetable = Float32Array;
 /** So many samples that reading the nearest one, with no interpolation, errs by about -60 dB. */
 export const WAVETABLE_BITS = 13;
 
+/** Leaves room under half the sample rate for detune, vibrato and bends. */
+export const HIGHEST_PARTIAL_HZ = 18_000;
+
 const WAVETABLE_SAMPLES = 2 ** WAVETABLE_BITS;
 /** Harmonics are summed on a coarser sketch of the cycle, and straight lines fill in the rest. */
 const SKETCH_POINTS_PER_HARMONIC = 8;

@@ -1,6 +1,6 @@
 /** A drum is layers of ringing tones and shaped noise, written as data. */
 import { blend, fall, rise, secondsToFrames, steady, type Curve } from '@/src/dsp/curve';
-import { applyComb } from '@/src/dsp/shaping/comb';
+import { addComb } from '@/src/dsp/shaping/comb';
 import { highPass, lowPass } from '@/src/dsp/shaping/filter';
 import { mixInto } from '@/src/dsp/shaping/gain';
 import { probeLevel } from '@/src/dsp/shaping/probe';
@@ -56,12 +56,9 @@ const SOFTEST_TOUCH: Touch = { overtones: 0.5, top: 0.55, bend: 0.5, length: 0.7
 const CIRCUIT_HZ = [205.3, 304.4, 369.6, 522.7, 540, 800];
 /** A square wave with its top lifted, since only that is used. */
 const CIRCUIT_WAVE = waveOf((harmonic) => (harmonic % 2) / Math.sqrt(harmonic));
-/** Unrelated spacings, whose peaks cross to give the uneven ring of a metal plate. */
-const BRONZE_COMBS = [
-  { hz: 317, feedback: 0.8 },
-  { hz: 463, feedback: -0.75 },
-  { hz: 739, feedback: 0.5 },
-];
+/** Noise rings at the multiples of each. They are unrelated, so together they clang like a plate. */
+const BRONZE_HZ = [317, 463, 739];
+const BRONZE_FEEDBACK = 0.86;
 const SHORTEST_ATTACK_SECONDS = 0.0005;
 
 function lengthSeconds(layer: DrumTone | DrumNoise, touch: Touch): number {
@@ -82,26 +79,29 @@ function bentPitch({ hz, bends = [] }: DrumTone, touch: Touch): Curve {
   return (seconds) => falls.reduce((total, bend) => total + bend.hz * bend.at(seconds), hz);
 }
 
-function* rawNoise({ colour }: DrumNoise, frames: number, studio: Studio): Work<Float32Array> {
-  if (colour === 'circuit') {
-    const squares = new Float32Array(frames);
-    for (const hz of CIRCUIT_HZ) {
-      const table = yield* studio.wavetable(CIRCUIT_WAVE, hz);
-      // The machine's oscillators run freely, so each hit catches them at another point.
-      const lateFrames = secondsToFrames(studio.random.next() / (2 * hz));
-      yield* addOscillator(squares.subarray(lateFrames), {
-        table,
-        hzAt: steady(hz),
-        gainAt: steady(1),
-      });
-    }
-    return squares;
+function* circuitNoise(frames: number, studio: Studio): Work<Float32Array> {
+  const squares = new Float32Array(frames);
+  for (const hz of CIRCUIT_HZ) {
+    const table = yield* studio.wavetable(CIRCUIT_WAVE, hz);
+    // The machine's oscillators run freely, so each hit catches them at another point.
+    const late = squares.subarray(secondsToFrames(studio.random.next() / (2 * hz)));
+    yield* addOscillator(late, { table, hzAt: steady(hz), gainAt: steady(1) });
   }
-  const noise = yield* studio.noise(frames);
-  if (colour === 'bronze') {
-    for (const { hz, feedback } of BRONZE_COMBS) yield* applyComb(noise, hz, feedback);
+  return squares;
+}
+
+function* bronzeNoise(frames: number, studio: Studio): Work<Float32Array> {
+  const plate = new Float32Array(frames);
+  for (const hz of BRONZE_HZ) {
+    const ringing = yield* studio.noise(frames);
+    yield* addComb(plate, ringing, hz, BRONZE_FEEDBACK);
   }
-  return noise;
+  return plate;
+}
+
+function rawNoise({ colour }: DrumNoise, frames: number, studio: Studio): Work<Float32Array> {
+  if (colour === undefined) return studio.noise(frames);
+  return colour === 'circuit' ? circuitNoise(frames, studio) : bronzeNoise(frames, studio);
 }
 
 function* addNoise(hit: Float32Array, layer: DrumNoise, touch: Touch, studio: Studio): Work<void> {

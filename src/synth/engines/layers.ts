@@ -3,17 +3,9 @@ import { fall, rise, secondsToFrames, steady, type Curve } from '@/src/dsp/curve
 import { applyFilter } from '@/src/dsp/shaping/filter';
 import { mixInto } from '@/src/dsp/shaping/gain';
 import { probeLevel } from '@/src/dsp/shaping/probe';
-import { addOscillator } from '@/src/dsp/sources/oscillator';
+import type { Mode } from '@/src/dsp/sources/modes';
 import type { Studio } from '@/src/synth/studio';
-import { HIGHEST_PARTIAL_HZ } from '@/src/synth/waves';
 import type { Work } from '@/src/work/work';
-
-/** One way in which a struck thing rings. */
-interface Mode {
-  hz: number;
-  level: number;
-  decaySeconds: number;
-}
 
 interface NoiseBand {
   hzAt: Curve;
@@ -23,23 +15,11 @@ interface NoiseBand {
 }
 
 const STRIKE = rise(0.001);
+const TOP_RATIO = 2.5;
 const KNOCK_RESONANCE = 0.9;
 
 export function firstSeconds(samples: Float32Array, seconds: number): Float32Array {
   return samples.subarray(0, secondsToFrames(seconds));
-}
-
-/** Adds dying sines, each for only as long as it can be heard. */
-export function* addModes(samples: Float32Array, modes: Mode[], studio: Studio): Work<void> {
-  for (const { hz, level, decaySeconds } of modes) {
-    if (hz > HIGHEST_PARTIAL_HZ) continue;
-    const fallAt = fall(decaySeconds);
-    yield* addOscillator(firstSeconds(samples, decaySeconds), {
-      table: studio.sine,
-      hzAt: steady(hz),
-      gainAt: (seconds) => level * STRIKE(seconds) * fallAt(seconds),
-    });
-  }
 }
 
 export function* addNoiseBand(
@@ -49,6 +29,8 @@ export function* addNoiseBand(
 ): Work<void> {
   const noise = yield* studio.noise(samples.length);
   yield* applyFilter(noise, { kind: 'bandPass', cutoffAt: hzAt, resonance });
+  // A band-pass alone falls so gently that every band would have the same hiss on top.
+  yield* applyFilter(noise, { kind: 'lowPass', cutoffAt: (seconds) => hzAt(seconds) * TOP_RATIO });
   const { rms } = probeLevel(noise);
   yield* mixInto(samples, noise, (seconds) => levelAt(seconds) / rms);
 }

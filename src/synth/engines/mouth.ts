@@ -24,7 +24,7 @@ export type Syllable = readonly [start: Mouth | 'h', vowel: Mouth, ending: Mouth
 const LOW_VOICE = { hz: 130, size: 0.84 };
 const HIGH_VOICE = { hz: 260, size: 1 };
 /** Singers open the jaw on high notes, to keep the first formant above the fundamental. */
-const LOWEST_FIRST_FORMANT_RATIO = 1.2;
+const LOWEST_FIRST_FORMANT_RATIO = 1.4;
 /** The shares of a note after which its ending starts, and for which the change lasts. */
 const ENDING_WAIT_SHARE = 0.45;
 const ENDING_SHARE = 0.55;

@@ -18,6 +18,8 @@ import { pronounce, type Diction, type Syllable } from './mouth';
 
 export interface SingingPatch extends Diction {
   source: Wave;
+  /** Above this the buzz gives way to breath. */
+  throatTopHz: number;
   syllables: readonly Syllable[];
   attackSeconds: number;
   /** The level of the noise in the voice, against the fundamental's. */
@@ -36,6 +38,8 @@ export const GLOTTIS = waveOf((harmonic) => harmonic ** -1.3, 64);
 
 /** The words come round again after this many bars, as a hook's do. */
 const LYRIC_BARS = 2;
+/** 24 dB an octave. */
+const THROAT_SLOPE = 4;
 const SCOOP = fall(0.3);
 /** Unrelated rates, whose sum never settles into a pattern. */
 const WANDER_HZ = [0.9, 3.7, 11.3];
@@ -76,7 +80,11 @@ function* breathAndBuzz(
   const puff = isAspirated ? ASPIRATION.level : 0;
   yield* applyGain(samples, (seconds) => patch.breath + puff * ASPIRATION.fallAt(seconds));
 
-  const table = yield* studio.wavetable(patch.source, tone.topHz);
+  const softened = patch.source.map(
+    (amplitude, index) =>
+      amplitude / Math.hypot(1, ((tone.hz * (index + 1)) / patch.throatTopHz) ** THROAT_SLOPE),
+  );
+  const table = yield* studio.wavetable(softened, tone.topHz);
   const hzAt = sungPitch(patch, tone, studio);
   if (patch.sectionCents === undefined) {
     const gainAt = isAspirated ? ASPIRATION.voiceAt : steady(1);

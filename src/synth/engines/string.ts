@@ -6,9 +6,10 @@ import { centsToRatio } from '@/src/dsp/cents';
 import { blend, fall, rise, type Curve } from '@/src/dsp/curve';
 import { addOscillator } from '@/src/dsp/sources/oscillator';
 import { createWavetable } from '@/src/dsp/sources/wavetable';
+import { HIGHEST_PARTIAL_HZ } from '@/src/dsp/sources/wavetable';
 import type { Studio } from '@/src/synth/studio';
 import type { Tone } from '@/src/synth/voice';
-import { HIGHEST_PARTIAL_HZ, waveOf, type Wave } from '@/src/synth/waves';
+import { waveOf, type Wave } from '@/src/synth/waves';
 import type { Work } from '@/src/work/work';
 
 import { addKnock, firstSeconds } from './layers';
@@ -31,7 +32,7 @@ export interface StringPatch {
 }
 
 /** The harmonic on which each band starts. The last entry ends the last band. */
-const BAND_EDGES = [1, 2, 4, 7, 13, 49];
+const BAND_EDGES = [1, 3, 6, 12, 49];
 const BASS_HZ = 100;
 const TREBLE_HZ = 2000;
 const LONGEST_DECAY_SECONDS = 20;
@@ -46,10 +47,11 @@ const LET_GO = rise(0.002);
 
 /** A string set off at `position` along its length, whose harmonics fall with this `slope`. */
 export function pluckedAt(position: number, slope: number): Wave {
-  const fundamental = Math.sin(Math.PI * position);
-  return waveOf(
-    (harmonic) => Math.sin(Math.PI * harmonic * position) / fundamental / harmonic ** slope,
-  );
+  const amplitudeOf = (harmonic: number): number =>
+    Math.sin(Math.PI * harmonic * position) / harmonic ** slope;
+  // In step, the harmonics would add up to one tall spike. Mixed signs sound the same and peak lower.
+  const signOf = (harmonic: number): number => Math.sign(Math.sin(harmonic * harmonic));
+  return waveOf((harmonic) => (signOf(harmonic) * amplitudeOf(harmonic)) / amplitudeOf(1));
 }
 
 function harmonicsOf(patch: StringPatch, tone: Tone, { brightness }: Studio): number[] {

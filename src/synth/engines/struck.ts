@@ -1,10 +1,11 @@
 /** Modal synthesis, for bars and bells: a handful of dying sines that need not be harmonic. */
 import { blend } from '@/src/dsp/curve';
+import { addModes } from '@/src/dsp/sources/modes';
 import type { Studio } from '@/src/synth/studio';
 import type { Tone } from '@/src/synth/voice';
 import type { Work } from '@/src/work/work';
 
-import { addKnock, addModes } from './layers';
+import { addKnock } from './layers';
 
 export interface StruckPatch {
   /** Frequencies are multiples of the note's. Decays are those of a note at 440 Hz. */
@@ -26,7 +27,7 @@ export function* playStruck(patch: StruckPatch, tone: Tone, studio: Studio): Wor
     level: index === 0 ? level : level * hardness,
     decaySeconds: decaySeconds * ring,
   }));
-  yield* addModes(samples, modes, studio);
+  yield* addModes(samples, modes);
   yield* addKnock(samples, { ...patch.knock, level: patch.knock.level * hardness }, studio);
   return samples;
 }

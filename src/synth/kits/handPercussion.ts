@@ -39,8 +39,8 @@ export const HAND_PERCUSSION: Record<PercussionPiece, Drum> = {
     noises: [
       {
         colour: 'bronze',
-        lowHz: 7500,
-        highHz: 14_000,
+        lowHz: 6500,
+        highHz: 9500,
         resonance: 2,
         level: 0.11,
         decaySeconds: 0.08,
@@ -48,11 +48,11 @@ export const HAND_PERCUSSION: Record<PercussionPiece, Drum> = {
       },
       {
         colour: 'bronze',
-        lowHz: 8500,
-        highHz: 13_000,
+        lowHz: 7500,
+        highHz: 9500,
         resonance: 2,
         level: 0.055,
-        decaySeconds: 0.55,
+        decaySeconds: 0.7,
       },
     ],
   },
@@ -87,8 +87,8 @@ export const HAND_PERCUSSION: Record<PercussionPiece, Drum> = {
   shaker: {
     noises: [
       {
-        lowHz: 7000,
-        highHz: 12_000,
+        lowHz: 6500,
+        highHz: 9500,
         resonance: 1.3,
         level: 0.13,
         attackSeconds: 0.014,

@@ -18,7 +18,7 @@ export const KIT_808: Kit = {
       {
         hz: 50,
         level: 1,
-        decaySeconds: 0.6,
+        decaySeconds: 0.5,
         bends: [
           { hz: 170, decaySeconds: 0.045 },
           { hz: 12, decaySeconds: 0.3 },
@@ -73,13 +73,13 @@ export const KIT_808: Kit = {
   },
   openHat: {
     noises: [
-      { ...METAL, lowHz: 6400, highHz: 8000, level: 0.075, holdSeconds: 0.09, decaySeconds: 0.5 },
+      { ...METAL, lowHz: 6400, highHz: 8000, level: 0.075, holdSeconds: 0.14, decaySeconds: 0.5 },
     ],
   },
   ride: {
     noises: [
       { ...METAL, lowHz: 6200, highHz: 9000, level: 0.06, decaySeconds: 0.3 },
-      { ...METAL, lowHz: 4800, highHz: 8000, level: 0.03, decaySeconds: 1.6 },
+      { ...METAL, lowHz: 5800, highHz: 10_000, level: 0.028, decaySeconds: 1.9 },
     ],
   },
   lowTom: tom(128, 0.5),

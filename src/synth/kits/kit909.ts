@@ -30,7 +30,7 @@ export const KIT_909: Kit = {
         ],
       },
     ],
-    noises: [{ lowHz: 1500, highHz: 6500, level: 0.25, decaySeconds: 0.035 }],
+    noises: [{ lowHz: 1500, highHz: 6000, level: 0.36, decaySeconds: 0.05 }],
     drive: 0.25,
   },
   rim: {
@@ -44,12 +44,12 @@ export const KIT_909: Kit = {
   },
   snare: {
     tones: [
-      { hz: 185, level: 0.55, decaySeconds: 0.17, bends: [{ hz: 120, decaySeconds: 0.06 }] },
+      { hz: 185, level: 0.48, decaySeconds: 0.17, bends: [{ hz: 120, decaySeconds: 0.06 }] },
       { hz: 325, level: 0.28, decaySeconds: 0.11, bends: [{ hz: 180, decaySeconds: 0.06 }] },
     ],
     noises: [
-      { lowHz: 2600, highHz: 8500, level: 0.17, holdSeconds: 0.02, decaySeconds: 0.22 },
-      { lowHz: 600, highHz: 4000, level: 0.15, decaySeconds: 0.1 },
+      { lowHz: 2600, highHz: 8500, level: 0.24, holdSeconds: 0.02, decaySeconds: 0.22 },
+      { lowHz: 600, highHz: 4000, level: 0.2, decaySeconds: 0.12 },
     ],
     drive: 0.2,
   },
@@ -79,11 +79,11 @@ export const KIT_909: Kit = {
     noises: [
       {
         ...CYMBAL,
-        lowHz: 6200,
-        highHz: 13_000,
+        lowHz: 5200,
+        highHz: 9500,
         level: 0.13,
         holdSeconds: 0.005,
-        decaySeconds: 0.11,
+        decaySeconds: 0.085,
       },
     ],
   },
@@ -98,7 +98,7 @@ export const KIT_909: Kit = {
       { hz: 6212, level: 0.02, decaySeconds: 0.8 },
     ],
     noises: [
-      { ...CYMBAL, lowHz: 4200, highHz: 11_000, level: 0.05, decaySeconds: 1.4 },
+      { ...CYMBAL, lowHz: 4000, highHz: 8500, level: 0.05, decaySeconds: 1.4 },
       { lowHz: 6000, highHz: 13_000, level: 0.07, decaySeconds: 0.06 },
     ],
   },

@@ -6,7 +6,13 @@ import type { Kit } from './kit';
 function tom(hz: number, decaySeconds: number): Drum {
   return {
     tones: [
-      { hz, level: 0.5, decaySeconds, bends: [{ hz: hz / 5, decaySeconds: 0.5 }] },
+      {
+        hz,
+        level: 0.45,
+        holdSeconds: 0.05,
+        decaySeconds,
+        bends: [{ hz: hz / 5, decaySeconds: 0.5 }],
+      },
       { hz: hz * 1.59, level: 0.2, decaySeconds: 0.3, bends: [{ hz: hz / 4, decaySeconds: 0.4 }] },
       { hz: hz * 2.14, level: 0.12, decaySeconds: 0.22 },
       { hz: hz * 2.65, level: 0.08, decaySeconds: 0.15 },
@@ -47,20 +53,27 @@ export const KIT_ACOUSTIC: Kit = {
     ],
     noises: [
       { lowHz: 900, highHz: 5000, level: 0.14, decaySeconds: 0.03 },
-      { lowHz: 3000, highHz: 8000, level: 0.025, decaySeconds: 0.18 },
+      { lowHz: 3000, highHz: 8000, level: 0.05, decaySeconds: 0.2 },
     ],
     drive: 0.15,
   },
   snare: {
     tones: [
-      { hz: 196, level: 0.55, decaySeconds: 0.2, bends: [{ hz: 55, decaySeconds: 0.08 }] },
+      { hz: 196, level: 0.5, decaySeconds: 0.2, bends: [{ hz: 55, decaySeconds: 0.08 }] },
       { hz: 311, level: 0.22, decaySeconds: 0.28 },
       { hz: 455, level: 0.14, decaySeconds: 0.24 },
       { hz: 538, level: 0.1, decaySeconds: 0.3 },
       { hz: 811, level: 0.07, decaySeconds: 0.16 },
     ],
     noises: [
-      { lowHz: 2300, highHz: 6500, level: 0.2, attackSeconds: 0.002, decaySeconds: 0.32 },
+      {
+        lowHz: 2300,
+        highHz: 6500,
+        level: 0.24,
+        attackSeconds: 0.002,
+        holdSeconds: 0.015,
+        decaySeconds: 0.36,
+      },
       { lowHz: 700, highHz: 4500, level: 0.3, decaySeconds: 0.06 },
     ],
     drive: 0.22,
@@ -81,7 +94,7 @@ export const KIT_ACOUSTIC: Kit = {
   },
   closedHat: {
     noises: [
-      { colour: 'bronze', lowHz: 4500, highHz: 9000, level: 0.12, decaySeconds: 0.19 },
+      { colour: 'bronze', lowHz: 4000, highHz: 7200, level: 0.12, decaySeconds: 0.19 },
       { lowHz: 500, highHz: 5000, level: 0.06, decaySeconds: 0.025 },
     ],
   },
@@ -89,8 +102,8 @@ export const KIT_ACOUSTIC: Kit = {
     noises: [
       {
         colour: 'bronze',
-        lowHz: 4200,
-        highHz: 8500,
+        lowHz: 3900,
+        highHz: 7000,
         level: 0.085,
         holdSeconds: 0.04,
         decaySeconds: 0.9,
@@ -105,7 +118,7 @@ export const KIT_ACOUSTIC: Kit = {
       { hz: 587, level: 0.007, decaySeconds: 1.7 },
     ],
     noises: [
-      { colour: 'bronze', lowHz: 4500, highHz: 10_000, level: 0.04, decaySeconds: 1.7 },
+      { colour: 'bronze', lowHz: 4300, highHz: 8000, level: 0.04, decaySeconds: 1.7 },
       { lowHz: 5000, highHz: 12_000, level: 0.09, decaySeconds: 0.07 },
     ],
   },

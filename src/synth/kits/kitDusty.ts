@@ -76,7 +76,7 @@ export const KIT_DUSTY: Kit = {
       {
         colour: 'bronze',
         lowHz: 3200,
-        highHz: 5200,
+        highHz: 4200,
         resonance: 1,
         level: 0.11,
         attackSeconds: 0.002,
@@ -90,7 +90,7 @@ export const KIT_DUSTY: Kit = {
       {
         colour: 'bronze',
         lowHz: 3200,
-        highHz: 4800,
+        highHz: 3800,
         resonance: 1,
         level: 0.075,
         holdSeconds: 0.05,
@@ -104,7 +104,7 @@ export const KIT_DUSTY: Kit = {
       { hz: 4130, level: 0.014, decaySeconds: 0.9 },
     ],
     noises: [
-      { colour: 'bronze', lowHz: 3400, highHz: 5500, level: 0.04, decaySeconds: 1.5 },
+      { colour: 'bronze', lowHz: 3400, highHz: 4500, level: 0.04, decaySeconds: 1.5 },
       { lowHz: 3000, highHz: 6500, level: 0.07, decaySeconds: 0.06 },
     ],
   },

@@ -91,8 +91,8 @@ export const KIT_GATED: Kit = {
     noises: [
       {
         colour: 'bronze',
-        lowHz: 5400,
-        highHz: 11_000,
+        lowHz: 5000,
+        highHz: 8000,
         resonance: 1.2,
         level: 0.12,
         decaySeconds: 0.15,
@@ -104,7 +104,7 @@ export const KIT_GATED: Kit = {
       {
         colour: 'bronze',
         lowHz: 5000,
-        highHz: 10_000,
+        highHz: 7500,
         resonance: 1.2,
         level: 0.07,
         holdSeconds: 0.12,
@@ -118,7 +118,7 @@ export const KIT_GATED: Kit = {
       { hz: 5710, level: 0.018, decaySeconds: 0.8 },
     ],
     noises: [
-      { colour: 'bronze', lowHz: 5200, highHz: 11_000, level: 0.045, decaySeconds: 1.3 },
+      { colour: 'bronze', lowHz: 4800, highHz: 8500, level: 0.045, decaySeconds: 1.3 },
       { lowHz: 5500, highHz: 12_000, level: 0.08, decaySeconds: 0.05 },
     ],
   },

@@ -6,12 +6,12 @@ import { addKnock } from '@/src/synth/engines/layers';
 import type { Voice } from '@/src/synth/voice';
 import type { Wave } from '@/src/synth/waves';
 
-/** A little second harmonic makes the saturation lopsided, which adds even overtones too. */
-const WAVE: Wave = [1, 0.16];
+/** A trace of even harmonics makes the saturation lopsided, which adds even overtones too. */
+const WAVE: Wave = [1, 0.2, 0.06, 0.05];
 /** The note starts this many times higher and drops at once, which is its punch. */
 const PUNCH = { ratio: 1.6, fallAt: fall(0.06) };
 const AMPLIFIER: Amplifier = { attackSeconds: 0.001, decaySeconds: 4, sustain: 0.1 };
-const DRIVE = 0.5;
+const DRIVE = 0.6;
 const CLICK = { hz: 1400, level: 0.06, decaySeconds: 0.015 };
 
 /** A tuned kick drum, long and saturated, that grows cleaner as it dies. */

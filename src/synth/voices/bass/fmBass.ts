@@ -1,12 +1,13 @@
 import { blend, fall, steady, type Curve } from '@/src/dsp/curve';
 import { addFmPair, addOscillator } from '@/src/dsp/sources/oscillator';
+import { HIGHEST_PARTIAL_HZ } from '@/src/dsp/sources/wavetable';
 import { amplify, type Amplifier } from '@/src/synth/engines/analog';
 import type { Voice } from '@/src/synth/voice';
-import { HIGHEST_PARTIAL_HZ, type Wave } from '@/src/synth/waves';
+import type { Wave } from '@/src/synth/waves';
 
 /** A modulator an octave up gives only odd harmonics: the hollow tone of an organ bass. */
 const MODULATOR_RATIO = 2;
-const INDEX = { struckRadians: 2.6, heldRadians: 0.85, decaySeconds: 0.55 };
+const INDEX = { struckRadians: 4, heldRadians: 1.3, decaySeconds: 0.7 };
 const SOFTEST_INDEX = 0.5;
 /** The fundamental and an octave, which hold the weight while the FM tone changes. */
 const BODY: Wave = [0.6, 0.3];

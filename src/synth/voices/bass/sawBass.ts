@@ -7,7 +7,8 @@ const PATCH: AnalogPatch = {
   wave: SAW,
   detuneCents: [0],
   filter: { cutoffHz: 850, envelopeOctaves: 3.4, decaySeconds: 0.5, resonance: 1.3, isSteep: true },
-  subLevel: 0.4,
+  drive: 0.25,
+  subLevel: 0.5,
   amplifier: { attackSeconds: 0.002, decaySeconds: 0.8, sustain: 0.55 },
 };
 

@@ -1,5 +1,6 @@
 import { steady } from '@/src/dsp/curve';
-import { addModes, addNoiseBand } from '@/src/synth/engines/layers';
+import { addModes } from '@/src/dsp/sources/modes';
+import { addNoiseBand } from '@/src/synth/engines/layers';
 import { along, scatter, texture } from '@/src/synth/engines/texture';
 
 const WASH = { hz: 3600, resonance: 0.55, level: 0.09 };
@@ -24,7 +25,7 @@ export const rain = texture(function* paint(samples, studio) {
         level: level * random.next() ** 2,
         decaySeconds,
       };
-      return addModes(fromMoment, [drop], studio);
+      return addModes(fromMoment, [drop]);
     });
   }
 });

@@ -1,8 +1,9 @@
-import { blend, fall, rise, type Curve } from '@/src/dsp/curve';
+import { blend, rise } from '@/src/dsp/curve';
 import { inFrameBlocks } from '@/src/dsp/frameBlocks';
-import { addOscillator } from '@/src/dsp/sources/oscillator';
+import { applyGain } from '@/src/dsp/shaping/gain';
+import { addModes, strike, type Resonator } from '@/src/dsp/sources/modes';
 import { SAMPLE_RATE_HZ } from '@/src/music/time';
-import { addKnock, addModes } from '@/src/synth/engines/layers';
+import { addKnock, firstSeconds } from '@/src/synth/engines/layers';
 import { autoPan } from '@/src/synth/engines/motion';
 import type { Voice } from '@/src/synth/voice';
 import type { Work } from '@/src/work/work';
@@ -21,46 +22,53 @@ const CLANG_MODES = [
   { ratio: 17.9, level: 0.035, decaySeconds: 0.16 },
 ];
 const HAMMER = { hz: 450, level: 0.06, decaySeconds: 0.04 };
-const STRIKE = rise(0.003);
+const STRIKE_SECONDS = 0.003;
 const BLOCK_FRAMES = 8192;
 
-/** Turns the tine's position into the pickup's voltage: the rate at which its magnetic flux changes. */
-function pickUp(samples: Float32Array, gain: number): Work<void> {
-  let lastFlux = gain / (1 + PICKUP_OFFSET ** 2);
-  return inFrameBlocks(samples.length, BLOCK_FRAMES, (start, end) => {
-    let previous = lastFlux;
-    for (let frame = start; frame < end; frame++) {
-      const distance = samples[frame] - PICKUP_OFFSET;
-      const flux = gain / (1 + distance * distance);
-      samples[frame] = flux - previous;
-      previous = flux;
-    }
-    lastFlux = previous;
-  });
+/** Writes the pickup's voltage, which is the rate at which the tine changes its magnetic flux. */
+function pickUp(samples: Float32Array, tine: Resonator, gain: number): void {
+  const { pull, loss } = tine;
+  let { last, beforeLast } = tine;
+  let lastFlux = gain / (1 + (last - PICKUP_OFFSET) ** 2);
+  const frames = samples.length;
+  for (let frame = 0; frame < frames; frame++) {
+    const position = pull * last - loss * beforeLast;
+    const distance = position - PICKUP_OFFSET;
+    const flux = gain / (1 + distance * distance);
+    samples[frame] = flux - lastFlux;
+    lastFlux = flux;
+    beforeLast = last;
+    last = position;
+  }
+  tine.last = last;
+  tine.beforeLast = beforeLast;
 }
 
 /** A tine swinging past a magnetic pickup: it barks when hit hard and mellows to a sine. */
 export const electricPiano: Voice = {
   releaseSeconds: 0.12,
   animate: autoPan({ depth: 0.3, stepsPerCycle: 4 }),
-  *render({ frames, hz, hzAt, velocity }, studio) {
+  *render({ frames, hz, velocity }, studio) {
     const samples = new Float32Array(frames);
     const force = blend(SWING.softest, SWING.hardest, velocity ** 2) * studio.brightness;
     const swing = Math.min(SWING.most, force) * Math.min(1, WIDEST_SWING_HZ / hz);
-    const fallAt = fall(DECAY.seconds * (DECAY.hz / hz) ** DECAY.slope * studio.ring);
-    const gainAt: Curve = (seconds) => swing * STRIKE(seconds) * fallAt(seconds);
-    yield* addOscillator(samples, { table: studio.sine, hzAt, gainAt });
+    const ringSeconds = DECAY.seconds * (DECAY.hz / hz) ** DECAY.slope * studio.ring;
+    const tine = strike({ hz, level: swing, decaySeconds: ringSeconds });
 
     // Evens out the level, which would otherwise grow with both pitch and swing.
     const radiansPerFrame = (2 * Math.PI * hz) / SAMPLE_RATE_HZ;
-    yield* pickUp(samples, (2 * Math.hypot(1, swing)) / (swing * radiansPerFrame));
+    const gain = (2 * Math.hypot(1, swing)) / (swing * radiansPerFrame);
+    yield* inFrameBlocks(frames, BLOCK_FRAMES, (start, end) =>
+      pickUp(samples.subarray(start, end), tine, gain),
+    );
+    yield* applyGain(firstSeconds(samples, STRIKE_SECONDS), rise(STRIKE_SECONDS));
 
     const clang = CLANG_MODES.map(({ ratio, level, decaySeconds }) => ({
       hz: hz * ratio,
       level: level * velocity * studio.brightness,
       decaySeconds,
     }));
-    yield* addModes(samples, clang, studio);
+    yield* addModes(samples, clang);
     yield* addKnock(samples, HAMMER, studio);
     return samples;
   },

@@ -2,10 +2,10 @@ import { playString, pluckedAt, type StringPatch } from '@/src/synth/engines/str
 import type { Voice } from '@/src/synth/voice';
 
 const PATCH: StringPatch = {
-  wave: pluckedAt(0.22, 1.65),
-  toneHz: 5000,
+  wave: pluckedAt(0.27, 1.4),
+  toneHz: 6500,
   bassDecaySeconds: 8,
-  trebleDecaySeconds: 1.5,
+  trebleDecaySeconds: 1.8,
   promptShare: 0.25,
   stiffness: 0.00002,
   knock: { hz: 2300, level: 0.12, decaySeconds: 0.03 },

@@ -1,7 +1,8 @@
 import { rise } from '@/src/dsp/curve';
 import { lowPass } from '@/src/dsp/shaping/filter';
+import { addModes } from '@/src/dsp/sources/modes';
 import { addOscillator } from '@/src/dsp/sources/oscillator';
-import { addKnock, addModes } from '@/src/synth/engines/layers';
+import { addKnock } from '@/src/synth/engines/layers';
 import { withVibrato, type Vibrato } from '@/src/synth/engines/motion';
 import type { Voice } from '@/src/synth/voice';
 import type { Wave } from '@/src/synth/waves';
@@ -32,7 +33,7 @@ export const organ: Voice = {
       level: PERCUSSION.level * velocity,
       decaySeconds: PERCUSSION.decaySeconds * studio.ring,
     };
-    yield* addModes(samples, [percussion], studio);
+    yield* addModes(samples, [percussion]);
     yield* addKnock(samples, KEY_CLICK, studio);
     // In the bass the cutoff follows the top drawbar down, so that brightness still tells.
     yield* lowPass(samples, Math.min(CABINET_TOP_HZ, hz * DRAWBARS.length) * studio.brightness);

@@ -3,6 +3,7 @@ import type { Voice } from '@/src/synth/voice';
 
 const PATCH: SingingPatch = {
   source: GLOTTIS,
+  throatTopHz: 4600,
   syllables: [
     ['oh', 'ah', 'oh'],
     ['oo', 'ah', 'oo'],
@@ -11,9 +12,9 @@ const PATCH: SingingPatch = {
   ],
   openSeconds: 0.35,
   formantShift: 0.97,
-  presence: 1,
+  presence: 1.5,
   attackSeconds: 0.04,
-  breath: 0.2,
+  breath: 0.36,
   scoopCents: 20,
   wanderCents: 7,
   vibrato: { hz: 5, cents: 15, waitSeconds: 0.3 },

@@ -3,6 +3,7 @@ import type { Voice } from '@/src/synth/voice';
 
 const PATCH: SingingPatch = {
   source: GLOTTIS,
+  throatTopHz: 4200,
   syllables: [
     ['m', 'm', 'oo'],
     ['h', 'm', 'm'],
@@ -11,9 +12,9 @@ const PATCH: SingingPatch = {
   ],
   openSeconds: 0.16,
   formantShift: 1,
-  presence: 1.2,
+  presence: 1.8,
   attackSeconds: 0.05,
-  breath: 0.07,
+  breath: 0.14,
   scoopCents: 55,
   wanderCents: 10,
   vibrato: { hz: 5.1, cents: 22, waitSeconds: 0.35 },

@@ -3,6 +3,7 @@ import type { Voice } from '@/src/synth/voice';
 
 const PATCH: SingingPatch = {
   source: GLOTTIS,
+  throatTopHz: 5800,
   syllables: [
     ['l', 'ah', 'ah'],
     ['n', 'ah', 'oo'],
@@ -16,9 +17,9 @@ const PATCH: SingingPatch = {
   ],
   openSeconds: 0.1,
   formantShift: 1,
-  presence: 1.1,
+  presence: 1.9,
   attackSeconds: 0.025,
-  breath: 0.07,
+  breath: 0.15,
   scoopCents: 70,
   wanderCents: 9,
   vibrato: { hz: 5.5, cents: 38, waitSeconds: 0.28 },

@@ -3,6 +3,7 @@ import type { Voice } from '@/src/synth/voice';
 
 const PATCH: SingingPatch = {
   source: GLOTTIS,
+  throatTopHz: 6500,
   syllables: [
     ['ee', 'eh', 'ah'],
     ['oo', 'ah', 'ah'],
@@ -15,9 +16,9 @@ const PATCH: SingingPatch = {
   ],
   openSeconds: 0.055,
   formantShift: 1.14,
-  presence: 1.7,
+  presence: 2.3,
   attackSeconds: 0.004,
-  breath: 0.08,
+  breath: 0.15,
   scoopCents: 90,
   wanderCents: 7,
   vibrato: { hz: 6.4, cents: 28, waitSeconds: 0.12 },

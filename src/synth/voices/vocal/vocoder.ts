@@ -4,6 +4,7 @@ import { SAW } from '@/src/synth/waves';
 
 const PATCH: SingingPatch = {
   source: SAW,
+  throatTopHz: 10_000,
   syllables: [
     ['oo', 'ah', 'ee'],
     ['ee', 'oh', 'oo'],
@@ -15,7 +16,7 @@ const PATCH: SingingPatch = {
   formantShift: 0.94,
   presence: 2.2,
   attackSeconds: 0.01,
-  breath: 0.16,
+  breath: 0.2,
   scoopCents: 0,
   wanderCents: 0,
   vibrato: { hz: 5, cents: 0, waitSeconds: 0 },
