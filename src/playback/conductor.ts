@@ -1,5 +1,4 @@
 import { createStore } from 'zustand/vanilla';
-import { shallow } from 'zustand/vanilla/shallow';
 
 import type { AudioEngine } from '@/src/audio/audioEngine';
 import { SAMPLE_RATE_HZ } from '@/src/music/time';
@@ -15,7 +14,7 @@ import type { ReadonlyStore } from '@/src/work/stores';
 import type { YieldToScreen } from '@/src/work/work';
 
 import type { Material } from './barPlan';
-import { createDeck } from './deck';
+import { createDeck, type Passage } from './deck';
 import { auditionVariation, carryOn, stop, type Intent } from './intents';
 import { createSoundLoader } from './loadSound';
 import {
@@ -28,10 +27,10 @@ import {
   startWhatIsReady,
   type Performance,
 } from './performance';
-import { describePerformance, type PlaybackState } from './playbackState';
+import { describePerformance, reuseUnchanged, type PlaybackState } from './playbackState';
 import { finishedBlocks } from './recording';
 import { createSoundCache } from './soundCache';
-import { dueParts, type Transport } from './transport';
+import type { Transport } from './transport';
 
 const FRAMES_PER_MS = SAMPLE_RATE_HZ / 1000;
 /** The audio clock moves in steps, so a timer can find it just short of its mark and wait again. */
@@ -57,6 +56,13 @@ interface Conductor {
   dispose(): void;
 }
 
+/** What an intent would lead to at one reading of the clock. */
+interface Rehearsal {
+  frame: number;
+  outcome: Performance;
+  passagesByCol: Passage[][];
+}
+
 export function createConductor(options: ConductorOptions): Conductor {
   const { audio, project, takes, notices, yieldToScreen, onRecorded } = options;
   let performance = NOTHING_PLAYED;
@@ -65,9 +71,7 @@ export function createConductor(options: ConductorOptions): Conductor {
   let isDisposed = false;
 
   const store = createStore(() => describePerformance(performance, 0));
-  const decks = Array.from({ length: GRID_COLUMNS }, (_, col) =>
-    createDeck(col, () => audio.currentFrame()),
-  );
+  const decks = Array.from({ length: GRID_COLUMNS }, (_, col) => createDeck(col));
   const cache = createSoundCache({
     load: createSoundLoader(audio, takes, yieldToScreen),
     onLoaded: () => perform(carryOn),
@@ -106,19 +110,34 @@ export function createConductor(options: ConductorOptions): Conductor {
     isResuming = false;
   }
 
-  function applied(intent: Intent, material: Material): Performance {
+  function rehearse(intent: Intent, material: Material): Rehearsal {
     const frame = audio.currentFrame();
-    return intent(catchUp(performance, frame, material), material, frame);
+    performance = catchUp(performance, frame, material);
+    const outcome = startWhatIsReady(intent(performance, material, frame), frame, material);
+    const passagesByCol: Passage[][] = decks.map(() => []);
+    passagesOf(outcome, material).forEach((passage) =>
+      passagesByCol[passage.clip.col].push(passage),
+    );
+    return { frame, outcome, passagesByCol };
   }
 
+  /** Making voices takes time, so they are made first and the clock is read again afterward. */
   function sound(intent: Intent, material: Material): void {
-    // Making voices takes time, so a dry run makes them first and the clock is read again after.
-    const due = dueParts(applied(intent, material).transport, material);
-    due.forEach((part) => decks[part.clip.col].prepare(part));
-    performance = startWhatIsReady(applied(intent, material), audio.currentFrame(), material);
+    const first = rehearse(intent, material);
+    const made = decks.map((deck, col) => deck.prepare(first.passagesByCol[col], first.frame));
+    const { frame, outcome, passagesByCol } = made.includes(true)
+      ? rehearse(intent, material)
+      : first;
+    performance = outcome;
+    decks.forEach((deck, col) => deck.follow(passagesByCol[col], frame));
+    waitForNextChange();
+  }
 
-    const passages = passagesOf(performance, material);
-    decks.forEach((deck, col) => deck.follow(passages.filter(({ clip }) => clip.col === col)));
+  function waitForEngine(intent: Intent, material: Material): void {
+    const frame = audio.currentFrame();
+    performance = intent(catchUp(performance, frame, material), material, frame);
+    if (isAtRest(performance)) decks.forEach((deck) => deck.releaseAll());
+    else if (!isResuming) void resumeEngine();
   }
 
   function waitForNextChange(): void {
@@ -130,36 +149,20 @@ export function createConductor(options: ConductorOptions): Conductor {
     timer = setTimeout(() => perform(carryOn), waitMs);
   }
 
-  /** What has not changed keeps its identity, so that nothing redraws for it. */
-  function publish(): void {
-    const shown = store.getState();
-    const state = describePerformance(performance, audio.currentFrame());
-    if (shallow(state.clips, shown.clips)) state.clips = shown.clips;
-    if (shallow(state.auditionClipIds, shown.auditionClipIds)) {
-      state.auditionClipIds = shown.auditionClipIds;
-    }
-    if (!shallow(state, shown)) store.setState(state);
-  }
-
   function perform(intent: Intent): void {
     if (isDisposed) return;
     const document = project.getState();
     const material = { document, soundOf: cache.get };
     clearTimeout(timer);
-    if (audio.isRunning()) {
-      sound(intent, material);
-      waitForNextChange();
-    } else {
-      performance = applied(intent, material);
-      if (isAtRest(performance)) decks.forEach((deck) => deck.releaseAll());
-      else if (!isResuming) void resumeEngine();
-    }
+    if (audio.isRunning()) sound(intent, material);
+    else waitForEngine(intent, material);
     audio.setIdle(isAtRest(performance));
     cache.need(clipsToLoad(performance, document), timingOf(document.project));
 
     const finished = performance.recording?.isFinished ? performance.recording : null;
     if (finished) performance = { ...performance, recording: null };
-    publish();
+    const state = describePerformance(performance, audio.currentFrame());
+    store.setState((shown) => reuseUnchanged(state, shown), true);
     if (finished?.blocks.length) onRecorded(finishedBlocks(finished));
   }
 

@@ -31,10 +31,10 @@ interface StartedVoice extends ClipSound, VoiceSpan {
 
 /** One column's voices. It is told what should be heard, and makes the fewest changes to get there. */
 export interface Deck {
-  /** Makes a voice ahead of `follow`, since that takes time and the clock runs on meanwhile. */
-  prepare(part: ClipSound): void;
+  /** Makes the voices that `follow` is going to need, and says whether there were any. */
+  prepare(passages: readonly Passage[], frame: number): boolean;
   /** Passages are in order and never overlap. Whatever they leave out fades away at once. */
-  follow(passages: readonly Passage[]): void;
+  follow(passages: readonly Passage[], frame: number): void;
   /** How far through its loop a clip is, from 0 to 1, if it sounds at this frame. */
   progressOf(clipId: string, frame: number): number | null;
   /** When `follow` next has a finished voice to free. */
@@ -49,11 +49,23 @@ export function passageOf(
   return { clip, sound, endFrame, place: placeInLoop(startFrame, elapsedBars, loopBars, timing) };
 }
 
-function isSameSound(first: ClipSound, second: ClipSound): boolean {
-  return first.sound === second.sound && first.clip.id === second.clip.id;
+function canPlay(voice: StartedVoice, passage: Passage): boolean {
+  const isSame = voice.sound === passage.sound && voice.clip.id === passage.clip.id;
+  return isSame && isInPhase(voice, passage.place);
 }
 
-export function createDeck(col: number, currentFrame: () => number): Deck {
+/** What is left of the passages from the soonest frame that can still be scheduled. */
+function remaining(passages: readonly Passage[], soonestFrame: number): Passage[] {
+  return passages
+    .filter(({ endFrame }) => endFrame > soonestFrame)
+    .map((passage) =>
+      passage.place.frame < soonestFrame
+        ? { ...passage, place: movedTo(passage.place, soonestFrame) }
+        : passage,
+    );
+}
+
+export function createDeck(col: number): Deck {
   let started: StartedVoice[] = [];
   const prepared = new Map<Sound, { clip: LoadedClip; voice: Voice }>();
 
@@ -61,8 +73,8 @@ export function createDeck(col: number, currentFrame: () => number): Deck {
     return { clip, voice: sound.createVoice(col, decibelsToGain(clip.gainDb)) };
   }
 
-  function start(passage: Passage, place: LoopPlace, takesOver: boolean): StartedVoice {
-    const { sound } = passage;
+  function start(passage: Passage, takesOver: boolean): StartedVoice {
+    const { sound, place } = passage;
     const { clip, voice } = prepared.get(sound) ?? createVoice(passage);
     prepared.delete(sound);
     const entry = takesOver ? entryByCrossfade(place) : entryFromSilence(place);
@@ -82,47 +94,46 @@ export function createDeck(col: number, currentFrame: () => number): Deck {
     prepared.clear();
   }
 
-  function end(ended: StartedVoice, endFrame: number): void {
+  function end(ended: StartedVoice, endFrame: number, frame: number): void {
     const hasNoTimeToSound = endFrame - FADE_OUT_FRAMES <= ended.startFrame + ended.fadeInFrames;
-    if (hasNoTimeToSound || endFrame < currentFrame()) release(ended);
+    if (hasNoTimeToSound || endFrame < frame) release(ended);
     else if (endFrame !== ended.endFrame) ended.voice.endAt(endFrame);
     ended.endFrame = endFrame;
   }
 
-  function follow(passages: readonly Passage[]): void {
-    const soonestFrame = currentFrame() + SCHEDULING_MARGIN_FRAMES;
+  function follow(passages: readonly Passage[], frame: number): void {
+    const soonestFrame = frame + SCHEDULING_MARGIN_FRAMES;
     const claimedUntil = new Map<StartedVoice, number>();
     // A voice that no passage claims ends as soon as it can.
     const endOf = (voice: StartedVoice): number =>
       claimedUntil.get(voice) ??
       Math.min(voice.endFrame, Math.max(soonestFrame, voice.startFrame + voice.fadeInFrames));
 
-    for (const passage of passages.filter(({ endFrame }) => endFrame > soonestFrame)) {
-      const place = movedTo(passage.place, Math.max(passage.place.frame, soonestFrame));
+    for (const passage of remaining(passages, soonestFrame)) {
+      const fromFrame = passage.place.frame;
       const atHand = started.filter(
-        (voice) => voice.startFrame <= place.frame && place.frame <= endOf(voice),
+        (voice) => voice.startFrame <= fromFrame && fromFrame <= endOf(voice),
       );
-      const claimed =
-        atHand.find((voice) => isSameSound(voice, passage) && isInPhase(voice, place)) ??
-        start(
-          passage,
-          place,
-          atHand.some(({ startFrame }) => startFrame < place.frame),
-        );
+      const takesOver = atHand.some(({ startFrame }) => startFrame < fromFrame);
+      const claimed = atHand.find((voice) => canPlay(voice, passage)) ?? start(passage, takesOver);
       claimedUntil.set(claimed, passage.endFrame);
       const { gainDb } = passage.clip;
       if (gainDb !== claimed.clip.gainDb) claimed.voice.setGain(decibelsToGain(gainDb));
       claimed.clip = passage.clip;
     }
-    started.forEach((voice) => end(voice, endOf(voice)));
+    started.forEach((voice) => end(voice, endOf(voice), frame));
     releasePrepared();
   }
 
   return {
     follow,
-    prepare(part) {
-      if (prepared.has(part.sound) || started.some((voice) => isSameSound(voice, part))) return;
-      prepared.set(part.sound, createVoice(part));
+    prepare(passages, frame) {
+      for (const passage of remaining(passages, frame + SCHEDULING_MARGIN_FRAMES)) {
+        const hasVoice =
+          prepared.has(passage.sound) || started.some((voice) => canPlay(voice, passage));
+        if (!hasVoice) prepared.set(passage.sound, createVoice(passage));
+      }
+      return prepared.size > 0;
     },
     progressOf(clipId, frame) {
       const heard = started.find(

@@ -17,6 +17,19 @@ async function rowOnSlowDevice() {
   return { ...rig, starts: () => rig.web.all(FakeSource).map(({ started }) => started) };
 }
 
+it('starts a scene on one frame though the clock moves on in large steps meanwhile', async () => {
+  const { playback, engine, playUntil, starts } = await rowOnSlowDevice();
+  const { currentFrame } = engine;
+  engine.currentFrame = () => {
+    jest.setSystemTime(Date.now() + 21);
+    return currentFrame();
+  };
+  playback.launchScene(0);
+  await playUntil(0.9);
+
+  expect(starts().map(({ offsetFrames }) => offsetFrames)).toEqual(Array(9).fill(0));
+});
+
 describe('when making sources takes time', () => {
   it('a scene starts on one frame, with the clock read after all of them are made', async () => {
     const { playback, playUntil, starts } = await rowOnSlowDevice();

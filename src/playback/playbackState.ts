@@ -1,3 +1,5 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
 import { wantedClipIds, type Launcher, SILENT } from './launcher';
 import type { Performance } from './performance';
 import { recordBar } from './recording';
@@ -61,4 +63,12 @@ export function describePerformance(performance: Performance, frame: number): Pl
     playheadBar,
     recording: recording ? recordingState : 'off',
   };
+}
+
+/** What has not changed keeps its identity, so that nothing redraws for it. */
+export function reuseUnchanged(state: PlaybackState, shown: PlaybackState): PlaybackState {
+  const reuse = <Value>(fresh: Value, old: Value): Value => (shallow(fresh, old) ? old : fresh);
+  const clips = reuse(state.clips, shown.clips);
+  const auditionClipIds = reuse(state.auditionClipIds, shown.auditionClipIds);
+  return reuse({ ...state, clips, auditionClipIds }, shown);
 }

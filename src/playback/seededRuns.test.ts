@@ -65,8 +65,10 @@ async function perform(actions) {
   playback.stop();
   await rig.playUntil(seconds + 0.1);
   const { left } = await rig.render();
-  const sourcesLeft = rig.web.all(FakeSource).filter(({ buffer }) => buffer).length;
-  return { clips, shown, left, sourcesLeft };
+  const sources = rig.web.all(FakeSource);
+  const leadFrames = sources.flatMap(({ started }) => started?.leadFrames ?? []);
+  const sourcesLeft = sources.filter(({ buffer }) => buffer).length;
+  return { clips, shown, left, leadFrames, sourcesLeft };
 }
 
 const RUNS = fc.sample(fc.array(action, { minLength: 30, maxLength: 30 }), { seed: 1, numRuns: 8 });
@@ -107,6 +109,10 @@ describe.each(RUNS.map((actions) => ({ actions })))(
       const loudestPairFadingIn = ((4 + 32) * UNIT) / framesIn(0.001);
 
       expect(largestStep(run.left)).toBeLessThan(1.05 * loudestPairFadingIn);
+    });
+
+    it('every source was started at least 30 ms ahead', () => {
+      expect(Math.min(...run.leadFrames)).toBeGreaterThanOrEqual(framesIn(0.03));
     });
 
     it('Stop has left no source behind', () => {

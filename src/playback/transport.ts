@@ -3,7 +3,7 @@ import { timingOf } from '@/src/project/queries';
 import type { ProjectDocument } from '@/src/project/records';
 
 import { barAfter, firstBar, type Bar } from './barClock';
-import { planNextBar, revisePlan, type BarPlan, type Material, type Part } from './barPlan';
+import { planNextBar, revisePlan, type BarPlan, type Material } from './barPlan';
 import { isWaiting, SILENT, type Launcher } from './launcher';
 import { LAUNCH_MARGIN_FRAMES } from './margins';
 
@@ -53,11 +53,6 @@ function rolling(previous: Bar | null, current: Bar, material: Material): Rollin
   return { phase: 'rolling', previous, current, next: plan && barAfter(current, plan) };
 }
 
-function firstPlan(cued: BarPlan, material: Material): BarPlan | null {
-  const plan = planNextBar(cued, material);
-  return plan && !isWaiting(plan.launcher) ? plan : null;
-}
-
 /** Applies a request, and whatever has changed in the project or has finished loading. */
 export function revise(
   transport: Transport,
@@ -77,13 +72,6 @@ export function withoutHeldSound(transport: Transport, col: number): Transport {
   return { ...transport, current: { ...transport.current, parts } };
 }
 
-/** The parts that need a voice now or at the coming bar line. */
-export function dueParts(transport: Transport, material: Material): Part[] {
-  if (transport.phase === 'stopped') return [];
-  if (transport.phase === 'cueing') return firstPlan(transport.current, material)?.parts ?? [];
-  return [...transport.current.parts, ...(transport.next?.parts ?? [])];
-}
-
 /**
  * Starts a cued transport once its clips are ready. Until the first bar is heard more clips may
  * join it, because fingers that tap together never lift together.
@@ -91,8 +79,9 @@ export function dueParts(transport: Transport, material: Material): Part[] {
 export function startIfReady(transport: Transport, frame: number, material: Material): Transport {
   if (transport.phase === 'stopped') return transport;
   if (transport.phase === 'cueing') {
-    const plan = firstPlan(transport.current, material);
-    return plan ? rolling(null, firstBar(plan, frame + LAUNCH_MARGIN_FRAMES), material) : transport;
+    const plan = planNextBar(transport.current, material);
+    if (!plan || isWaiting(plan.launcher)) return transport;
+    return rolling(null, firstBar(plan, frame + LAUNCH_MARGIN_FRAMES), material);
   }
   const { current, next } = transport;
   const isUnheard = current.index === 0 && frame < current.startFrame;
