@@ -134,7 +134,7 @@ export const BASS_FIGURES = {
     leaps: [ROOT, OCTAVE],
   },
   octaves: {
-    lines: ['X-8-X-8?X-8-X-8? X-8-X-8?X-8? X-8-8?X-8-8? X-8-X-8?X-8-8?'],
+    lines: ['X-8-X-8?X-8-X-8? X-8-X-8?X-8? X-x-8?X-x-8? X-8-X-8?X-x-8?'],
     leaps: [OCTAVE],
   },
   tresillo: {

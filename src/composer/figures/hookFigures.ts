@@ -14,8 +14,11 @@ export interface HookFigure {
   isOstinato?: boolean;
   /** How much of every second bar is left empty, when that is not about half. */
   restShare?: number;
-  /** A Vocal may dart into the Lead's shortest rests, wait for its longest, or hold on beneath it. */
-  aroundLead?: 'darts' | 'waits' | 'holds';
+  /**
+   * What a Vocal does around a Lead: darts into every rest, waits for the longest, holds its last
+   * note on beneath the next phrase, or chants in its own rhythm whenever the Lead is silent.
+   */
+  aroundLead?: 'darts' | 'waits' | 'holds' | 'chants';
 }
 
 /** Mostly by step, with one high point. */
@@ -202,7 +205,7 @@ export const VOCAL_FIGURES = {
     ],
     contours: SIGNALS,
     isOstinato: true,
-    aroundLead: 'darts',
+    aroundLead: 'chants',
   },
   shout: {
     lines: [

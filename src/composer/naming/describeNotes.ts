@@ -23,7 +23,11 @@ const DESCRIPTIONS: readonly [name: string, fits: (traits: Traits) => boolean][]
   ['* swells', ({ meanLength, isChordal }) => isChordal && meanLength >= 14],
   ['gliding *', ({ glideShare }) => glideShare >= 0.25],
   ['held *', ({ meanLength }) => meanLength >= 9],
-  ['offbeat *', ({ offbeatShare, sixteenthShare }) => offbeatShare > 0.9 && sixteenthShare < 0.35],
+  [
+    'offbeat *',
+    ({ offbeatShare, sixteenthShare, meanLength }) =>
+      offbeatShare > 0.9 && sixteenthShare < 0.35 && meanLength <= 2.2,
+  ],
   ['choppy *', ({ isChordal, onsetsPerStep }) => isChordal && onsetsPerStep >= 0.48],
   ['* stabs', ({ isChordal, meanLength }) => isChordal && meanLength <= 2.2],
   ['* chords', ({ isChordal }) => isChordal],

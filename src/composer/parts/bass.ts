@@ -47,11 +47,14 @@ function wishedPitch(hit: Hit, leap: number, plan: ClipPlan): number {
   return '*+>'.includes(hit.symbol) ? leapFrom(root, leap, harmony) : root;
 }
 
-function choosePitch(hit: Hit, opensBar: boolean, leap: number, plan: ClipPlan): number {
+/** A bar opens on its root, and a leap comes back to it rather than being played twice. */
+function choosePitch(hit: Hit, previous: Note | undefined, leap: number, plan: ClipPlan): number {
   const harmony = harmonyAt(hit.step, plan);
+  const root = rootPitchOf(harmony);
+  if (!previous || barAt(previous.step, plan) !== barAt(hit.step, plan)) return root;
   const wished = wishedPitch(hit, leap, plan);
   const isOutOfPlace = needsChordTone(hit, plan) && !harmony.chordPitches.includes(wished);
-  return opensBar || isOutOfPlace ? rootPitchOf(harmony) : wished;
+  return isOutOfPlace || wished === previous.pitch ? root : wished;
 }
 
 function withBreath(hit: Hit, { stepScale, barSteps }: ClipPlan): Hit {
@@ -59,7 +62,7 @@ function withBreath(hit: Hit, { stepScale, barSteps }: ClipPlan): Hit {
   return letGoEarly(hit, (isSoft(hit.symbol) ? MUTED_BREATH_STEPS : BREATH_STEPS) * stepScale);
 }
 
-/** A two-bar riff that follows the chords, opening each bar on its root. */
+/** A two-bar riff that follows the chords and minds the row's kicks. */
 export function writeBass(plan: ClipPlan): Note[] {
   const figure: BassFigure = chooseFigure(
     BASS_FIGURES,
@@ -71,10 +74,10 @@ export function writeBass(plan: ClipPlan): Note[] {
   const leaps = Array.from({ length: plan.barSteps * PASSES_PER_RIFF }, () =>
     random.pick(favourites),
   );
-  const notes = writeBassRhythm(figure, plan).map((hit, index, hits) => {
-    const opensBar = index === 0 || barAt(hits[index - 1].step, plan) !== barAt(hit.step, plan);
+  const notes: Note[] = [];
+  for (const hit of writeBassRhythm(figure, plan)) {
     const leap = leaps[Math.floor(hit.step / plan.stepScale) % leaps.length];
-    return toNote(withBreath(hit, plan), choosePitch(hit, opensBar, leap, plan));
-  });
+    notes.push(toNote(withBreath(hit, plan), choosePitch(hit, notes.at(-1), leap, plan)));
+  }
   return addGlides(notes, figure.glideChance ?? 0, plan);
 }

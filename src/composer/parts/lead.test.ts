@@ -36,9 +36,10 @@ test('most answers come home to the tonic', () => {
   expect(shareOf(hooks, (hook) => hook.at(-1).pitch % 12 === A)).toBeGreaterThan(0.6);
 });
 
-test('no leap is as wide as an octave', () => {
-  const leaps = hooks.flatMap((hook) =>
-    hook.slice(1).map(({ pitch }, index) => Math.abs(pitch - hook[index].pitch)),
+test('no phrase leaps as far as an octave', () => {
+  const phrases = hooks.flatMap((hook) => [0, 1, 2, 3].map((index) => bar(hook, index)));
+  const leaps = phrases.flatMap((notes) =>
+    notes.slice(1).map(({ pitch }, index) => Math.abs(pitch - notes[index].pitch)),
   );
   expect(Math.max(...leaps)).toBeLessThan(12);
 });

@@ -1,6 +1,6 @@
 import { VOCAL_FIGURES, type HookFigure } from '@/src/composer/figures/hookFigures';
 import type { ClipPlan } from '@/src/composer/plan/clipPlan';
-import { passAt } from '@/src/composer/rhythm/grid';
+import { layPasses, passAt } from '@/src/composer/rhythm/grid';
 import { endOf, inTimeOrder } from '@/src/composer/rhythm/hits';
 import { STYLES } from '@/src/composer/styles/styles';
 import type { Note } from '@/src/music/note';
@@ -19,7 +19,7 @@ interface Gap {
 const STEPS_PER_EIGHTH = 2;
 /** Which idea each two bars sing: A B A C. */
 const IDEA_OF_PHRASE = [0, 1, 0, 2];
-const WANTED_GAP_STEPS = { darts: 2, holds: 4, waits: 6 };
+const WANTED_GAP_STEPS = { darts: 2, chants: 2, holds: 4, waits: Infinity };
 /** How much of the Lead's next bar a held note lasts through. */
 const HOLD_ON_SHARE = 0.75;
 
@@ -69,10 +69,18 @@ function phraseAt(step: number, plan: ClipPlan): number {
   return Math.floor(passAt(step, plan) / 2) % IDEA_OF_PHRASE.length;
 }
 
+function chant(motifs: Sketch[][], gaps: Gap[], plan: ClipPlan): Sketch[] {
+  return layPasses(plan, (pass) => motifs[phraseAt(pass * plan.passSteps, plan)]).filter((note) =>
+    gaps.some((gap) => note.step >= gap.step && endOf(note) <= gap.step + gap.lengthSteps),
+  );
+}
+
 function answerLead(motifs: Sketch[][], figure: HookFigure, plan: ClipPlan): Sketch[] {
   const lead = inTimeOrder(listenTo('Lead', plan));
   if (lead.length === 0) return [];
-  return gapsToSingIn(gapsIn(lead, plan), figure, plan).flatMap((gap, index, gaps) =>
+  const gaps = gapsToSingIn(gapsIn(lead, plan), figure, plan);
+  if (figure.aroundLead === 'chants') return chant(motifs, gaps, plan);
+  return gaps.flatMap((gap, index) =>
     answer(motifs[phraseAt(gap.step, plan)], gap, index === gaps.length - 1, figure, plan),
   );
 }
