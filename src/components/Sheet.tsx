@@ -3,8 +3,10 @@ import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import { useAndroidBack } from '@/src/hooks/useAndroidBack';
 import { useGoBack } from '@/src/hooks/useGoBack';
+import { useIsWide } from '@/src/hooks/useIsWide';
 import { useRevealFocusedField } from '@/src/hooks/useRevealFocusedField';
 import { GUTTER } from '@/src/theme/sizes';
+import { themedStyles } from '@/src/theme/themedStyles';
 
 import { Backdrop } from './Backdrop';
 import { ConfirmDialog } from './ConfirmDialog';
@@ -38,6 +40,8 @@ export function Sheet({
   scrollRef,
   children,
 }: SheetProps): ReactNode {
+  const styles = useStyles();
+  const isWide = useIsWide();
   const goBack = useGoBack();
   const close = onClose ?? goBack;
   const [isAsking, setIsAsking] = useState(false);
@@ -81,7 +85,7 @@ export function Sheet({
         >
           {children}
         </ScrollView>
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && <View style={[styles.footer, !isWide && styles.ruledOff]}>{footer}</View>}
       </SheetFrame>
       {isAsking && (
         <ConfirmDialog
@@ -97,7 +101,7 @@ export function Sheet({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((palette) => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -108,4 +112,9 @@ const styles = StyleSheet.create({
   titles: { flex: 1, gap: 2 },
   content: { gap: 16, padding: GUTTER, paddingTop: 6 },
   footer: { gap: 10, padding: GUTTER, paddingTop: 6 },
-});
+  ruledOff: {
+    paddingTop: 10,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: palette.separator,
+  },
+}));

@@ -28,6 +28,8 @@ export interface Palette {
   /** Notices and hints, which float over screens and sheets. */
   floating: string;
   emptyPad: string;
+  /** The loop's progress along a playing pad. */
+  padProgress: string;
   separator: string;
   /** The unfilled part of a slider or progress bar. */
   track: string;
@@ -79,6 +81,7 @@ const LIGHT: Palette = {
   control: '#E9E9EE',
   floating: WHITE,
   emptyPad: '#F6F6F9',
+  padProgress: '#FFFFFF99',
   separator: '#C6C6C8',
   track: '#D1D1D6',
   thumb: WHITE,
@@ -119,6 +122,7 @@ const DARK: Palette = {
   control: '#2C2C2E',
   floating: '#2C2C2E',
   emptyPad: '#141416',
+  padProgress: WHITE,
   separator: '#38383A',
   track: '#48484A',
   thumb: WHITE,

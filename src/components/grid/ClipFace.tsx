@@ -70,13 +70,13 @@ export function ClipFace({
             peaks={peaks}
             reversed={clip.reversed}
             color={isLit ? withOpacity(onFill, LIT_WAVEFORM_OPACITY) : fill}
-            style={styles.waveform}
+            style={[styles.waveform, padSize === 'small' && styles.smallWaveform]}
           />
         </View>
         {padSize === 'medium' && marks}
       </View>
       {(isLit || view.isAuditioning) && (
-        <LoopProgress clipId={clip.id} color={isLit ? palette.text : fill} />
+        <LoopProgress clipId={clip.id} color={isLit ? palette.padProgress : fill} />
       )}
       {isWaitingForBar(view.playback) && <WaitingOutline cornerRadius={cornerRadius} />}
     </>
@@ -86,9 +86,10 @@ export function ClipFace({
 const styles = StyleSheet.create({
   large: { gap: 8, padding: 8, paddingTop: 7, paddingBottom: 10 },
   medium: { gap: 3, padding: 6 },
-  small: { gap: 1, paddingHorizontal: 4, paddingTop: 2, paddingBottom: '22%' },
+  small: { gap: 1, paddingHorizontal: 4, paddingTop: 2, paddingBottom: '28%' },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   name: { flex: 1, lineHeight: NAME_LINE_HEIGHT },
   middle: { flex: 1, justifyContent: 'center' },
-  waveform: { flex: 1, maxHeight: 44 },
+  waveform: { flex: 1, maxHeight: 40 },
+  smallWaveform: { maxHeight: 26 },
 });

@@ -8,7 +8,7 @@ import { GRID_ROWS } from '@/src/project/limits';
 import { ClipPad } from './ClipPad';
 import { ColumnHeader } from './ColumnHeader';
 import { ControllerRows } from './ControllerRows';
-import { FirstTapHint } from './FirstTapHint';
+import { GridHint } from './GridHint';
 import { gridLayoutFor } from './gridLayout';
 import { SceneButton } from './SceneButton';
 import { StopButtons } from './StopButtons';
@@ -39,7 +39,7 @@ export function GridScreen(): ReactNode {
           </View>
         ))}
         <ControllerRows layout={layout} />
-        <FirstTapHint />
+        <GridHint />
       </View>
       <View style={[styles.line, { gap, height: stopsHeight }]}>
         <StopButtons layout={layout} />

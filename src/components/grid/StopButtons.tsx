@@ -26,7 +26,7 @@ function ColumnStop({ col, layout }: { col: number; layout: GridLayout }): React
       onRelease={stop}
       style={{ borderRadius: layout.cornerRadius, backgroundColor: palette.panel }}
     >
-      <Icon name="stop" size={14} color={hasLaunchedClip ? palette.text : palette.faint} />
+      <Icon name="stop" size={14} color={hasLaunchedClip ? palette.secondaryText : palette.track} />
     </GridKey>
   );
 }

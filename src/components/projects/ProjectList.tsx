@@ -65,6 +65,7 @@ export function ProjectList({
         <ProjectMenu
           projectId={menuEntry.id}
           name={entryName(menuEntry)}
+          isUnreadable={menuEntry.problem !== null}
           onClose={() => setMenuEntry(null)}
         />
       )}

@@ -9,6 +9,8 @@ import { explain } from '@/src/notices/explain';
 interface ProjectMenuProps {
   projectId: string;
   name: string;
+  /** A project that cannot be read can only be deleted. */
+  isUnreadable?: boolean;
   /** Listed above the project's own actions. */
   otherActions?: readonly MenuAction[];
   onClose(): void;
@@ -18,6 +20,7 @@ interface ProjectMenuProps {
 export function ProjectMenu({
   projectId,
   name,
+  isUnreadable = false,
   otherActions = [],
   onClose,
 }: ProjectMenuProps): ReactNode {
@@ -66,8 +69,15 @@ export function ProjectMenu({
   const startsGroup = otherActions.length > 0;
   const actions: MenuAction[] = [
     ...otherActions,
-    { label: 'Rename', icon: 'edit', startsGroup, staysOpen: true, run: () => setStep('rename') },
-    { label: 'Duplicate', icon: 'duplicate', run: duplicate },
+    {
+      label: 'Rename',
+      icon: 'edit',
+      disabled: isUnreadable,
+      startsGroup,
+      staysOpen: true,
+      run: () => setStep('rename'),
+    },
+    { label: 'Duplicate', icon: 'duplicate', disabled: isUnreadable, run: duplicate },
     {
       label: 'Delete',
       icon: 'delete',
