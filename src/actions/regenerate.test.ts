@@ -156,6 +156,12 @@ describe('regenerating a row', () => {
       });
     });
 
+    test('leaves those chords for the row’s later clips', async () => {
+      const { project } = await startRestyling();
+      await wait(2 * JOB_MS);
+      expect(project.getState().scenes[0]).toMatchObject(drawRowFeel('lo-fi', 1));
+    });
+
     test('is undone as a whole, chords included', async () => {
       const { project, undo, before } = await startRestyling();
       await wait(2 * JOB_MS);

@@ -23,11 +23,10 @@ export function regenerateRowInItsStyle(
 ): Promise<void> {
   const document = project.getState();
   const { name, style, chords, swing } = document.scenes[row];
-  project.edit(changeScene(row, styleFeelOf(document, row)));
   return generation.regenerate({
     subject: name,
     clips: clipsAsMade(document, row),
-    changes: { style },
-    revert: changeScene(row, { chords, swing }),
+    changes: { style, feel: styleFeelOf(document, row) },
+    alsoOnUndo: changeScene(row, { chords, swing }),
   });
 }

@@ -1,4 +1,4 @@
-import type { ClipContext, RowPart } from '@/src/composer/clipContext';
+import type { ClipContext, RowFeel, RowPart } from '@/src/composer/clipContext';
 import { drawRowFeel } from '@/src/composer/rowFeel';
 import { CATEGORIES } from '@/src/music/categories';
 import { isAwaitingTake } from '@/src/project/jobRecords';
@@ -9,7 +9,13 @@ import type { DetailsByAudioPath } from '@/src/storage/takes';
 import { partAsHeard } from './partAsHeard';
 
 /** What the user, or a plain tap, chooses about a take. The rest comes from the project. */
-export type TakeRequest = Pick<Clip, 'row' | 'col' | 'prompt' | 'style' | 'bars' | 'seed'>;
+export interface TakeRequest extends Pick<
+  Clip,
+  'row' | 'col' | 'prompt' | 'style' | 'bars' | 'seed'
+> {
+  /** Stands in for the row's chords, swing and kit, and replaces them once the take is made. */
+  feel?: RowFeel;
+}
 
 function summarise({ category, prompt }: RowPart): string {
   return prompt === '' ? category : `${category}: ${prompt.replace(/\s+/g, ' ')}`;
@@ -22,18 +28,17 @@ function summarise({ category, prompt }: RowPart): string {
 export function buildClipContext(
   document: ProjectDocument,
   details: DetailsByAudioPath,
-  { row, col, prompt, style, bars }: TakeRequest,
+  { row, col, prompt, style, bars, feel }: TakeRequest,
 ): ClipContext {
   const { project } = document;
-  const scene = document.scenes[row];
+  const scene = { ...document.scenes[row], ...feel };
+  const timing = timingOf(project);
   const rowParts = loadedClipsInRow(document, row)
     .filter((clip) => clip.col !== col && !isAwaitingTake(document, clip.id))
-    .map((clip) =>
-      partAsHeard(clip, details[clip.audioPath]?.notes ?? [], timingOf(project).meter),
-    );
+    .map((clip) => partAsHeard(clip, details[clip.audioPath]?.notes ?? [], timing.meter));
 
   return {
-    ...timingOf(project),
+    ...timing,
     key: keyOf(project),
     style,
     category: CATEGORIES[col],

@@ -1,10 +1,11 @@
-import { changeClip, removeClip, type ProjectEdit } from '@/src/project/edits';
+import { changeClip, changeScene, removeClip, type ProjectEdit } from '@/src/project/edits';
 import { inOrder } from '@/src/project/gridEdits';
 import { addJob, changeJob, finishJob, startJob } from '@/src/project/jobRecords';
 import type { ProjectStore } from '@/src/project/projectStore';
 import { clipById, isLoaded } from '@/src/project/queries';
 import type { Clip } from '@/src/project/records';
 
+import type { TakeRequest } from './buildClipContext';
 import type { JobQueue, QueuedJob } from './jobQueue';
 import { withTake } from './withTake';
 
@@ -16,7 +17,7 @@ export type JobOutcome =
 /** The jobs that belong to clips. They keep each clip's state and job record up to date. */
 export interface ClipJobs {
   /** Generates a take for a clip of the project, from the prompt, style, bars and seed given here. */
-  start(clip: Clip): Promise<JobOutcome>;
+  start(request: Clip & TakeRequest): Promise<JobOutcome>;
   /** Makes a pre-generation job the user's own. There is no outcome if the clip has no job. */
   takeOver(clipId: string): Promise<JobOutcome> | undefined;
   cancel(clipId: string): void;
@@ -70,8 +71,8 @@ export function createClipJobs(project: ProjectStore, queue: JobQueue): ClipJobs
     job.cancel();
   }
 
-  function start(request: Clip): Promise<JobOutcome> {
-    const { id } = request;
+  function start(request: Clip & TakeRequest): Promise<JobOutcome> {
+    const { id, row, feel } = request;
     const priority = request.isPregenerated ? 'pregen' : 'user';
     record(id, addJob(id, priority), unlessLoaded({ state: 'queued' }));
     const queued = queue.add({
@@ -79,6 +80,7 @@ export function createClipJobs(project: ProjectStore, queue: JobQueue): ClipJobs
       priority,
       onStart: () => record(id, startJob(id), unlessLoaded({ state: 'generating' })),
       onDone({ fields, release }) {
+        if (feel) project.edit(changeScene(row, feel));
         const outcome = { status: 'done', audioPath: fields.audioPath } as const;
         finish(id, outcome, (clip) => changeClip(id, withTake(clip, fields)));
         release();

@@ -1,8 +1,8 @@
 import { changeClip, type ProjectEdit } from '@/src/project/edits';
 import { inOrder } from '@/src/project/gridEdits';
 import { clipById, type LoadedClip } from '@/src/project/queries';
-import type { Clip } from '@/src/project/records';
 
+import type { TakeRequest } from './buildClipContext';
 import type { ClipJobs } from './clipJobs';
 import type { GenerationNeeds } from './generationNeeds';
 import type { UndoOffers } from './undoOffers';
@@ -14,9 +14,9 @@ export interface Regeneration {
   /** In the order in which they are made. */
   clips: LoadedClip[];
   /** What the new takes do differently. */
-  changes: Partial<Pick<Clip, 'seed' | 'style'>>;
-  /** Reverses what was changed for the new takes' sake: on Undo, or if none of them is made. */
-  revert?: ProjectEdit;
+  changes: Partial<Pick<TakeRequest, 'seed' | 'style' | 'feel'>>;
+  /** What Undo does besides bringing back the old takes. */
+  alsoOnUndo?: ProjectEdit;
 }
 
 /** Leaves alone a clip that has been deleted or given yet another take since. */
@@ -29,10 +29,10 @@ function bringBack(old: LoadedClip, newAudioPath: string): ProjectEdit {
 }
 
 export async function regenerate(
-  { project, takes, notices }: GenerationNeeds,
+  { takes, notices }: GenerationNeeds,
   clipJobs: ClipJobs,
   undoOffers: UndoOffers,
-  { subject, clips, changes, revert = inOrder() }: Regeneration,
+  { subject, clips, changes, alsoOnUndo = inOrder() }: Regeneration,
 ): Promise<void> {
   const oldTakes = clips.map((clip) => takes.hold(clip.audioPath));
   clips.forEach((clip) => clipJobs.cancel(clip.id));
@@ -43,9 +43,8 @@ export async function regenerate(
   );
   if (undoEdits.length > 0) {
     const what = undoEdits.length === clips.length ? `“${subject}”` : `part of “${subject}”`;
-    undoOffers.offer(`Regenerated ${what}.`, oldTakes, inOrder(...undoEdits, revert));
+    undoOffers.offer(`Regenerated ${what}.`, oldTakes, inOrder(...undoEdits, alsoOnUndo));
   } else {
-    project.edit(revert);
     oldTakes.forEach((take) => take.release());
   }
 
