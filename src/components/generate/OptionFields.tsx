@@ -6,6 +6,7 @@ import { FormTextField } from '@/src/components/FormTextField';
 import { PillGroup } from '@/src/components/PillGroup';
 import { StylePicker } from '@/src/components/StylePicker';
 import { VARIATION_COUNTS } from '@/src/generation/variations';
+import { useIsWide } from '@/src/hooks/useIsWide';
 import { CATEGORIES, CLIP_LENGTHS_BARS } from '@/src/music/categories';
 import { TOUCH_TARGET } from '@/src/theme/sizes';
 
@@ -19,6 +20,7 @@ interface OptionFieldsProps {
 }
 
 export function OptionFields({ control, col }: OptionFieldsProps): ReactNode {
+  const isWide = useIsWide();
   const { field: style } = useController({ control, name: 'style' });
   const { field: bars } = useController({ control, name: 'bars' });
   const { field: count } = useController({ control, name: 'count' });
@@ -32,7 +34,7 @@ export function OptionFields({ control, col }: OptionFieldsProps): ReactNode {
         onChange={style.onChange}
         hint={promptStyle && promptStyle !== style.value ? PROMPT_NAMES_STYLE : undefined}
       />
-      <View style={styles.line}>
+      <View style={[styles.line, isWide && styles.wideLine]}>
         <PillGroup
           label="Bars"
           options={CLIP_LENGTHS_BARS}
@@ -63,6 +65,7 @@ export function OptionFields({ control, col }: OptionFieldsProps): ReactNode {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: 16 },
+  wideLine: { columnGap: 48 },
   pill: { minHeight: TOUCH_TARGET },
   seed: { flexGrow: 1, flexBasis: 150 },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Pill } from '@/src/components/Pill';
 import { TextField } from '@/src/components/TextField';
@@ -8,6 +8,7 @@ import { SUGGESTIONS } from '@/src/composer/prompt/suggestions';
 import { CATEGORIES } from '@/src/music/categories';
 import { MAX_PROMPT_CHARACTERS } from '@/src/project/limits';
 import { GUTTER } from '@/src/theme/sizes';
+import { themedStyles } from '@/src/theme/themedStyles';
 
 import { readTypedPrompt, type Choices, type TypedChoices } from './generateForm';
 import { UnderstoodWords } from './UnderstoodWords';
@@ -25,6 +26,7 @@ function withWords(prompt: string, words: string): string {
 }
 
 export function PromptField({ control, col }: PromptFieldProps): ReactNode {
+  const styles = useStyles();
   const category = CATEGORIES[col];
   const {
     field: { ref, value: prompt, onChange, onBlur },
@@ -75,9 +77,15 @@ export function PromptField({ control, col }: PromptFieldProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((palette) => ({
   field: { gap: 8 },
   edgeToEdge: { marginHorizontal: -GUTTER, marginVertical: -4 },
   suggestions: { gap: 6, paddingHorizontal: GUTTER, paddingVertical: 4 },
-  suggestion: { paddingHorizontal: 12, borderRadius: 18 },
-});
+  suggestion: {
+    paddingHorizontal: 12,
+    borderRadius: 18,
+    borderWidth: 1,
+    borderColor: palette.track,
+    backgroundColor: 'transparent',
+  },
+}));

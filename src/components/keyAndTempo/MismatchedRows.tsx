@@ -44,7 +44,6 @@ function MismatchedRow({ row }: { row: number }): ReactNode {
         label={isRegenerating ? 'Regenerating' : 'Regenerate row'}
         accessibilityLabel={`Regenerate row ${row + 1}, ${name}`}
         kind="plain"
-        icon="retry"
         busy={isRegenerating}
         onPress={() =>
           ask({ clips, subject: name, verb: 'Regenerate', run: () => regenerateRow(session, row) })
