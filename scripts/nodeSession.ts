@@ -7,7 +7,9 @@ import { createStore } from 'zustand/vanilla';
 import { createEngineChooser, type EngineChooser } from '@/src/generation/engineChooser';
 import { loadModelEngine } from '@/src/generation/modelEngine';
 import { createPreviewEngine } from '@/src/generation/previewEngine';
+import type { VariationChoices } from '@/src/generation/variations';
 import { createNotices } from '@/src/notices/notices';
+import { isLoaded, type LoadedClip, type Pad } from '@/src/project/queries';
 import type { Clip, ProjectDocument } from '@/src/project/records';
 import type { Session } from '@/src/session/session';
 import { startSession } from '@/src/session/startSession';
@@ -87,4 +89,25 @@ export async function withNodeSession<Result>(
     await opened.autosave.stop();
     rmSync(folder, { recursive: true });
   }
+}
+
+/** Does what the Generate sheet does with one variation. */
+export async function generateOnPad(
+  { generation }: Session,
+  pad: Pad,
+  choices: Omit<VariationChoices, 'count'>,
+): Promise<LoadedClip> {
+  const variations = generation.variationsFor(pad);
+  variations.generate({ ...choices, count: 1 });
+  const clip = await new Promise<Clip>((resolve) => {
+    const unsubscribe = variations.clips.subscribe(([only]) => {
+      if (only.state === 'generating') return;
+      unsubscribe();
+      resolve(only);
+    });
+  });
+  if (!isLoaded(clip)) throw new Error(`${clip.category} could not be generated. ${clip.error}`);
+  generation.commitVariation(clip);
+  variations.clear();
+  return clip;
 }

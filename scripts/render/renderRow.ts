@@ -2,10 +2,9 @@ import { DEFAULT_EXPORT_CHOICES } from '@/src/export/exportPlan';
 import { CATEGORIES, DEFAULT_BARS } from '@/src/music/categories';
 import { progressionName } from '@/src/music/chordNames';
 import { newProject } from '@/src/project/newProject';
-import { isLoaded, loadedClips, type LoadedClip } from '@/src/project/queries';
-import type { Clip } from '@/src/project/records';
+import { loadedClips } from '@/src/project/queries';
 
-import { withNodeSession, type NodeSession } from '../nodeSession';
+import { generateOnPad, withNodeSession, type NodeSession } from '../nodeSession';
 
 import type { RenderOptions } from './renderOptions';
 
@@ -13,24 +12,6 @@ export interface RenderedFile {
   fileName: string;
   description: string;
   wav: Uint8Array;
-}
-
-/** Does what the Generate sheet does with a seed and one variation. */
-async function generateClip(
-  { generation }: NodeSession,
-  col: number,
-  { prompt, style, seed }: RenderOptions,
-): Promise<LoadedClip> {
-  const variations = generation.variationsFor({ row: 0, col });
-  variations.generate({ prompt, style, seed, bars: DEFAULT_BARS[CATEGORIES[col]], count: 1 });
-  const clip = await new Promise<Clip>((resolve) =>
-    variations.clips.subscribe(([only]) => {
-      if (isLoaded(only) || only.state === 'failed') resolve(only);
-    }),
-  );
-  if (!isLoaded(clip)) throw new Error(`${CATEGORIES[col]} could not be generated. ${clip.error}`);
-  generation.commitVariation(clip);
-  return clip;
 }
 
 /** The row as Export mixes it, with the default ducking and the master's soft clipper. */
@@ -44,7 +25,7 @@ async function mixDown({ project, song, exporter, files }: NodeSession): Promise
 
 /** Fills a new project's first row from left to right. The seed also picks its chords and kit. */
 export function renderRow(options: RenderOptions): Promise<RenderedFile[]> {
-  const { style, key, bpm, meter, seed, engine } = options;
+  const { style, key, bpm, meter, seed, prompt, engine } = options;
   const document = newProject(
     { name: 'Row', bpm, keyRoot: key.root, keyMode: key.mode, meter, defaultStyle: style },
     seed,
@@ -52,7 +33,8 @@ export function renderRow(options: RenderOptions): Promise<RenderedFile[]> {
   return withNodeSession({ document, source: engine }, async (session) => {
     const rendered: RenderedFile[] = [];
     for (const [col, category] of CATEGORIES.entries()) {
-      const { name, audioPath } = await generateClip(session, col, options);
+      const choices = { prompt, style, seed, bars: DEFAULT_BARS[category] };
+      const { name, audioPath } = await generateOnPad(session, { row: 0, col }, choices);
       const wav = await session.takes.readWav(audioPath);
       rendered.push({ fileName: `${category}.wav`, description: name, wav });
     }
