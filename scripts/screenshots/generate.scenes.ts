@@ -7,6 +7,11 @@ import type { Capture } from './scene';
 /** Long enough for the playhead to be well into the clip. */
 const LISTEN_MS = 2000;
 
+/** Runs in the page. */
+const FILL_THE_DISK = `IDBObjectStore.prototype.put = () => {
+  throw new DOMException('No room', 'QuotaExceededError');
+}; undefined`;
+
 async function generateBass(page: Page, capture: Capture): Promise<void> {
   await hold(pad(page, 0, 1));
   await button(page, 'Generate').waitFor();
@@ -46,4 +51,12 @@ export async function walkThrough(page: Page, capture: Capture): Promise<void> {
   await button(page, 'Regenerate').click();
   await button(page, 'Undo').waitFor();
   await capture('generate-undo');
+  await button(page, 'Undo').click();
+  await button(page, 'Close').click();
+
+  await page.evaluate(FILL_THE_DISK);
+  await pad(page, 2, 6).click();
+  await button(page, /^Vocal row 3, Failed/).waitFor();
+  await hold(pad(page, 2, 6));
+  await capture('generate-failed');
 }

@@ -113,6 +113,14 @@ describe('regenerating a clip', () => {
     expect(session.clipOn({ row: 1, col: 1 }).audioPath).toBe(session.old.audioPath);
   });
 
+  test('keeps the instrument of a clip that was copied to another column', async () => {
+    const session = await sessionWith(DRUMS);
+    duplicateClip(session, session.clipOn(DRUMS).id, LEAD);
+    regenerateClip(session, session.clipOn(LEAD).id);
+    await wait(JOB_MS);
+    expect(session.preview.calls[1].context.category).toBe('Drums');
+  });
+
   test('upgrades a preview clip once the model is ready', async () => {
     const { bundlePath, clipOn, ...session } = await sessionWith(BASS);
     bundlePath.setState('model.onnx');

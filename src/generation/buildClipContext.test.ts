@@ -4,7 +4,15 @@ import { buildClip, buildProject } from '@/test/builders';
 import { buildClipContext } from './buildClipContext';
 
 const NOTE = { step: 4, lengthSteps: 2, pitch: 45, velocity: 1 };
-const LEAD_REQUEST = { row: 0, col: 2, prompt: 'bright', style: 'house', bars: 2, seed: 1 };
+const LEAD_REQUEST = {
+  row: 0,
+  col: 2,
+  category: 'Lead',
+  prompt: 'bright',
+  style: 'house',
+  bars: 2,
+  seed: 1,
+};
 
 function contextBeside(others, request = {}) {
   const document = buildProject();

@@ -1,6 +1,5 @@
 import type { ClipContext, RowFeel, RowPart } from '@/src/composer/clipContext';
 import { drawRowFeel } from '@/src/composer/rowFeel';
-import { CATEGORIES } from '@/src/music/categories';
 import { isAwaitingTake } from '@/src/project/jobRecords';
 import { keyOf, loadedClipsInRow, timingOf } from '@/src/project/queries';
 import type { Clip, ProjectDocument } from '@/src/project/records';
@@ -11,7 +10,7 @@ import { partAsHeard } from './partAsHeard';
 /** What the user, or a plain tap, chooses about a take. The rest comes from the project. */
 export interface TakeRequest extends Pick<
   Clip,
-  'row' | 'col' | 'prompt' | 'style' | 'bars' | 'seed'
+  'row' | 'col' | 'category' | 'prompt' | 'style' | 'bars' | 'seed'
 > {
   /** Stands in for the row's chords, swing and kit, and replaces them once the take is made. */
   feel?: RowFeel;
@@ -28,7 +27,7 @@ function summarise({ category, prompt }: RowPart): string {
 export function buildClipContext(
   document: ProjectDocument,
   details: DetailsByAudioPath,
-  { row, col, prompt, style, bars, feel }: TakeRequest,
+  { row, col, category, prompt, style, bars, feel }: TakeRequest,
 ): ClipContext {
   const { project } = document;
   const scene = { ...document.scenes[row], ...feel };
@@ -41,7 +40,7 @@ export function buildClipContext(
     ...timing,
     key: keyOf(project),
     style,
-    category: CATEGORIES[col],
+    category,
     bars,
     prompt,
     chords: scene.chords[project.keyMode],

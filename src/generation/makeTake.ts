@@ -9,7 +9,7 @@ import type { GenerationEngine } from './engine';
 /** The fields of a clip that describe its take, as opposed to its place and its edits. */
 export type TakeFields = Pick<
   LoadedClip,
-  'audioPath' | 'name' | 'category' | 'source' | 'madeIn' | 'prompt' | 'style' | 'bars' | 'seed'
+  'audioPath' | 'name' | 'source' | 'madeIn' | 'prompt' | 'style' | 'bars' | 'seed'
 >;
 
 /** A take that is on disk, and stays there until it is released or for as long as a clip names it. */
@@ -29,13 +29,13 @@ export function createTakeMaker(
   return async (request, signal) => {
     const { prompt, style, bars, seed } = request;
     const context = buildClipContext(project.getState(), takes.details.getState(), request);
-    const { category, key, bpm } = context;
+    const { key, bpm } = context;
     const { name, source, wav, ...details } = await engine.generate(context, seed, signal);
     throwIfCancelled(signal);
     const { audioPath, release } = await takes.save(wav, details);
     const madeIn = { keyRoot: key.root, keyMode: key.mode, bpm };
     return {
-      fields: { audioPath, name, category, source, madeIn, prompt, style, bars, seed },
+      fields: { audioPath, name, source, madeIn, prompt, style, bars, seed },
       release,
     };
   };

@@ -64,7 +64,9 @@ export function createVariations(project: ProjectStore, queue: JobQueue, pad: Pa
       replaceWith(
         Array.from({ length: count }, (_, index) => ({
           ...newClip(project.getState(), pad, firstSeed + index),
-          ...{ prompt, style, bars },
+          prompt,
+          style,
+          bars,
         })),
       );
     },
