@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { deleteClip } from '@/src/actions/deleteClip';
 import { regenerateClip } from '@/src/actions/regenerateClip';
@@ -32,10 +33,16 @@ export function ClipActions({ clip, onDuplicate }: ClipActionsProps): ReactNode 
         <Button
           label={regenerateVerb}
           busy={isRegenerating}
+          style={styles.button}
           onPress={blockCount > 0 ? () => setQuestion('regenerate') : regenerate}
         />
-        <Button label="Duplicate" onPress={onDuplicate} />
-        <Button label="Delete" kind="danger" onPress={() => setQuestion('delete')} />
+        <Button label="Duplicate" style={styles.button} onPress={onDuplicate} />
+        <Button
+          label="Delete"
+          kind="danger"
+          style={styles.button}
+          onPress={() => setQuestion('delete')}
+        />
       </ButtonRow>
       {question === 'regenerate' && (
         <ConfirmDialog
@@ -59,3 +66,6 @@ export function ClipActions({ clip, onDuplicate }: ClipActionsProps): ReactNode 
     </>
   );
 }
+
+/** Narrow enough for all three to share a line on a small phone. */
+const styles = StyleSheet.create({ button: { paddingHorizontal: 6 } });

@@ -36,7 +36,7 @@ function Choices({ clip, onChange }: ClipControlsProps): ReactNode {
           joinDetails(`${stretch}×`, formatBars(playedBars({ ...clip, stretch })))
         }
         onChange={(stretch) => onChange({ stretch })}
-        pillStyle={isWide ? styles.fourToALine : styles.twoToALine}
+        pillStyle={isWide ? styles.fourToALine : [styles.twoToALine, styles.even]}
       />
       <View style={styles.sideBySide}>
         <PillGroup
@@ -91,9 +91,10 @@ export function ClipControls({ clip, onChange }: ClipControlsProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  fourToALine: { flexGrow: 1, minWidth: '23%', paddingHorizontal: 6 },
-  twoToALine: { flexGrow: 1, minWidth: '45%', paddingHorizontal: 4 },
-  sideBySide: { flexDirection: 'row', gap: 8 },
+  fourToALine: { flexGrow: 1, flexBasis: '20%', paddingHorizontal: 6 },
+  twoToALine: { flexGrow: 1, minWidth: '47%', paddingHorizontal: 4 },
+  even: { flexBasis: 0 },
+  sideBySide: { flexDirection: 'row', gap: 20 },
   half: { flex: 1 },
   sliders: { gap: 4, marginBottom: -4 },
 });

@@ -29,7 +29,7 @@ function EditorSheet({ clip }: { clip: LoadedClip }): ReactNode {
     return (
       <Sheet
         title="Duplicate"
-        subtitle={`Tap the pad to copy “${clip.name}” to.`}
+        subtitle={`Choose a pad for the copy of “${clip.name}”.`}
         footer={<Button label="Back to the clip" onPress={resumeShaping} />}
       >
         <DuplicateGrid clip={clip} onDuplicated={goBack} />

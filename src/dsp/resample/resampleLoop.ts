@@ -1,6 +1,6 @@
 import type { Work } from '@/src/work/work';
 
-import { loopSlice } from '../loopSlice';
+import { copyLoopSlice } from '../loopSlice';
 import type { StereoAudio } from '../stereoAudio';
 import { createSincReader } from './sincReader';
 
@@ -10,6 +10,6 @@ export function* resampleLoop(loop: StereoAudio, frames: number): Work<StereoAud
   if (frames === loopFrames) return loop;
   const { reachFrames, read } = createSincReader(loopFrames / frames);
   // The filter reads across the seam, so the seam stays as smooth as it was.
-  const padded = loopSlice(loop, -reachFrames, loopFrames + reachFrames);
+  const padded = yield* copyLoopSlice(loop, -reachFrames, loopFrames + reachFrames);
   return yield* read(padded, reachFrames, frames);
 }

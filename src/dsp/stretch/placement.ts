@@ -3,6 +3,7 @@ import { clamp } from '@/src/music/numbers';
 
 import type { Outline } from './outline';
 import type { Segment } from './segment';
+import type { Splice } from './splice';
 
 /** How far a segment's plan has got. */
 export interface Progress {
@@ -23,6 +24,7 @@ interface Proposal {
 const SHIFTS = [0, 0.5, -0.5, 1, -1, 1.5, -1.5];
 /** Moving by one jump must avoid a step in level of this share of the segment's level. */
 const COST_PER_SHIFT = 0.2;
+const PIECES_OF_A_SKIP = 6;
 
 export function cheapest<Choice>(
   choices: readonly Choice[],
@@ -46,26 +48,37 @@ export function balancedFrame(segment: Segment, progress: Progress, jumpFrames: 
   return startFrame + playedFrames + skippedFrames - fadeFrames / 2;
 }
 
-/** Near where it is due, but so that no ended note comes back and no swell loses its crest. */
-export function placeSplice({ levelAt }: Outline, segment: Segment, proposal: Proposal): number {
+/** A repeat should not change the level, or a note that has ended would come back. */
+function harmOfRepeat({ levelAt }: Outline, { fromFrame, toFrame, fadeFrames }: Splice): number {
+  return Math.abs(levelAt(toFrame, fadeFrames) - levelAt(fromFrame, fadeFrames));
+}
+
+/** A skip should not pass over anything louder than its two sides, such as the crest of a swell. */
+function harmOfSkip({ levelAt }: Outline, { fromFrame, toFrame, fadeFrames }: Splice): number {
+  const pieceFrames = (toFrame + fadeFrames - fromFrame) / PIECES_OF_A_SKIP;
+  const levels = Array.from({ length: PIECES_OF_A_SKIP }, (_, piece) =>
+    levelAt(fromFrame + piece * pieceFrames, pieceFrames),
+  );
+  return Math.max(...levels) - Math.max(levels[0], levels[PIECES_OF_A_SKIP - 1]);
+}
+
+/** The start of a splice: near where it is due, but where it does least harm. */
+export function placeSplice(outline: Outline, segment: Segment, proposal: Proposal): number {
   const { startFrame, endFrame, fadeFrames, longestJumpFrames } = segment;
   const { jumpFrames, earliestFrame, latestFrame } = proposal;
   const dueFrame = clamp(proposal.dueFrame, earliestFrame, latestFrame);
-  const shiftCost = COST_PER_SHIFT * levelAt(startFrame, endFrame - startFrame);
+  const shiftCost = COST_PER_SHIFT * outline.levelAt(startFrame, endFrame - startFrame);
+  const harmOf = jumpFrames < 0 ? harmOfRepeat : harmOfSkip;
 
   function frameAt(shift: number): number {
     return clamp(Math.round(dueFrame + shift * longestJumpFrames), earliestFrame, latestFrame);
   }
 
-  function levelStepAt(frame: number): number {
-    if (jumpFrames < 0) {
-      return Math.abs(levelAt(frame + jumpFrames, fadeFrames) - levelAt(frame, fadeFrames));
-    }
-    const skippedLevel = levelAt(frame + fadeFrames / 2, jumpFrames);
-    return Math.max(0, skippedLevel - levelAt(frame, fadeFrames / 2));
+  function costOf(shift: number): number {
+    const fromFrame = frameAt(shift);
+    const splice = { fromFrame, toFrame: fromFrame + jumpFrames, fadeFrames };
+    return harmOf(outline, splice) + Math.abs(shift) * shiftCost;
   }
 
-  return frameAt(
-    cheapest(SHIFTS, (shift) => levelStepAt(frameAt(shift)) + Math.abs(shift) * shiftCost),
-  );
+  return frameAt(cheapest(SHIFTS, costOf));
 }

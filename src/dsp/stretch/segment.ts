@@ -26,7 +26,7 @@ const JUMPS_PER_SEGMENT = 6;
 const SHORTEST_RUN_FRAMES = 60 * FRAMES_PER_MS;
 
 const LONGEST_FADE_FRAMES = 100 * FRAMES_PER_MS;
-const FADE_SHARE_OF_RUN = 0.3;
+const FADE_SHARE_OF_RUN = 0.27;
 /** A repeat and its fade must both fit inside the segment. */
 const FADE_SHARE_OF_SEGMENT = 1 / 3;
 

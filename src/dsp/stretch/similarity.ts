@@ -8,10 +8,9 @@ export interface Passage {
 
 /** Multiples of this spread evenly over a passage, and fall in step with no pitch. */
 const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
-const CORRELATION_PROBES = 96;
+const CORRELATION_PROBES = 64;
 const COARSE_STEP_FRAMES = 12;
-const FIRST_COARSE_PROBES = 4;
-const FIRST_FINE_PROBES = 4;
+const FIRST_ROUND_PROBES = 2;
 const PROBE_GROWTH_PER_ROUND = 1.5;
 
 export function scatter(index: number, frames: number): number {
@@ -45,14 +44,22 @@ interface Field {
   errors: number[];
 }
 
-function addProbe({ left, right }: StereoAudio, frame: number, offset: number, field: Field): void {
+/** Compares one more sample of each channel, each at its own place in the passage. */
+function addProbe(
+  { left, right }: StereoAudio,
+  passage: Passage,
+  probe: number,
+  field: Field,
+): void {
   const { starts, errors } = field;
-  const wantedLeft = left[frame + offset];
-  const wantedRight = right[frame + offset];
+  const leftOffset = scatter(2 * probe, passage.frames);
+  const rightOffset = scatter(2 * probe + 1, passage.frames);
+  const wantedLeft = left[passage.startFrame + leftOffset];
+  const wantedRight = right[passage.startFrame + rightOffset];
   for (let index = starts.length - 1; index >= 0; index -= 1) {
-    const otherFrame = starts[index] + offset;
-    const leftError = left[otherFrame] - wantedLeft;
-    const rightError = right[otherFrame] - wantedRight;
+    const start = starts[index];
+    const leftError = left[start + leftOffset] - wantedLeft;
+    const rightError = right[start + rightOffset] - wantedRight;
     errors[index] += leftError * leftError + rightError * rightError;
   }
 }
@@ -71,12 +78,16 @@ function betterThanAverage({ starts, errors }: Field): Field {
 }
 
 /** A knock-out: each round drops the worse half and looks more closely at the rest. */
-function closestOf(audio: StereoAudio, passage: Passage, starts: number[], probes: number): number {
+function closestOf(audio: StereoAudio, passage: Passage, starts: number[]): number {
   let field: Field = { starts, errors: new Array<number>(starts.length).fill(0) };
   let probe = 0;
-  for (let roundProbes = probes; field.starts.length > 1; roundProbes *= PROBE_GROWTH_PER_ROUND) {
+  for (
+    let roundProbes = FIRST_ROUND_PROBES;
+    field.starts.length > 1;
+    roundProbes *= PROBE_GROWTH_PER_ROUND
+  ) {
     for (const endProbe = probe + roundProbes; probe < endProbe; probe += 1) {
-      addProbe(audio, passage.startFrame, scatter(probe, passage.frames), field);
+      addProbe(audio, passage, probe, field);
     }
     const better = betterThanAverage(field);
     const isTie = better.starts.length === 0 || better.starts.length === field.starts.length;
@@ -100,11 +111,11 @@ export function findMatch(
   lastFrame: number,
 ): number {
   const coarseStarts = framesFromTo(firstFrame, lastFrame, COARSE_STEP_FRAMES);
-  const near = closestOf(audio, passage, coarseStarts, FIRST_COARSE_PROBES);
+  const near = closestOf(audio, passage, coarseStarts);
   const fineStarts = framesFromTo(
     Math.max(firstFrame, near - COARSE_STEP_FRAMES / 2),
     Math.min(lastFrame, near + COARSE_STEP_FRAMES / 2),
     1,
   );
-  return closestOf(audio, passage, fineStarts, FIRST_FINE_PROBES);
+  return closestOf(audio, passage, fineStarts);
 }

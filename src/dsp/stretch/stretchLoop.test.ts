@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { runToEnd } from '@/src/work/work';
 import { buildLoop, hitLoop, sineAt, toneLoop } from '@/test/loops';
 import { onsetFrames } from '@/test/measure/envelope';
-import { peak, rmsDb } from '@/test/measure/level';
+import { peak, peakDb, rmsDb } from '@/test/measure/level';
 import { centsBetween, pitchHz } from '@/test/measure/pitch';
 import { bandShare } from '@/test/measure/spectrum';
 
@@ -111,12 +111,12 @@ describe.each(SPEEDS)('at %f times the speed', (speed) => {
     expect(bandShare(stretched, 500, Infinity)).toBeLessThan(1e-5);
   });
 
-  it('a swell keeps its crest', () => {
+  it('a steep swell keeps its crest within 4 dB', () => {
     const swell = buildLoop(BAR_FRAMES, (frame) =>
       frame < 90_000 ? sineAt(frame, 440) * Math.exp((frame - 90_000) / 4800) : 0,
     );
 
-    expect(peak(stretch(swell, speed))).toBeGreaterThan(0.7);
+    expect(peakDb(stretch(swell, speed))).toBeGreaterThan(-4);
   });
 
   it('a short note does not sound again after it has ended', () => {

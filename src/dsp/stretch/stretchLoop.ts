@@ -1,6 +1,6 @@
 import type { Work } from '@/src/work/work';
 
-import { loopSlice } from '../loopSlice';
+import { copyLoopSlice } from '../loopSlice';
 import { createSilence, type StereoAudio } from '../stereoAudio';
 import { chooseAnchors, type Rhythm } from './anchors';
 import { findAttacks } from './attacks';
@@ -51,7 +51,7 @@ export function* stretchLoop(loop: StereoAudio, frames: number, rhythm: Rhythm):
   // One pass runs from the first anchor round to the same again, so the seam is no special place.
   const passStartFrame = anchors[0].frame;
   const passEndFrame = passStartFrame + loopFrames;
-  const source = loopSlice(loop, 0, passEndFrame);
+  const source = yield* copyLoopSlice(loop, 0, passEndFrame);
   const pass = createSilence(frames);
   const dubber = createDubber(source, passStartFrame, pass);
   const stretched = (sourceFrames: number): number =>
@@ -68,8 +68,8 @@ export function* stretchLoop(loop: StereoAudio, frames: number, rhythm: Rhythm):
     }
   }
   dubber.playUntil(passEndFrame);
-  yield;
 
   const leadInFrames = stretched(passStartFrame);
-  return leadInFrames === 0 ? pass : loopSlice(pass, -leadInFrames, frames - leadInFrames);
+  if (leadInFrames === 0) return pass;
+  return yield* copyLoopSlice(pass, -leadInFrames, frames - leadInFrames);
 }
