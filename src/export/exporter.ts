@@ -105,6 +105,7 @@ export function createExporter(options: ExporterOptions): Exporter {
     try {
       await options.share.open(state.paths.map((path) => cache.uri(path)));
     } catch (error) {
+      if (store.getState().status !== 'done') return;
       show({ ...state, shareProblem: `Sharing did not work. ${explain(error)}` });
     }
   }

@@ -17,7 +17,7 @@ import type { Arranging } from './useArranging';
 import type { Viewport } from './useViewport';
 
 const NAME_HEIGHT = 18;
-const NAME_GROUND_OPACITY = 0.24;
+const BAND_OPACITY = 0.24;
 const MIN_WIDTH_FOR_DETAIL = 24;
 
 const ACTIONS = [
@@ -49,6 +49,8 @@ export const BlockView = memo(function BlockView(props: BlockViewProps): ReactNo
   const name = isLoaded(clip) ? clip.name : `${clip.name} (no audio)`;
   const width = block.lengthBars * barWidth - 1;
   const height = laneHeight - 2 * BLOCK_INSET;
+  const hasDetail = width >= MIN_WIDTH_FOR_DETAIL;
+  const band = blend(fill, tint, BAND_OPACITY);
   const place = { left: block.startBar * barWidth, top: block.col * laneHeight + BLOCK_INSET };
 
   function act({ nativeEvent: { actionName } }: AccessibilityActionEvent): void {
@@ -67,28 +69,28 @@ export const BlockView = memo(function BlockView(props: BlockViewProps): ReactNo
       aria-selected={isSelected}
       accessibilityActions={ACTIONS}
       onAccessibilityAction={act}
-      style={[styles.block, place, { width, height, backgroundColor: tint }]}
+      style={[styles.block, place, { width, height, backgroundColor: hasDetail ? tint : band }]}
     >
-      <View style={[styles.nameBand, { backgroundColor: blend(fill, tint, NAME_GROUND_OPACITY) }]}>
-        {width >= MIN_WIDTH_FOR_DETAIL && (
-          <BlockName
-            name={name}
-            block={block}
-            width={width}
-            isSelected={isSelected}
-            firstBar={viewport.firstBar}
+      {hasDetail && (
+        <>
+          <View style={[styles.nameBand, { backgroundColor: band }]}>
+            <BlockName
+              name={name}
+              block={block}
+              width={width}
+              isSelected={isSelected}
+              firstBar={viewport.firstBar}
+            />
+          </View>
+          <BlockWave
+            clip={clip}
+            offsetBars={block.clipOffsetBars}
+            fromBars={fromBars}
+            toBars={toBars}
+            barWidth={barWidth}
+            height={height - NAME_HEIGHT}
           />
-        )}
-      </View>
-      {width >= MIN_WIDTH_FOR_DETAIL && (
-        <BlockWave
-          clip={clip}
-          offsetBars={block.clipOffsetBars}
-          fromBars={fromBars}
-          toBars={toBars}
-          barWidth={barWidth}
-          height={height - NAME_HEIGHT}
-        />
+        </>
       )}
     </View>
   );

@@ -42,6 +42,7 @@ export const Tray = memo(function Tray(links: TrayLinks): ReactNode {
       <ScrollView
         key={kind}
         horizontal
+        alwaysBounceHorizontal={false}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.cards}
       >

@@ -22,8 +22,8 @@ import type { Drag } from './useDrag';
 import { DRAG_SLOP } from './useTimelineGesture';
 import type { Viewport } from './useViewport';
 
-/** A swipe that goes this far sideways before it goes up is scrolling the tray. */
-const SIDEWAYS_SLOP = 32;
+/** Less than the tray needs to start scrolling, so that a slanting drag lifts the card. */
+const LIFT_SLOP = 6;
 
 export interface TrayLinks {
   viewport: Viewport;
@@ -69,10 +69,7 @@ export function TrayCard({ item, ...links }: TrayLinks & { item: TrayItem }): Re
       });
 
   const gesture = Gesture.Race(
-    carry()
-      .activeOffsetY(-DRAG_SLOP)
-      .failOffsetX([-SIDEWAYS_SLOP, SIDEWAYS_SLOP])
-      .withTestId(`drag ${item.label}`),
+    carry().activeOffsetY(-LIFT_SLOP).withTestId(`drag ${item.label}`),
     carry().activateAfterLongPress(HOLD_MS),
     Gesture.Tap()
       .withTestId(`tap ${item.label}`)

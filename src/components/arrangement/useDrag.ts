@@ -79,6 +79,7 @@ function createDrag(
     moveTo,
     begin: (grabbed, point) => {
       'worklet';
+      if (grab.get()) return;
       grab.set(grabbed);
       startX.set(point.x);
       hasMoved.set(false);

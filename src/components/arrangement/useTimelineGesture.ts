@@ -23,6 +23,13 @@ interface Surface {
 /** Drags what the finger came down on, or else scrolls. */
 function oneFingerPan(surface: Surface, wasHeld: boolean): PanGesture {
   const { viewport, drag, touchables, touchDown, onTap } = surface;
+  // While one hand carries a card from the tray, the other can still scroll.
+  const isDragging = (): boolean => {
+    'worklet';
+    const grab = drag.grab.get();
+    return grab !== null && grab.subject.kind !== 'clips';
+  };
+
   return Gesture.Pan()
     .maxPointers(1)
     .onBegin(({ x, y }) => {
@@ -34,12 +41,12 @@ function oneFingerPan(surface: Surface, wasHeld: boolean): PanGesture {
       if (grab) drag.begin(grab, touchDown.get());
     })
     .onChange(({ x, y, changeX, changeY }) => {
-      if (drag.grab.get()) drag.moveTo({ x, y });
+      if (isDragging()) drag.moveTo({ x, y });
       else viewport.scrollBy({ x: -changeX, y: -changeY });
     })
     .onEnd(({ velocityX, velocityY }, wasLifted) => {
       const isSlowTap = wasHeld && wasLifted && !drag.hasMoved.get();
-      if (!drag.grab.get()) return viewport.fling({ x: -velocityX, y: -velocityY });
+      if (!isDragging()) return viewport.fling({ x: -velocityX, y: -velocityY });
       drag.end(wasLifted && !isSlowTap);
       if (isSlowTap) scheduleOnRN(onTap, viewport.spotAt(touchDown.get()));
     });

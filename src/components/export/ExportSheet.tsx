@@ -30,7 +30,7 @@ function NothingToExport({ projectId }: { projectId: string }): ReactNode {
     <Sheet title="Export">
       <EmptyState
         icon="arrange"
-        title="There is no song to export yet"
+        title="No song to export yet"
         message="Export saves the arrangement. Drag scenes into it, or press Record and play the grid."
         action={{ label: 'Open the arrangement', run: openArrangement }}
       />
