@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { CATEGORIES, CLIP_LENGTHS_BARS, isPitched } from '@/src/music/categories';
 import { buildContext } from '@/test/buildContext';

@@ -15,7 +15,7 @@ interface Opposites {
   columns: readonly Category[];
 }
 
-export const OPPOSITES: readonly Opposites[] = [
+const OPPOSITES: readonly Opposites[] = [
   {
     less: 'sparse',
     more: 'busy',

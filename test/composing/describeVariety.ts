@@ -24,7 +24,7 @@ function fingerprint({ notes, sound }: Composition): string {
 }
 
 /** How many of fifty seeds repeat an earlier one's onsets, pitches and voice. */
-export async function countRepeats(
+async function countRepeats(
   compose: Compose,
   style: StyleId,
   category: Category,

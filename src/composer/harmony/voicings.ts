@@ -6,7 +6,7 @@ import { pitchClassOf } from './registers';
 /** The pitches of a chord, from the bottom up. */
 export type Voicing = number[];
 
-export interface VoicingWish {
+interface VoicingWish {
   size: number;
   /** Where the top note should stay. */
   topPitch: number;

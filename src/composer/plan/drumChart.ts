@@ -19,7 +19,7 @@ import type { Note } from '@/src/music/note';
 import { createRandom } from '@/src/music/random';
 
 /** What each piece of the kit plays in the first and the second of every two bars. */
-export type DrumChart = Map<Piece, [Line, Line]>;
+type DrumChart = Map<Piece, [Line, Line]>;
 
 const EXTRA_LANE_CHANCE = 0.45;
 

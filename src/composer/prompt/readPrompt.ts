@@ -9,7 +9,7 @@ import { dialsTurned, type Term } from './term';
 
 const DIAL_LIMIT = 2;
 
-export interface PromptReading {
+interface PromptReading {
   /** The words that had an effect, as they are shown: "dark", "less busy", "no hats". */
   understood: string[];
   controls: Controls;

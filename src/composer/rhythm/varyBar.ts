@@ -10,7 +10,7 @@ export interface Variation {
 }
 
 /** The luck of one step, from 0 to 1. It is drawn apart from the dials, so "busy" only adds. */
-export interface Luck {
+interface Luck {
   toPlay: number;
   toMove: number;
 }
