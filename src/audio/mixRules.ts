@@ -29,7 +29,7 @@ export interface Mix {
 }
 
 /** How much of each input channel reaches each output channel. */
-export interface PanGains {
+interface PanGains {
   leftToLeft: number;
   rightToLeft: number;
   leftToRight: number;

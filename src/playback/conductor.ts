@@ -77,7 +77,14 @@ export function createConductor(options: ConductorOptions): Conductor {
     onLoaded: () => perform(carryOn),
     onFailed: failTake,
   });
-  const stopListening = audio.onInterrupted(cutOff);
+  const subscriptions = [
+    audio.onInterrupted(cutOff),
+    takes.details.subscribe((details, before) => {
+      Object.keys(before)
+        .filter((audioPath) => !details[audioPath])
+        .forEach(cache.forget);
+    }),
+  ];
 
   function failTake({ audioPath, name }: LoadedClip, error: unknown): void {
     const failed = project
@@ -179,7 +186,7 @@ export function createConductor(options: ConductorOptions): Conductor {
       );
     },
     dispose() {
-      stopListening();
+      subscriptions.forEach((unsubscribe) => unsubscribe());
       cutOff();
       isDisposed = true;
       cache.clear();

@@ -30,7 +30,7 @@ interface StartedVoice extends ClipSound, VoiceSpan {
 }
 
 /** One column's voices. It is told what should be heard, and makes the fewest changes to get there. */
-export interface Deck {
+interface Deck {
   /** Makes the voices that `follow` is going to need, and says whether there were any. */
   prepare(passages: readonly Passage[], frame: number): boolean;
   /** Passages are in order and never overlap. Whatever they leave out fades away at once. */

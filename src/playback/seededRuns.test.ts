@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildBlock } from '@/test/buildSong';
 import { FakeSource } from '@/test/fakes/fakeWebAudio';
@@ -6,6 +6,7 @@ import { createOfflineRig } from '@/test/playback/offlineAudio';
 import { constant, framesIn, largestStep } from '@/test/playback/signals';
 
 import { playStateOf } from './playbackState';
+import { isSounding } from './playStates';
 
 const COLS = [2, 3];
 const ROWS = [0, 1, 2];
@@ -82,11 +83,10 @@ describe.each(RUNS.map((actions) => ({ actions })))(
     });
 
     it('the pads and the sound agree', () => {
-      const isHeard = (playState) => playState === 'playing' || playState === 'stopping';
       const bitsShown = ({ state }) =>
         run.clips.reduce(
-          (bits, { id }, bit) => bits + (isHeard(playStateOf(state, id)) ? 2 ** bit : 0),
-          isHeard(state.song) ? 1 : 0,
+          (bits, { id }, bit) => bits + (isSounding(playStateOf(state, id)) ? 2 ** bit : 0),
+          isSounding(state.song) ? 1 : 0,
         );
       const bitsHeard = ({ seconds }) => Math.round(Math.abs(run.left[framesIn(seconds)]) / UNIT);
 

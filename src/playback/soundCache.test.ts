@@ -41,6 +41,14 @@ describe('the sound cache', () => {
     expect(cachedRows()).toEqual([0, 2]);
   });
 
+  it('drops the sound of a take that is gone', async () => {
+    const { cache, clips, need, cachedRows } = setUp();
+    await need(0, 1);
+    cache.forget(clips[0].audioPath);
+
+    expect(cachedRows()).toEqual([1]);
+  });
+
   it('loads a take once for clips that sound the same', async () => {
     const { cache, clips, load } = setUp();
     cache.need([clips[0], { ...clips[0], id: 'copy', row: 5, gainDb: -6 }], TIMING);

@@ -10,12 +10,14 @@ import type { LoadSound } from './loadSound';
 export const CACHE_BUDGET_BYTES = 128_000_000;
 
 /** Loads sounds one at a time, and keeps those that were needed last. */
-export interface SoundCache {
+interface SoundCache {
   get(clip: LoadedClip, timing: Timing): Sound | undefined;
   /** Names the clips that are sounding or pending. They load in this order and are never dropped. */
   need(clips: readonly LoadedClip[], timing: Timing): void;
   /** Loads clips that may be needed soon, after those that are. */
   preload(clips: readonly LoadedClip[], timing: Timing): void;
+  /** Drops the sounds made from a take that no longer exists. */
+  forget(audioPath: string): void;
   clear(): void;
 }
 
@@ -46,22 +48,22 @@ function createOrderBook(): (clip: LoadedClip, timing: Timing) => Order {
 
 export function createSoundCache({ load, onLoaded, onFailed }: SoundCacheOptions): SoundCache {
   /** In the order in which they were last asked for. */
-  const sounds = new Map<string, Sound>();
+  const sounds = new Map<string, { sound: Sound; audioPath: string }>();
   const orderFor = createOrderBook();
   let needed: Order[] = [];
   let preloads: Order[] = [];
   let loading: { key: string; controller: AbortController } | null = null;
 
-  function keepAsNewest(key: string, sound = sounds.get(key)): void {
+  function keepAsNewest(key: string, entry = sounds.get(key)): void {
     sounds.delete(key);
-    if (sound) sounds.set(key, sound);
+    if (entry) sounds.set(key, entry);
   }
 
   function dropOldest(): void {
     const spare = new Map(sounds);
     needed.forEach(({ key }) => spare.delete(key));
-    let spareBytes = [...spare.values()].reduce((total, { bytes }) => total + bytes, 0);
-    for (const [key, sound] of spare) {
+    let spareBytes = [...spare.values()].reduce((total, { sound }) => total + sound.bytes, 0);
+    for (const [key, { sound }] of spare) {
       if (spareBytes <= CACHE_BUDGET_BYTES) return;
       sounds.delete(key);
       spareBytes -= sound.bytes;
@@ -71,7 +73,7 @@ export function createSoundCache({ load, onLoaded, onFailed }: SoundCacheOptions
   async function fulfil({ key, clip, timing }: Order, signal: AbortSignal): Promise<void> {
     try {
       const sound = await load(clip, timing, signal);
-      if (!signal.aborted) keepAsNewest(key, sound);
+      if (!signal.aborted) keepAsNewest(key, { sound, audioPath: clip.audioPath });
     } catch (error) {
       if (!signal.aborted) {
         needed = needed.filter((order) => order.key !== key);
@@ -97,7 +99,7 @@ export function createSoundCache({ load, onLoaded, onFailed }: SoundCacheOptions
   }
 
   return {
-    get: (clip, timing) => sounds.get(orderFor(clip, timing).key),
+    get: (clip, timing) => sounds.get(orderFor(clip, timing).key)?.sound,
     need(clips, timing) {
       needed = clips.map((clip) => orderFor(clip, timing));
       needed.forEach(({ key }) => keepAsNewest(key));
@@ -108,6 +110,9 @@ export function createSoundCache({ load, onLoaded, onFailed }: SoundCacheOptions
       orders.forEach(({ key }) => keepAsNewest(key));
       preloads = [...orders.filter(({ key }) => !sounds.has(key)), ...preloads];
       tidyAndLoad();
+    },
+    forget(audioPath) {
+      for (const [key, entry] of sounds) if (entry.audioPath === audioPath) sounds.delete(key);
     },
     clear() {
       needed = [];

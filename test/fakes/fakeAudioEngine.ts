@@ -9,7 +9,7 @@ import type { Unsubscribe } from '@/src/work/stores';
 const FRAMES_PER_MS = SAMPLE_RATE_HZ / 1000;
 
 /** What a voice has been told. */
-export class FakeVoice implements Voice {
+class FakeVoice implements Voice {
   startFrame = Infinity;
   offsetFrames = 0;
   fadeInFrames = 0;

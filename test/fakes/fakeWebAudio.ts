@@ -18,7 +18,7 @@ function toFrame(seconds: number): number {
   return Math.floor(seconds * SAMPLE_RATE_HZ);
 }
 
-export interface ParamEvent {
+interface ParamEvent {
   kind: 'set' | 'ramp' | 'target';
   value: number;
   frame: number;
