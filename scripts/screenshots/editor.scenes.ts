@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { button, createProject, fillPads, pad, skipSetup } from '@/e2e/helpers/app';
+import { button, createProject, fillPads, hold, pad, skipSetup } from '@/e2e/helpers/app';
 import { drag, pointOn } from '@/e2e/helpers/timeline';
 
 import type { Capture } from './scene';
@@ -14,7 +14,8 @@ export async function walkThrough(page: Page, capture: Capture): Promise<void> {
   await fillPads(page, 0, [0, 1, 3]);
   await fillPads(page, 1, [0, 7]);
 
-  await pad(page, 0, 3).dblclick();
+  await hold(pad(page, 0, 3));
+  await button(page, 'Edit clip').click();
   await button(page, 'Play clip').click();
   await page.waitForTimeout(LISTEN_MS);
   await capture('clip-editor');
