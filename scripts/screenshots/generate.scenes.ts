@@ -58,5 +58,6 @@ export async function walkThrough(page: Page, capture: Capture): Promise<void> {
   await pad(page, 2, 6).click();
   await button(page, /^Vocal row 3, Failed/).waitFor();
   await hold(pad(page, 2, 6));
+  while (await button(page, 'Dismiss').isVisible()) await button(page, 'Dismiss').click();
   await capture('generate-failed');
 }

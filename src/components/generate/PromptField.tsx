@@ -43,7 +43,7 @@ export function PromptField({ control, col }: PromptFieldProps): ReactNode {
         ref={ref}
         label="Prompt"
         hideLabel
-        placeholder="Describe the sound, or leave it to the style"
+        placeholder="Describe the sound (optional)"
         value={prompt}
         onChangeText={onChange}
         onBlur={onBlur}
