@@ -1,6 +1,10 @@
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  ...jest.requireActual('./fakes/fakeReanimated').createReanimatedAdditions(),
+}));
 
 // The router's test renderer turns fake timers on, so what a test starts before that needs them too.
 beforeEach(() => {

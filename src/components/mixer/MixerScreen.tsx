@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
+
+import { useIsWide } from '@/src/hooks/useIsWide';
+import { useMeasuredSize } from '@/src/hooks/useMeasuredSize';
+import { CATEGORIES } from '@/src/music/categories';
+import { GUTTER } from '@/src/theme/sizes';
+
+import { ColumnStrip } from './ColumnStrip';
+import { MasterStrip } from './MasterStrip';
+import { mixerLayout, STRIP_GAP } from './mixerLayout';
+import { Scope } from './Scope';
+
+export function MixerScreen(): ReactNode {
+  const isWide = useIsWide();
+  const [size, onLayout] = useMeasuredSize(useWindowDimensions());
+  const { stripWidth, stripHeight, scopeHeight, scrollsSideways, scrollsDown } = mixerLayout(size);
+
+  return (
+    <ScrollView
+      onLayout={onLayout}
+      scrollEnabled={scrollsDown}
+      style={[styles.mixer, isWide && styles.wide]}
+      contentContainerStyle={styles.spaced}
+    >
+      <View style={{ height: scopeHeight }}>
+        <Scope />
+      </View>
+      <View style={[styles.strips, { height: stripHeight }]}>
+        <ScrollView
+          horizontal
+          scrollEnabled={scrollsSideways}
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.spaced}
+        >
+          {CATEGORIES.map((category, col) => (
+            <ColumnStrip key={category} col={col} width={stripWidth} />
+          ))}
+        </ScrollView>
+        <MasterStrip width={stripWidth} />
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  mixer: { flex: 1, marginHorizontal: STRIP_GAP, marginTop: 4, marginBottom: 10 },
+  wide: { marginHorizontal: GUTTER },
+  spaced: { gap: STRIP_GAP },
+  strips: { flexDirection: 'row', gap: STRIP_GAP },
+});

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { RADIUS } from '@/src/theme/sizes';
+import { themedStyles } from '@/src/theme/themedStyles';
+
+import { Text } from '../Text';
+
+const SIDE_PADDING_SHARE = 0.07;
+
+interface StripProps {
+  name: string;
+  width: number;
+  nameColor?: string;
+  children: ReactNode;
+}
+
+export function Strip({ name, width, nameColor, children }: StripProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View
+      testID={`strip-${name}`}
+      style={[styles.strip, { width, paddingHorizontal: width * SIDE_PADDING_SHARE }]}
+    >
+      <Text
+        accessibilityRole="header"
+        variant="strongLabel"
+        color={nameColor}
+        fitted
+        style={styles.name}
+      >
+        {name}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  strip: { borderRadius: RADIUS.panel, backgroundColor: palette.panel },
+  name: { paddingTop: 12, paddingBottom: 8, textAlign: 'center' },
+}));
