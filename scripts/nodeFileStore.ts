@@ -1,4 +1,5 @@
 import * as fs from 'node:fs';
+import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 
@@ -37,4 +38,15 @@ export function createNodeFileStore(root: string): FileStore {
     },
     uri: (path) => pathToFileURL(locate(path)).href,
   };
+}
+
+export async function withTemporaryFiles<Result>(
+  job: (files: FileStore) => Promise<Result>,
+): Promise<Result> {
+  const folder = fs.mkdtempSync(join(tmpdir(), 'padbloom-'));
+  try {
+    return await job(createNodeFileStore(folder));
+  } finally {
+    fs.rmSync(folder, { recursive: true });
+  }
 }

@@ -1,5 +1,4 @@
 import { createHash } from 'node:crypto';
-import { setTimeout as waitRealMs } from 'node:timers/promises';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { startBundleServer, type BundleServer } from '@/dev/bundleServer/bundleServer';
@@ -9,11 +8,10 @@ import { createRandom } from '@/src/music/random';
 
 import { createFakeBundleNetwork, type FakeBundleNetwork } from './fakes/fakeBundleNetwork';
 import { MemoryFileStore } from './fakes/memoryFileStore';
+import { passTimeUntil } from './passTimeUntil';
 
 /** Three ranges' worth. */
 export const FILE_BYTES = 2_500_000;
-const FAKE_MS_PER_TURN = 250;
-const MOST_TURNS = 2000;
 
 const random = createRandom(1);
 const file = new Uint8Array(FILE_BYTES).map(() => random.integer(0, 255));
@@ -35,15 +33,6 @@ export interface DownloadRig {
   download(): Promise<void>;
   /** Cuts the app off where it is, and launches it again on the same files. */
   restartApp(): Promise<void>;
-}
-
-/** Moves the fake clock on, giving the sockets a turn between its steps. */
-export async function passTimeUntil(isDone: () => boolean): Promise<void> {
-  for (let turn = 0; !isDone(); turn += 1) {
-    if (turn === MOST_TURNS) throw new Error('Waited too long');
-    await waitRealMs(1);
-    jest.advanceTimersByTime(FAKE_MS_PER_TURN);
-  }
 }
 
 export function passSeconds(seconds: number): Promise<void> {

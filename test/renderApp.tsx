@@ -4,11 +4,20 @@ import type { ReactNode } from 'react';
 
 import { CoreContext } from '@/src/hooks/useCore';
 
+import { passOneTurn, passTimeUntil } from './passTimeUntil';
 import type { TestCore } from './startTestCore';
 
 /** Moves the fake clock on, letting promises and screens catch up. */
 export function passMs(durationMs: number): Promise<void> {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** For work that fake time alone does not finish, such as a real download. */
+export function passTimeOnScreenUntil(
+  isDone: () => boolean,
+  fakeMsPerTurn?: number,
+): Promise<void> {
+  return passTimeUntil(isDone, () => act(() => passOneTurn(fakeMsPerTurn)));
 }
 
 /** Shows the real routes over an app from `startTestCore` or `openTestSession`. */

@@ -1,4 +1,5 @@
-import { FILE_BYTES, passSeconds, passTimeUntil, startDownloadRig } from '@/test/downloadRig';
+import { FILE_BYTES, passSeconds, startDownloadRig } from '@/test/downloadRig';
+import { passTimeUntil } from '@/test/passTimeUntil';
 
 const HALF = FILE_BYTES / 2;
 const NEARLY_ALL = FILE_BYTES * 0.99;

@@ -55,6 +55,8 @@ export async function openProject(
   }
 
   function onFailure(error: unknown): void {
+    const hasUserChanges = project.getState().project !== saved.project;
+    if (!hasUserChanges) return;
     notices.show({
       tone: 'problem',
       message: `Your latest changes are not saved yet. ${explain(error)}`,

@@ -1,7 +1,11 @@
 import { createHash } from 'node:crypto';
+import { runInThisContext } from 'node:vm';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { BundleNetwork, BundleUrls } from '@/src/download/bundleNetwork';
+
+/** Inside the screen tests' sandbox, `fetch` is Expo's, with its native side mocked away. */
+const nodeFetch: typeof fetch = runInThisContext('fetch');
 
 export interface FakeBundleNetwork extends BundleNetwork {
   isOnline: StoreApi<boolean>;
@@ -12,7 +16,7 @@ export function createFakeBundleNetwork(urls: BundleUrls | null): FakeBundleNetw
   return {
     urls,
     isOnline: createStore<boolean>(() => true),
-    fetch: (url, request) => fetch(url, request),
+    fetch: nodeFetch,
     sha256: async (bytes) => new Uint8Array(createHash('sha256').update(bytes).digest()).buffer,
   };
 }

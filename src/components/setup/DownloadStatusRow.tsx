@@ -28,7 +28,7 @@ export function DownloadStatusRow(): ReactNode {
     </>
   );
   return (
-    <ListRow icon="model" title="Status" value={STAGE_LABELS[stage]}>
+    <ListRow icon={stage === 'ready' ? 'checkCircle' : 'model'} title={STAGE_LABELS[stage]}>
       {(progress || problem !== null) && (
         <>
           {progress}

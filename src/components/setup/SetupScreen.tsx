@@ -59,8 +59,8 @@ export function SetupScreen(): ReactNode {
               Welcome to Padbloom
             </Text>
             <Text tone="secondary" style={styles.centred}>
-              Tap a pad and a loop is made on this device, in key and in time. Your music never
-              leaves it.
+              Tap a pad and a loop is made on this device, in key and in time. No cloud, no account
+              and no tracking.
             </Text>
           </View>
           <GroupedList heading="Note model" footnote={footnoteFor(stage)}>

@@ -1,0 +1,35 @@
+import { screen } from '@testing-library/react-native';
+
+import { press, renderApp, typeInto } from '@/test/renderApp';
+import { startTestCore } from '@/test/startTestCore';
+
+test('offline on a fresh install, Skip and Create lead to an empty grid under its headers', async () => {
+  const app = await startTestCore({ preferences: { hasSeenModelSetup: false } });
+  app.fakes.bundleNetwork.isOnline.setState(false);
+  await renderApp(app);
+
+  await press('Skip');
+  await press('Create project');
+  await typeInto('Name', 'Test');
+  await typeInto('BPM', '120');
+  await press('A', 'radio');
+  await press('Minor', 'radio');
+  await press('Create');
+
+  expect(screen.getAllByLabelText(/ row \d, Empty$/)).toHaveLength(64);
+  for (const words of [
+    'Test',
+    '120 BPM',
+    'A minor',
+    'Drums',
+    'Bass',
+    'Lead',
+    'Melody',
+    'Pad',
+    'FX',
+    'Vocal',
+    'Perc',
+  ]) {
+    expect(screen.getByText(words)).toBeOnTheScreen();
+  }
+});
