@@ -6,23 +6,34 @@ import { inFrameBlocks } from '@/src/dsp/frameBlocks';
 import { probeLevel } from '@/src/dsp/shaping/probe';
 import type { StereoAudio } from '@/src/dsp/stereoAudio';
 import type { Category } from '@/src/music/categories';
+import { clamp } from '@/src/music/numbers';
 import type { Work } from '@/src/work/work';
 
-/** Each category's place in the mix, in dBFS: its RMS while it sounds, and its highest peak. */
-const LEVELS: Record<Category, { loudnessDb: number; ceilingDb: number }> = {
-  Drums: { loudnessDb: -19, ceilingDb: -10.5 },
-  Bass: { loudnessDb: -23.5, ceilingDb: -16 },
-  Lead: { loudnessDb: -29, ceilingDb: -19 },
-  Melody: { loudnessDb: -30, ceilingDb: -19 },
-  Pad: { loudnessDb: -32.5, ceilingDb: -22 },
-  FX: { loudnessDb: -37, ceilingDb: -23 },
-  Vocal: { loudnessDb: -29.5, ceilingDb: -20 },
-  Perc: { loudnessDb: -32, ceilingDb: -18.5 },
+import type { Score } from './score';
+
+interface Level {
+  /** The RMS while the clip sounds, and the highest peak, in dBFS. */
+  loudnessDb: number;
+  ceilingDb: number;
+  /** The most that is shaved off its peaks. A spikier clip is left quieter instead. */
+  limitingDb: number;
+}
+
+const LEVELS: Record<Category, Level> = {
+  Drums: { loudnessDb: -17, ceilingDb: -9.8, limitingDb: 1.5 },
+  Bass: { loudnessDb: -24, ceilingDb: -16.5, limitingDb: 3 },
+  Lead: { loudnessDb: -29.5, ceilingDb: -19.5, limitingDb: 3 },
+  Melody: { loudnessDb: -30.5, ceilingDb: -19.5, limitingDb: 3.5 },
+  Pad: { loudnessDb: -33.5, ceilingDb: -23, limitingDb: 2.5 },
+  FX: { loudnessDb: -37, ceilingDb: -23, limitingDb: 4 },
+  Vocal: { loudnessDb: -29.5, ceilingDb: -20.5, limitingDb: 3 },
+  Perc: { loudnessDb: -32, ceilingDb: -19, limitingDb: 2 },
 };
 
+const SOFT_DRUMS = { liftDb: -3, fromVelocity: 0.8, overVelocity: 0.25 };
+const WASHED = { liftDb: 2.5, fromReverb: 0.4, overReverb: 0.2 };
+
 const WINDOW_FRAMES = secondsToFrames(0.125);
-/** A spiky clip is left quieter than its target, rather than have more than this shaved off it. */
-const MOST_LIMITING = decibelsToGain(1);
 
 /** Weighting each window by its own power leaves rests and tails out of the loudness. */
 function* measure(loop: MidSide): Work<{ loudness: number; peak: number }> {
@@ -39,14 +50,25 @@ function* measure(loop: MidSide): Work<{ loudness: number; peak: number }> {
   return { loudness: Math.sqrt(weightedPower / totalPower), peak };
 }
 
+/** Softly played drums stay soft. Parts washed in reverb sound far off, and are given that room. */
+function liftDb({ category, notes, sound }: Score): number {
+  if (category !== 'Drums')
+    return WASHED.liftDb * clamp((sound.reverb - WASHED.fromReverb) / WASHED.overReverb, 0, 1);
+  const hardest = Math.max(0, ...notes.map(({ velocity }) => velocity));
+  return (
+    SOFT_DRUMS.liftDb * clamp((SOFT_DRUMS.fromVelocity - hardest) / SOFT_DRUMS.overVelocity, 0, 1)
+  );
+}
+
 /** Sets a clip's level so that any eight of them, one of each category, make a balanced row. */
-export function* levelClip(loop: MidSide, category: Category): Work<StereoAudio> {
-  const { loudnessDb, ceilingDb } = LEVELS[category];
-  const ceiling = decibelsToGain(ceilingDb);
+export function* levelClip(loop: MidSide, score: Score, trimDb = 0): Work<StereoAudio> {
+  const { loudnessDb, ceilingDb, limitingDb } = LEVELS[score.category];
+  const lift = decibelsToGain(liftDb(score));
+
   const { loudness, peak } = yield* measure(loop);
-  const gain =
-    peak === 0
-      ? 1
-      : Math.min(decibelsToGain(loudnessDb) / loudness, (ceiling * MOST_LIMITING) / peak);
-  return yield* limitToStereo(loop, gain, ceiling);
+  const gain = Math.min(
+    decibelsToGain(loudnessDb + trimDb) / loudness,
+    decibelsToGain(ceilingDb + limitingDb) / peak,
+  );
+  return yield* limitToStereo(loop, peak > 0 ? gain * lift : 1, decibelsToGain(ceilingDb) * lift);
 }

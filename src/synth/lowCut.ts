@@ -1,4 +1,5 @@
-import { highPass } from '@/src/dsp/shaping/filter';
+import { steady } from '@/src/dsp/curve';
+import { filterLoop, highPass } from '@/src/dsp/shaping/filter';
 import { isPitched } from '@/src/music/categories';
 import { KIT_PIECES } from '@/src/music/drumPieces';
 import type { Work } from '@/src/work/work';
@@ -6,7 +7,6 @@ import type { Work } from '@/src/work/work';
 import type { Score } from './score';
 import type { Tone } from './voice';
 
-/** Takes out DC and what no speaker can play. */
 const RUMBLE_CUT_HZ = 22;
 const LOW_CUT_HZ = 140;
 /** The two stages of a 24 dB an octave Butterworth filter. */
@@ -14,9 +14,14 @@ const STEEP_RESONANCES = [0.541, 1.307];
 
 /** Leaves the bottom of the mix to the kick and the bass. */
 export function* cutLows(samples: Float32Array, tone: Tone, { category }: Score): Work<void> {
-  if (category === 'Bass' || (category === 'Drums' && tone.pitch <= KIT_PIECES.kick)) {
-    yield* highPass(samples, RUMBLE_CUT_HZ);
-  } else if (!isPitched(category) || tone.bottomHz < LOW_CUT_HZ) {
+  if (category === 'Bass' || (category === 'Drums' && tone.pitch <= KIT_PIECES.kick)) return;
+  if (!isPitched(category) || tone.bottomHz < LOW_CUT_HZ) {
     for (const resonance of STEEP_RESONANCES) yield* highPass(samples, LOW_CUT_HZ, resonance);
   }
+}
+
+/** Short, low notes leave DC and rumble in a loop, which no speaker can play. */
+export function* cutRumble(loop: Float32Array, { category }: Score): Work<void> {
+  if (category !== 'Bass' && category !== 'Drums') return;
+  yield* filterLoop(loop, { kind: 'highPass', cutoffAt: steady(RUMBLE_CUT_HZ) });
 }

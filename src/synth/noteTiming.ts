@@ -4,7 +4,7 @@ import { SAMPLE_RATE_HZ, secondsPerStep } from '@/src/music/time';
 const STEPS_PER_EIGHTH = 2;
 
 /** The tempo and swing that turn steps into time. */
-export interface Groove {
+interface Groove {
   bpm: number;
   swing: number;
 }

@@ -2,18 +2,22 @@ import { blend } from '@/src/dsp/curve';
 import { thicken, widen } from '@/src/dsp/effects/chorus';
 import { channelsInUse, type MidSide } from '@/src/dsp/effects/midSide';
 import { addSpace } from '@/src/dsp/effects/space';
-import { applyTape } from '@/src/dsp/effects/tape';
+import { addWobble, dullTop } from '@/src/dsp/effects/tape';
 import type { StereoAudio } from '@/src/dsp/stereoAudio';
+import { isPitched } from '@/src/music/categories';
 import { clamp } from '@/src/music/numbers';
 import type { Work } from '@/src/work/work';
 
 import { levelClip } from './levels';
+import { cutRumble } from './lowCut';
 import type { Score, Sound } from './score';
 import { playNotes } from './sequencer';
 import { createStudio, type Studio } from './studio';
 import { VOICES } from './voices/voices';
 
 const FULL_CHORUS = { midGain: 0.6, sideGain: 0.75 };
+/** Up to this amount a chorus only widens: its centre voice would be too faint to hear. */
+const LIGHT_CHORUS = 0.2;
 /** How far a voice's own stereo copy drifts, against a full chorus. */
 const WIDTH_DRIFT = 0.5;
 const FULL_DELAY_GAIN = 0.75;
@@ -21,8 +25,16 @@ const DELAY_FEEDBACK = { least: 0.32, most: 0.6 };
 const FULL_REVERB_GAIN = 1.25;
 const REVERB_SECONDS = { least: 0.2, most: 15 };
 
+function* addTape(loop: MidSide, { category, sound }: Score): Work<void> {
+  for (const channel of channelsInUse(loop)) {
+    // A few cents of wobble cannot be heard on drums or noise.
+    if (isPitched(category)) yield* addWobble(channel, sound.tape);
+    yield* dullTop(channel, sound.tape);
+  }
+}
+
 function* addChorus(loop: MidSide, { chorus, movement }: Sound, width: number): Work<void> {
-  if (chorus > 0) yield* thicken(loop, chorus * FULL_CHORUS.midGain);
+  if (chorus > LIGHT_CHORUS) yield* thicken(loop, chorus * FULL_CHORUS.midGain);
   const sideGain = Math.max(width, chorus * FULL_CHORUS.sideGain);
   if (sideGain > 0) yield* widen(loop, sideGain, Math.max(chorus, movement * WIDTH_DRIFT));
 }
@@ -49,13 +61,12 @@ export function* renderScore(score: Score): Work<StereoAudio> {
   const studio = yield* createStudio(score);
 
   const loop = yield* playNotes(score, voice, studio);
+  yield* cutRumble(loop.mid, score);
   if (voice.animate) yield* voice.animate(loop, studio);
-  if (sound.tape > 0) {
-    for (const channel of channelsInUse(loop)) yield* applyTape(channel, sound.tape);
-  }
+  if (sound.tape > 0) yield* addTape(loop, score);
   const isMono = category === 'Bass';
   yield* addChorus(loop, sound, isMono ? 0 : (voice.width ?? 0));
   yield* addDelayAndReverb(loop, sound, studio);
 
-  return yield* levelClip(isMono ? { mid: loop.mid } : loop, category);
+  return yield* levelClip(isMono ? { mid: loop.mid } : loop, score, voice.trimDb);
 }

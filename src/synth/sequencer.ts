@@ -13,6 +13,7 @@ import { cutLows } from './lowCut';
 import { pitchCurve, planPhrases, type Phrase } from './phrases';
 import type { Score } from './score';
 import type { Studio } from './studio';
+import { renderSustained } from './sustainLoop';
 import type { Tone, Voice } from './voice';
 
 interface Cue extends Phrase {
@@ -79,7 +80,7 @@ export function* playNotes(score: Score, voice: Voice, studio: Studio): Work<Mid
   const loop: MidSide = { mid: new Float32Array(barsToFrames(score.bars, score)) };
 
   function* record(tone: Tone): Work<Float32Array> {
-    const samples = yield* voice.render(tone, studio);
+    const samples = yield* renderSustained(voice, tone, studio);
     // Driven one note at a time, a chord gains overtones and no mud.
     yield* addDrive(samples, score.sound.drive, tone.topHz);
     yield* cutLows(samples, tone, score);

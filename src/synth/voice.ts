@@ -33,6 +33,8 @@ export interface Voice {
   releaseSeconds?: number;
   /** The fade-in of a long note. Short notes swell, and fade, in proportion. */
   swellSeconds?: number;
+  /** Its tones have no attack or decay of their own, so a long one can be a shorter one looped. */
+  isSteady?: boolean;
   /** Left out, the voice cannot slide. A legato one slides without striking the note again. */
   glide?: { seconds: number; isLegato: boolean };
   /** Notes of one pitch and velocity share a rendering unless this tells them apart. */
@@ -45,6 +47,8 @@ export interface Voice {
   doubling?: number;
   /** The level of a drifting copy of the whole loop: the same job, done more cheaply. */
   width?: number;
+  /** Sets it above or below its category's usual loudness. */
+  trimDb?: number;
   /** Motion that runs through the whole loop instead of starting again with each note. */
   animate?(loop: MidSide, studio: Studio): Work<void>;
 }

@@ -54,3 +54,16 @@ export function dcOffset(signal: Signal): number {
   });
   return Math.max(...means);
 }
+
+/** The RMS of the loudest stretch of `windowFrames`: how loud a sparse part is when it plays. */
+export function loudestRmsDb({ left, right }: StereoAudio, windowFrames = 4800): number {
+  let loudest = 0;
+  for (let start = 0; start + windowFrames <= left.length; start += windowFrames) {
+    const end = start + windowFrames;
+    loudest = Math.max(
+      loudest,
+      rms({ left: left.subarray(start, end), right: right.subarray(start, end) }),
+    );
+  }
+  return gainToDecibels(loudest);
+}

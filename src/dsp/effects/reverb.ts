@@ -32,14 +32,16 @@ const LARGEST_ROOM = 2;
 const DAMPING = smoothingFor(6500);
 const TURN_HZ = 0.37;
 const TURN_RADIANS = 0.5;
-const FRAMES_PER_TURN_STEP = 192;
-const STEPS_PER_YIELD = 16;
-/** By this share of its decay time the tail is 45 dB down. */
-const AUDIBLE_DECAY = 0.75;
+const FRAMES_PER_TURN_STEP = 256;
+const STEPS_PER_YIELD = 20;
+/** The tail is followed until it is 45 dB under its source, and for at least this share of its time. */
+const FAINTEST_GAIN = 0.0056;
+const SHORTEST_TAIL = 0.4;
 const BUILD_UP_SECONDS = 0.15;
 
-export function reverbTailSeconds({ seconds }: Reverb): number {
-  return BUILD_UP_SECONDS + seconds * AUDIBLE_DECAY;
+export function reverbTailSeconds({ seconds, gain }: Reverb): number {
+  const audibleShare = Math.log(FAINTEST_GAIN / gain) / Math.log(DIED_AWAY);
+  return BUILD_UP_SECONDS + seconds * Math.max(SHORTEST_TAIL, audibleShare);
 }
 
 function createLines(decaySeconds: number): Line[] {

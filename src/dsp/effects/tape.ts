@@ -9,8 +9,8 @@ const FLUTTER = { hz: 6.7, cents: 5 };
 const NEW_TAPE_TOP_HZ = 15_000;
 const WORN_TAPE_TOP_HZ = 3500;
 
-/** Plays a loop from tape that is worn by an amount from 0 to 1. */
-export function* applyTape(loop: Float32Array, wear: number): Work<void> {
+/** The unsteady speed of a tape that is worn by an amount from 0 to 1. */
+export function* addWobble(loop: Float32Array, wear: number): Work<void> {
   const wobbled = new Float32Array(loop.length);
   yield* addDriftingCopy(wobbled, loop, {
     gain: 1,
@@ -19,6 +19,10 @@ export function* applyTape(loop: Float32Array, wear: number): Work<void> {
     fast: { hz: FLUTTER.hz, cents: FLUTTER.cents * wear },
   });
   loop.set(wobbled);
+}
+
+/** The treble that such a tape has lost. */
+export function dullTop(loop: Float32Array, wear: number): Work<void> {
   const topHz = NEW_TAPE_TOP_HZ * (WORN_TAPE_TOP_HZ / NEW_TAPE_TOP_HZ) ** wear;
-  yield* filterLoop(loop, { kind: 'lowPass', cutoffAt: steady(topHz) });
+  return filterLoop(loop, { kind: 'lowPass', cutoffAt: steady(topHz) });
 }

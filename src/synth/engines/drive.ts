@@ -4,7 +4,7 @@ import type { Work } from '@/src/work/work';
 
 const FULL_HARDNESS = 6;
 /** Higher notes are driven less, since their new overtones would have nowhere to go but alias. */
-const HIGHEST_FULLY_DRIVEN_HZ = 300;
+const HIGHEST_FULLY_DRIVEN_HZ = 220;
 
 /** Overdrives a tone by an amount from 0 to 1, keeping its peak where it was. */
 export function* addDrive(samples: Float32Array, amount: number, toneHz = 0): Work<void> {

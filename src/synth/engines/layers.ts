@@ -1,7 +1,7 @@
 /** The small sounds that voices are layered from. */
 import { fall, rise, secondsToFrames, steady, type Curve } from '@/src/dsp/curve';
 import { applyFilter } from '@/src/dsp/shaping/filter';
-import { mixInto } from '@/src/dsp/shaping/gain';
+import { applyGain, mixInto } from '@/src/dsp/shaping/gain';
 import { probeLevel } from '@/src/dsp/shaping/probe';
 import type { Mode } from '@/src/dsp/sources/modes';
 import type { Studio } from '@/src/synth/studio';
@@ -20,6 +20,11 @@ const KNOCK_RESONANCE = 0.9;
 
 export function firstSeconds(samples: Float32Array, seconds: number): Float32Array {
   return samples.subarray(0, secondsToFrames(seconds));
+}
+
+/** Fades a struck sound in over the time for which the hammer touches it. */
+export function softenStrike(samples: Float32Array, contactSeconds: number): Work<void> {
+  return applyGain(firstSeconds(samples, contactSeconds), rise(contactSeconds));
 }
 
 export function* addNoiseBand(

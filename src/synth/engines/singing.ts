@@ -77,12 +77,15 @@ function* breathAndBuzz(
   studio: Studio,
 ): Work<Float32Array> {
   const samples = yield* studio.noise(tone.frames);
-  const puff = isAspirated ? ASPIRATION.level : 0;
-  yield* applyGain(samples, (seconds) => patch.breath + puff * ASPIRATION.fallAt(seconds));
+  // The breath stays at full level and the buzz is scaled up to match, which saves a pass.
+  const buzzLevel = 1 / patch.breath;
+  const puff = isAspirated ? ASPIRATION.level * buzzLevel : 0;
+  yield* applyGain(samples, (seconds) => 1 + puff * ASPIRATION.fallAt(seconds));
 
   const softened = patch.source.map(
     (amplitude, index) =>
-      amplitude / Math.hypot(1, ((tone.hz * (index + 1)) / patch.throatTopHz) ** THROAT_SLOPE),
+      (amplitude * buzzLevel) /
+      Math.hypot(1, ((tone.hz * (index + 1)) / patch.throatTopHz) ** THROAT_SLOPE),
   );
   const table = yield* studio.wavetable(softened, tone.topHz);
   const hzAt = sungPitch(patch, tone, studio);

@@ -5,7 +5,7 @@ import type { Studio } from '@/src/synth/studio';
 import type { Tone } from '@/src/synth/voice';
 import type { Work } from '@/src/work/work';
 
-import { addKnock } from './layers';
+import { addKnock, softenStrike } from './layers';
 
 export interface StruckPatch {
   /** Frequencies are multiples of the note's. Decays are those of a note at 440 Hz. */
@@ -14,6 +14,7 @@ export interface StruckPatch {
 }
 
 const REFERENCE_HZ = 440;
+const CONTACT_SECONDS = 0.001;
 /** How much of its overtones the softest blow still brings out. */
 const SOFTEST_BLOW = 0.35;
 
@@ -28,6 +29,7 @@ export function* playStruck(patch: StruckPatch, tone: Tone, studio: Studio): Wor
     decaySeconds: decaySeconds * ring,
   }));
   yield* addModes(samples, modes);
+  yield* softenStrike(samples, CONTACT_SECONDS);
   yield* addKnock(samples, { ...patch.knock, level: patch.knock.level * hardness }, studio);
   return samples;
 }

@@ -10,14 +10,16 @@ import type { Work } from '@/src/work/work';
 /** Fills `samples`. `progressAt` runs from 0 at the note's start to 1 at its end. */
 type Paint = (samples: Float32Array, studio: Studio, progressAt: Curve) => Work<void>;
 
-export interface Range {
+interface Range {
   from: number;
   to: number;
 }
 
 const EDGE_SECONDS = 0.008;
 const CROSSFADE_SECONDS = 0.25;
-const STEREO_DOUBLING = 0.7;
+/** A noise that never stops belongs further back than one that comes and goes. */
+const BED_TRIM_DB = -5;
+const SIDE_LEVEL = 0.7;
 
 /** The point `progress` of the way through a range of frequencies or times, by equal ratios. */
 export function along({ from, to }: Range, progress: number): number {
@@ -26,7 +28,6 @@ export function along({ from, to }: Range, progress: number): number {
 
 function paintedVoice(paint: Paint, fadeSeconds: number): Voice {
   return {
-    doubling: STEREO_DOUBLING,
     variantOf: (note) => note.lengthSteps,
     *render({ heldSeconds }, studio) {
       const samples = new Float32Array(secondsToFrames(heldSeconds + fadeSeconds));
@@ -42,12 +43,12 @@ function paintedVoice(paint: Paint, fadeSeconds: number): Voice {
 
 /** A sound with a shape, which starts and stops with its note. */
 export function gesture(paint: Paint): Voice {
-  return paintedVoice(paint, EDGE_SECONDS);
+  return { ...paintedVoice(paint, EDGE_SECONDS), width: SIDE_LEVEL };
 }
 
 /** A bed of sound, whose end fades into the next note's start, or round into its own. */
 export function texture(paint: Paint): Voice {
-  return paintedVoice(paint, CROSSFADE_SECONDS);
+  return { ...paintedVoice(paint, CROSSFADE_SECONDS), doubling: SIDE_LEVEL, trimDb: BED_TRIM_DB };
 }
 
 /** Calls `addGrain` at random moments, with the samples from that moment on. */

@@ -89,7 +89,8 @@ export const KIT_909: Kit = {
   },
   openHat: {
     noises: [
-      { ...CYMBAL, lowHz: 4800, highHz: 10_500, level: 0.1, holdSeconds: 0.04, decaySeconds: 0.55 },
+      { ...CYMBAL, lowHz: 4200, highHz: 7500, level: 0.09, holdSeconds: 0.04, decaySeconds: 0.55 },
+      { lowHz: 700, highHz: 3000, level: 0.03, decaySeconds: 0.2 },
     ],
   },
   ride: {

@@ -14,7 +14,7 @@ const PATCH: AnalogPatch = {
 /** An accent throws the filter higher and drops it faster, which makes it squelch. */
 const ACCENT = {
   velocity: 0.85,
-  filter: { envelopeOctaves: 3.2, decaySeconds: 0.5, resonance: 8 },
+  filter: { envelopeOctaves: 3.5, decaySeconds: 0.6, resonance: 8 },
 };
 /** A hand turns the cutoff up and back down through the loop, in this many moves. */
 const KNOB_POSITIONS = 6;

@@ -17,5 +17,6 @@ const HIT: Drum = {
 /** A boom, a crack and a long crash, kept above the kick's range. */
 export const impact: Voice = {
   width: 0.6,
+  trimDb: 5,
   render: ({ velocity }, studio) => playDrum(HIT, velocity, studio),
 };

@@ -28,7 +28,7 @@ export const metal: Voice = {
   width: 0.6,
   variantOf: ({ step }) => Math.floor(step) % PLATES,
   render(tone, studio) {
-    const hz = along(PLATE_HZ, studio.random.next());
+    const hz = along(PLATE_HZ, studio.random.next()) * Math.sqrt(studio.brightness);
     const frames = secondsToFrames(LONGEST_SECONDS * studio.ring);
     return playStruck(PLATE, { ...tone, hz, frames }, studio);
   },

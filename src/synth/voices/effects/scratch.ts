@@ -37,5 +37,5 @@ const scratching = gesture(function* paint(samples, studio) {
   yield* addNoiseBand(samples, rasp, studio);
 });
 
-/** A record pushed and pulled under the needle, in time. One turntable, so it is not doubled. */
-export const scratch: Voice = { ...scratching, doubling: undefined };
+/** A record pushed and pulled under the needle, in time. One turntable, so it stays in the centre. */
+export const scratch: Voice = { ...scratching, width: 0 };

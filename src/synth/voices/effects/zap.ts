@@ -15,6 +15,7 @@ const RAY_GUNS = 3;
 /** A ray gun: a tone that dives several octaves in an instant. */
 export const zap: Voice = {
   width: 0.5,
+  trimDb: 2,
   variantOf: ({ step }) => Math.floor(step) % RAY_GUNS,
   *render(_tone, studio) {
     const { brightness, ring, random } = studio;

@@ -1,9 +1,8 @@
-import { blend, rise } from '@/src/dsp/curve';
+import { blend } from '@/src/dsp/curve';
 import { inFrameBlocks } from '@/src/dsp/frameBlocks';
-import { applyGain } from '@/src/dsp/shaping/gain';
 import { addModes, strike, type Resonator } from '@/src/dsp/sources/modes';
 import { SAMPLE_RATE_HZ } from '@/src/music/time';
-import { addKnock, firstSeconds } from '@/src/synth/engines/layers';
+import { addKnock, softenStrike } from '@/src/synth/engines/layers';
 import { autoPan } from '@/src/synth/engines/motion';
 import type { Voice } from '@/src/synth/voice';
 import type { Work } from '@/src/work/work';
@@ -22,7 +21,7 @@ const CLANG_MODES = [
   { ratio: 17.9, level: 0.035, decaySeconds: 0.16 },
 ];
 const HAMMER = { hz: 450, level: 0.06, decaySeconds: 0.04 };
-const STRIKE_SECONDS = 0.003;
+const CONTACT_SECONDS = 0.003;
 const BLOCK_FRAMES = 8192;
 
 /** Writes the pickup's voltage, which is the rate at which the tine changes its magnetic flux. */
@@ -61,7 +60,7 @@ export const electricPiano: Voice = {
     yield* inFrameBlocks(frames, BLOCK_FRAMES, (start, end) =>
       pickUp(samples.subarray(start, end), tine, gain),
     );
-    yield* applyGain(firstSeconds(samples, STRIKE_SECONDS), rise(STRIKE_SECONDS));
+    yield* softenStrike(samples, CONTACT_SECONDS);
 
     const clang = CLANG_MODES.map(({ ratio, level, decaySeconds }) => ({
       hz: hz * ratio,

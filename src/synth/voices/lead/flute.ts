@@ -31,12 +31,16 @@ export const flute: Voice = {
       gainAt: (seconds) => brightness * tone.velocity * OVERTONES_SPEAK(seconds) * pulseAt(seconds),
     });
     const breath = {
-      hzAt: (seconds: number) => tone.hzAt(seconds) * BREATH.harmonic,
+      hzAt: (seconds: number) => tone.hzAt(seconds) * BREATH.harmonic * Math.sqrt(brightness),
       resonance: BREATH.resonance,
       levelAt: (seconds: number) => BREATH.level * Math.sqrt(brightness) * SPEAK(seconds),
     };
     yield* addNoiseBand(samples, breath, studio);
-    yield* addKnock(samples, { ...CHIFF, level: CHIFF.level * tone.velocity }, studio);
+    yield* addKnock(
+      samples,
+      { ...CHIFF, hz: CHIFF.hz * brightness, level: CHIFF.level * tone.velocity },
+      studio,
+    );
     return samples;
   },
 };

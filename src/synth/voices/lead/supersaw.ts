@@ -10,11 +10,11 @@ const PATCH: AnalogPatch = {
   amplifier: { attackSeconds: 0.004, decaySeconds: 1.2, sustain: 0.65 },
 };
 
-/** Twelve detuned saws: six in the centre and six at the sides. */
+/** Six detuned saws, spread wide. */
 export const supersaw: Voice = {
   releaseSeconds: 0.16,
   glide: { seconds: 0.08, isLegato: true },
-  doubling: 0.65,
+  width: 0.75,
   animate: sweepFilter({ centreHz: 9500, octaves: 0.6, resonance: 0.9 }),
   render: (tone, studio) => playAnalog(PATCH, tone, studio),
 };

@@ -13,6 +13,7 @@ const BREATH = { harmonics: [2, 4], resonance: 22 };
 
 /** A soft tone wrapped in tuned breath. */
 export const airPad: Voice = {
+  isSteady: true,
   swellSeconds: 0.45,
   releaseSeconds: 0.8,
   width: 0.8,

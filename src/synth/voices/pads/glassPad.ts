@@ -12,12 +12,13 @@ const GLINT = { slowestHz: 0.15, fastestHz: 0.5, depth: 0.5 };
 
 /** Nearly pure tones, with high partials that glint in and out at their own pace on each note. */
 export const glassPad: Voice = {
+  isSteady: true,
   swellSeconds: 0.2,
   releaseSeconds: 0.7,
   width: 0.7,
   animate: sweepFilter({ centreHz: 5000, octaves: 0.5, resonance: 0.9 }),
   *render({ frames, hzAt, topHz }, studio) {
-    const { random, movement } = studio;
+    const { random, movement, brightness } = studio;
     const samples = new Float32Array(frames);
     const table = yield* studio.wavetable(BODY, topHz);
     yield* addUnison(samples, { table, hzAt, detuneCents: DETUNE_CENTS }, studio);
@@ -25,7 +26,7 @@ export const glassPad: Voice = {
     yield* addOscillator(samples, {
       table: yield* studio.wavetable(SPARKLE, topHz),
       hzAt,
-      gainAt: (seconds) => 1 + GLINT.depth * movement * glintAt(seconds),
+      gainAt: (seconds) => brightness * (1 + GLINT.depth * movement * glintAt(seconds)),
     });
     return samples;
   },

@@ -7,6 +7,7 @@ const VIBRATO: Vibrato = { hz: 5.4, cents: 7, waitSeconds: 0.1 };
 
 /** A string ensemble: bright saws, each note with a vibrato of its own. */
 export const stringPad: Voice = {
+  isSteady: true,
   swellSeconds: 0.3,
   releaseSeconds: 0.6,
   width: 0.75,

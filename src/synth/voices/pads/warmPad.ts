@@ -8,6 +8,7 @@ const DETUNE_CENTS = 9;
 
 /** An analogue polysynth: detuned oscillators under a slowly breathing filter. */
 export const warmPad: Voice = {
+  isSteady: true,
   swellSeconds: 0.25,
   releaseSeconds: 0.6,
   width: 0.65,
