@@ -38,11 +38,6 @@ class FakeVoice implements Voice {
   release(): void {
     this.isReleased = true;
   }
-
-  /** The frame of its loop that the voice plays at a frame of the clock. */
-  offsetAt(frame: number): number {
-    return (this.offsetFrames + frame - this.startFrame) % this.audio.left.length;
-  }
 }
 
 /** Makes no sound and records its calls. Its clock is `Date`, so it follows jest's fake timers. */
