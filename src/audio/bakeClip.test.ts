@@ -85,6 +85,12 @@ describe.each([1000, 10_000])('resampling a %i Hz tone', (hz) => {
   });
 });
 
+it('leaves no mirror image of a 20 kHz tone at 0.5× tape', () => {
+  const baked = bake(toneLoop(BAR_FRAMES, 20_000), { stretch: 0.5, stretchMode: 'tape' });
+
+  expect(artefactsDb(baked, 10_000)).toBeLessThan(-60);
+});
+
 it.each([4, 12])(
   'removes a 10 kHz tone that 2× tape and %i st push past hearing',
   (pitchSemitones) => {

@@ -10,9 +10,12 @@ export interface SincReader {
   read(input: StereoAudio, firstPosition: number, frames: number): Work<StereoAudio>;
 }
 
-/** The next three are in terms of the lower of the two rates, and trade speed against purity. */
-const REACH_FRAMES = 14;
-const CUTOFF_CYCLES_PER_FRAME = 0.45;
+/**
+ * In terms of the lower of the two rates. Slowing down only has to remove the mirror images of
+ * audible sound, which lie further off than the aliases of speeding up, so it needs fewer taps.
+ */
+const SPEEDING_FILTER = { taps: 28, cutoffCyclesPerFrame: 0.45 };
+const SLOWING_FILTER = { taps: 20, cutoffCyclesPerFrame: 0.475 };
 const WINDOW_STEEPNESS = 6.6;
 
 /**
@@ -21,7 +24,7 @@ const WINDOW_STEEPNESS = 6.6;
  */
 const PHASES = 2352;
 const TAPS_PER_PASS = 4;
-const TAPS_PER_BLOCK = 16_384;
+const TAPS_PER_BLOCK = 4096;
 
 function sinc(position: number): number {
   return position === 0 ? 1 : Math.sin(Math.PI * position) / (Math.PI * position);
@@ -80,10 +83,11 @@ function isSilent({ left, right }: StereoAudio, firstFrame: number, lastFrame: n
 
 /** `speed` is input frames per output frame. Above 1 the filter narrows, so that nothing aliases. */
 export function createSincReader(speed: number): SincReader {
+  const filter = speed > 1 ? SPEEDING_FILTER : SLOWING_FILTER;
   const narrowing = Math.max(1, speed);
-  const passes = Math.ceil((2 * REACH_FRAMES * narrowing) / TAPS_PER_PASS);
+  const passes = Math.ceil((filter.taps * narrowing) / TAPS_PER_PASS);
   const reachFrames = (passes * TAPS_PER_PASS) / 2;
-  const cutoff = CUTOFF_CYCLES_PER_FRAME / narrowing;
+  const cutoff = filter.cutoffCyclesPerFrame / narrowing;
   const tapsByPhase = new Array<Float32Array | undefined>(PHASES + 1).fill(undefined);
 
   function* read(input: StereoAudio, firstPosition: number, frames: number): Work<StereoAudio> {
