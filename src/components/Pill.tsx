@@ -51,7 +51,7 @@ export function Pill({
         haptics('selection');
         onPress();
       }}
-      style={[styles.pill, { backgroundColor: selected ? fill : palette.control }, style]}
+      style={[styles.pill, { backgroundColor: selected ? fill : palette.pill }, style]}
     >
       <Text variant="label" color={selected ? onFill : palette.text} fitted={fitted}>
         {label}

@@ -23,8 +23,10 @@ export interface Palette {
   sheet: string;
   /** A panel or button lying on the page: a lane, a mixer strip, a scene. */
   panel: string;
-  /** Fields, idle pills and selected rows. */
+  /** Fields, quiet buttons and selected rows. */
   control: string;
+  /** An idle pill, which has to show on a panel as well as on a sheet. */
+  pill: string;
   /** Notices and hints, which float over screens and sheets. */
   floating: string;
   emptyPad: string;
@@ -79,6 +81,7 @@ const LIGHT: Palette = {
   sheet: WHITE,
   panel: '#F0F0F5',
   control: '#E9E9EE',
+  pill: '#76768A29',
   floating: WHITE,
   emptyPad: '#F6F6F9',
   padProgress: '#FFFFFF99',
@@ -120,6 +123,7 @@ const DARK: Palette = {
   sheet: '#1C1C1E',
   panel: '#1C1C1E',
   control: '#2C2C2E',
+  pill: '#2C2C2E',
   floating: '#2C2C2E',
   emptyPad: '#141416',
   padProgress: WHITE,

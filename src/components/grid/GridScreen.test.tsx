@@ -115,3 +115,12 @@ test('a pad tells its clip, its length and both of its badges', async () => {
     'Bass row 1, Loaded, Bass tone, 4 bars, preview, key or tempo mismatch',
   );
 });
+
+test('the rows that an APC40 shows are outlined while it is plugged in', async () => {
+  const { fakes } = await showGrid();
+  await act(async () => fakes.midi.replay({ plugIn: 'usb-1', name: 'APC40 mkII' }));
+  await passMs(100);
+  expect(screen.getByTestId('controller-rows-from-0')).toHaveStyle({ flex: 5 });
+  await act(async () => fakes.midi.replay({ unplug: 'usb-1' }));
+  expect(screen.queryByTestId('controller-rows-from-0')).toBeNull();
+});
