@@ -5,12 +5,19 @@ import { StorageFullError, type FileStore } from '@/src/storage/fileStore';
 /** A write that fails with less than this to spare failed for lack of room. */
 const NEARLY_FULL_BYTES = 50_000_000;
 
-/** The platforms word a full disk differently, and iOS translates it, so the free space decides. */
+/**
+ * iOS translates its errors, so there the free space decides. Android counts the system's own
+ * reserve as free, so there the error's words do.
+ */
+function isFullDisk(error: unknown): boolean {
+  return /ENOSPC|No space left/.test(String(error)) || Paths.availableDiskSpace < NEARLY_FULL_BYTES;
+}
+
 async function namingFullDisk(change: () => void | Promise<void>): Promise<void> {
   try {
     await change();
   } catch (error) {
-    throw Paths.availableDiskSpace < NEARLY_FULL_BYTES ? new StorageFullError() : error;
+    throw isFullDisk(error) ? new StorageFullError() : error;
   }
 }
 

@@ -1,3 +1,4 @@
+import { deleteClip } from '@/src/actions/deleteClip';
 import { changeColumn } from '@/src/project/edits';
 import { buildChoices } from '@/test/builders';
 import { openTestSession } from '@/test/openTestSession';
@@ -78,6 +79,61 @@ test('a clip that finishes after its project is deleted leaves no file', async (
   await jest.advanceTimersByTimeAsync(5000);
 
   expect(fakes.documents.paths()).toEqual(['settings.json']);
+});
+
+test('a deleted project stays off the list when its cancelled export winds down', async () => {
+  const { core, session, projectId } = await openTestSession();
+  await core.workspace.remove(projectId);
+
+  session.project.editInBackground((document) => ({ ...document, exportJob: null }));
+
+  expect(names(core)).toEqual([]);
+});
+
+test('a duplicate keeps a clip that its original loses while it is being copied', async () => {
+  const { core, fakes, session, projectId, fill } = await openTestSession();
+  await fill(0, 0);
+  const bass = await fill(0, 1);
+  jest.spyOn(fakes.documents, 'copyFile').mockImplementationOnce(async (from, to) => {
+    deleteClip(session, bass.id);
+    await jest.advanceTimersByTimeAsync(1000);
+    await fakes.documents.copyFile(from, to);
+  });
+
+  await core.workspace.duplicate(projectId);
+
+  const copyId = core.workspace.projects.getState().find(({ id }) => id !== projectId).id;
+  const { clips } = (await core.workspace.open(copyId)).project.getState();
+  expect(clips.map(({ state }) => state)).toEqual(['loaded', 'loaded']);
+});
+
+test('a change that lands during a project’s last save is kept', async () => {
+  const app = await openTestSession();
+  const { documents } = app.fakes;
+  const panTo = (pan) => app.session.project.edit(changeColumn(0, { pan }));
+  panTo(1);
+  await jest.advanceTimersByTimeAsync(0);
+  panTo(2);
+  jest.spyOn(documents, 'rename').mockImplementationOnce((from, to) => {
+    panTo(3);
+    return documents.rename(from, to);
+  });
+
+  await app.core.workspace.close();
+
+  expect((await documentAfterRestart(app)).columns[0].pan).toBe(3);
+});
+
+test('on a full disk, pre-generation does not keep the user from another project', async () => {
+  const { core, fakes } = await openTestSession();
+  const otherId = await core.workspace.create(buildChoices({ name: 'Other' }));
+  fakes.documents.fillUp();
+  await core.settings.change({ pregenerationOn: true });
+  await jest.advanceTimersByTimeAsync(5000);
+
+  const other = await core.workspace.open(otherId);
+
+  expect(other.project.getState().project.name).toBe('Other');
 });
 
 test('the screen is kept awake only while the transport runs', async () => {

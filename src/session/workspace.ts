@@ -50,13 +50,17 @@ export function createWorkspace(
     try {
       await current.autosave.flush();
     } catch (error) {
+      if (!current.hasUnsavedEdits()) return;
       throw new ExplainedError(`“${name}” has changes that are not saved yet. ${explain(error)}`);
     }
   }
 
   async function endCurrent(): Promise<void> {
-    current?.end();
-    await current?.autosave.stop();
+    if (!current) return;
+    current.end();
+    // A clip may have finished during the save before this one. It is too late to refuse for it.
+    await current.autosave.flush().catch(() => undefined);
+    await current.autosave.stop();
     current = null;
   }
 
@@ -89,8 +93,14 @@ export function createWorkspace(
   }
 
   async function duplicate(id: string): Promise<void> {
-    if (current?.id === id) await saveCurrent();
-    await library.duplicate(id);
+    if (current?.id !== id) return library.duplicate(id);
+    const { project, takes } = current;
+    const document = project.getState();
+    // A clip that is regenerated meanwhile would otherwise take its audio with it.
+    const held = document.clips.flatMap(({ audioPath }) =>
+      audioPath ? takes.hold(audioPath) : [],
+    );
+    await library.duplicate(id, document).finally(() => held.forEach((take) => take.release()));
   }
 
   async function remove(id: string): Promise<void> {

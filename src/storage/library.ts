@@ -32,7 +32,8 @@ export interface Library {
   add(document: ProjectDocument): Promise<void>;
   open(id: string): Promise<OpenProject>;
   rename(id: string, name: string): Promise<void>;
-  duplicate(id: string): Promise<void>;
+  /** An open project is copied as it is in memory, since its manifest may be half way through a save. */
+  duplicate(id: string, openDocument?: ProjectDocument): Promise<void>;
   remove(id: string): Promise<void>;
 }
 
@@ -45,6 +46,10 @@ function newestFirst(first: LibraryEntry, second: LibraryEntry): number {
 export function createLibrary(needs: StorageNeeds): Library {
   const { files } = needs;
   const entries = createStore<LibraryEntry[]>(() => []);
+
+  function entryOf(id: string): LibraryEntry | undefined {
+    return entries.getState().find((entry) => entry.id === id);
+  }
 
   function entriesWithout(id: string): LibraryEntry[] {
     return entries.getState().filter((entry) => entry.id !== id);
@@ -74,12 +79,15 @@ export function createLibrary(needs: StorageNeeds): Library {
       list(document.project.id, document.project);
     },
     async open(id) {
-      const entry = entries.getState().find((listed) => listed.id === id);
+      const entry = entryOf(id);
       if (!entry) throw new ExplainedError('It is no longer on this device.');
       try {
         const opened = await openProject(needs, projectFolder(id));
         list(id, opened.project.getState().project);
-        opened.project.subscribe(({ project }) => list(id, project));
+        opened.project.subscribe(({ project }, before) => {
+          // Work that winds down after its project has been deleted must not list it again.
+          if (project !== before.project && entryOf(id)) list(id, project);
+        });
         return opened;
       } catch (error) {
         list(id, entry.project, explain(error));
@@ -92,8 +100,8 @@ export function createLibrary(needs: StorageNeeds): Library {
       await writeManifest(files, projectFolder(id), renamed);
       list(id, renamed.project);
     },
-    async duplicate(id) {
-      const original = afterRestart(await readManifest(files, projectFolder(id)));
+    async duplicate(id, openDocument) {
+      const original = afterRestart(openDocument ?? (await readManifest(files, projectFolder(id))));
       const takenNames = entries.getState().flatMap(({ project }) => project?.name ?? []);
       const copy = copyProject(original, nameForCopy(original.project.name, takenNames));
       await addProjectFolder(files, copy, id);

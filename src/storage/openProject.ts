@@ -21,6 +21,8 @@ export interface OpenProject {
   project: ProjectStore;
   takes: Takes;
   autosave: Autosave;
+  /** Whether anything of the user's own is unsaved. Background work, such as pre-generation, is not. */
+  hasUnsavedEdits(): boolean;
 }
 
 function namesTake({ clips }: ProjectDocument, audioPath: string | null): boolean {
@@ -54,14 +56,17 @@ export async function openProject(
     if (haveClipsChanged) await takes.removeUnused();
   }
 
+  // Only the user's edits move the modified date, and so replace the project record.
+  const hasUnsavedEdits = (): boolean => project.getState().project !== saved.project;
+
   function onFailure(error: unknown): void {
-    const hasUserChanges = project.getState().project !== saved.project;
-    if (!hasUserChanges) return;
+    if (!hasUnsavedEdits()) return;
     notices.show({
       tone: 'problem',
       message: `Your latest changes are not saved yet. ${explain(error)}`,
     });
   }
 
-  return { project, takes, autosave: startAutosave({ store: project, save, onFailure }) };
+  const autosave = startAutosave({ store: project, save, onFailure });
+  return { project, takes, autosave, hasUnsavedEdits };
 }

@@ -50,7 +50,9 @@ export async function addProjectFolder(
   }
 }
 
+/** The project's folder becomes the staging folder, since a full disk has no room to make one. */
 export async function removeProjectFolder(files: FileStore, projectId: string): Promise<void> {
-  await files.rename(projectFolder(projectId), `${STAGING_FOLDER}/${projectId}`);
+  await clearStaging(files);
+  await files.rename(projectFolder(projectId), STAGING_FOLDER);
   await clearStaging(files);
 }

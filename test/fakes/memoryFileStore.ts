@@ -1,3 +1,5 @@
+import { posix } from 'node:path';
+
 import { StorageFullError, type FileStore } from '@/src/storage/fileStore';
 
 const DEFAULT_CAPACITY_BYTES = 32e9;
@@ -56,6 +58,8 @@ export class MemoryFileStore implements FileStore {
     const moved = this.pathsAt(from);
     if (moved.length === 0) throw new Error(`No such file: ${from}`);
     if (this.pathsAt(to).length > 0) throw new Error(`Already exists: ${to}`);
+    const needsNewFolder = to.includes('/') && this.pathsAt(posix.dirname(to)).length === 0;
+    if (needsNewFolder && this.changeCount > this.fullFromChange) throw new StorageFullError();
     for (const path of moved) {
       this.contents.set(to + path.slice(from.length), this.fileAt(path));
       this.contents.delete(path);
