@@ -153,6 +153,16 @@ describe('moving to the mirror', () => {
     expect(rig.bundle()).toMatchObject({ status: 'ready', source: 'mirror' });
   });
 
+  test('a body that never ends and ignores the abort signal, as on iOS, is still a stall', async () => {
+    const { fetch } = rig.network;
+    rig.network.fetch = async (url, request) =>
+      url === rig.server.urls.primary ? new Response(new ReadableStream()) : fetch(url, request);
+
+    await rig.download();
+
+    expect(rig.bundle()).toMatchObject({ status: 'ready', source: 'mirror' });
+  });
+
   test('bytes beyond those promised never reach the file', async () => {
     rig.server.behaviour.primary = { fault: 'extraBytes' };
 
@@ -170,6 +180,18 @@ describe('time that is nobody’s fault', () => {
     await passSeconds(60);
 
     expect([rig.bundle().status, rig.server.requests]).toEqual(['downloading', []]);
+  });
+
+  test('a connection that came and went in the background is still waited for', async () => {
+    rig.isInForeground.setState(false);
+    void rig.downloader.start();
+    await passSeconds(1);
+
+    rig.network.isOnline.setState(false);
+    rig.isInForeground.setState(true);
+    await passSeconds(10);
+
+    expect(rig.server.requests).toEqual([]);
   });
 
   test('a minute offline half way does not give up the primary', async () => {
@@ -220,6 +242,15 @@ describe('failing', () => {
     await rig.download();
 
     expect(rig.bundle()).toMatchObject({ status: 'ready', source: 'mirror' });
+  });
+
+  test('Retry leaves out a primary that sent half a bad file', async () => {
+    rig.server.behaviour.primary = { fault: 'wrongBytes', cutAtByte: HALF };
+    await rig.download();
+
+    await rig.download();
+
+    expect(rig.bundle().status).toBe('ready');
   });
 
   test('too little free space refuses the download before any request', async () => {

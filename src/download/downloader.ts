@@ -29,9 +29,10 @@ export interface Downloader {
   readyPath: ReadonlyStore<string | null>;
   /** Finds what an earlier launch left, and goes on with a download that was under way. */
   load(): Promise<void>;
-  /** Starts, resumes or retries, from the bytes already there. Resolves when the download stops. */
+  /** Starts or retries, keeping any bytes already there. Resolves when the download stops. */
   start(): Promise<void>;
   pause(): void;
+  resume(): Promise<void>;
   deleteModel(): Promise<void>;
 }
 
@@ -60,7 +61,8 @@ export function createDownloader({
 
   const takeTurn = createTurnTaker();
   let running: AbortController | null = null;
-  let firstSource: BundleSource = 'primary';
+  /** Where Resume or Retry begins. */
+  let nextSource: BundleSource = 'primary';
 
   function show(changes: Partial<ModelBundle>, problem: string | null = null): void {
     store.setState(({ bundle }) => ({ bundle: { ...bundle, ...changes }, problem }));
@@ -71,13 +73,21 @@ export function createDownloader({
     return files.saveRecord(store.getState().bundle);
   }
 
+  async function waitUntilAbleToFetch(signal: AbortSignal): Promise<void> {
+    // Either one can be lost again during the wait for the other.
+    while (!network.isOnline.getState() || !isInForeground.getState()) {
+      await waitUntilTrue(network.isOnline, signal);
+      await waitUntilTrue(isInForeground, signal);
+    }
+  }
+
   /** Resolves with why the source was given up, or with null once the file is whole. */
   async function downloadFrom(
     source: BundleSource,
     urls: BundleUrls,
     signal: AbortSignal,
   ): Promise<string | null> {
-    firstSource = source;
+    nextSource = source;
     await record({ source, status: 'downloading' });
     const onProgress = (downloadedBytes: number): void => show({ downloadedBytes });
     const transfer = {
@@ -91,8 +101,7 @@ export function createDownloader({
 
     let failures = 0;
     while ((await files.partialBytes()) < release.sizeBytes) {
-      await waitUntilTrue(network.isOnline, signal);
-      await waitUntilTrue(isInForeground, signal);
+      await waitUntilAbleToFetch(signal);
       const outcome = await attemptTransfer(transfer, isInForeground);
       if (!('reason' in outcome)) continue;
       failures += 1;
@@ -103,16 +112,19 @@ export function createDownloader({
   }
 
   async function downloadAndVerify(urls: BundleUrls, signal: AbortSignal): Promise<void> {
-    let reason = await downloadFrom(firstSource, urls, signal);
-    if (reason !== null && firstSource === 'primary')
-      reason = await downloadFrom('mirror', urls, signal);
-    if (reason === null) {
-      await record({ status: 'verifying' });
-      if (await files.verify()) return record({ status: 'ready' });
+    const beganOnPrimary = nextSource === 'primary';
+    let reason = await downloadFrom(nextSource, urls, signal);
+    if (reason !== null && beganOnPrimary) reason = await downloadFrom('mirror', urls, signal);
+    if (reason !== null) {
+      nextSource = 'primary';
+      throw new ExplainedError(reason);
     }
-    // Retry begins with the other host, in case this one serves a bad file.
-    firstSource = firstSource === 'primary' ? 'mirror' : 'primary';
-    throw new ExplainedError(reason ?? 'The file arrived damaged, so it was deleted.');
+
+    await record({ status: 'verifying' });
+    if (await files.verify()) return record({ status: 'ready' });
+    // Retry begins with the other host, in case the first one serves bad bytes.
+    nextSource = beganOnPrimary ? 'mirror' : 'primary';
+    throw new ExplainedError('The file arrived damaged, so it was deleted.');
   }
 
   async function run(urls: BundleUrls, signal: AbortSignal): Promise<void> {
@@ -147,10 +159,11 @@ export function createDownloader({
     readyPath,
     start,
     pause,
+    resume: start,
     async load() {
       const bundle = await files.load();
       const wasUnderWay = bundle.status === 'downloading';
-      firstSource = bundle.source;
+      nextSource = bundle.source;
       show(wasUnderWay ? { ...bundle, status: 'paused' } : bundle);
       if (wasUnderWay) void start();
     },
@@ -158,7 +171,7 @@ export function createDownloader({
       pause();
       return takeTurn(async () => {
         await files.removeAll();
-        firstSource = 'primary';
+        nextSource = 'primary';
         show(absentBundle(release));
       });
     },

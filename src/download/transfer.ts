@@ -1,4 +1,5 @@
 import { ExplainedError } from '@/src/notices/explain';
+import { throwIfCancelled } from '@/src/work/work';
 
 import type { BundleFiles } from './bundleFiles';
 import type { BundleNetwork, BundleResponse } from './bundleNetwork';
@@ -53,6 +54,9 @@ async function saveBody(
 ): Promise<void> {
   if (!body) throw new HostError(WRONG_FILE);
   const reader = body.getReader();
+  // On iOS a body that fails before its first read never ends, and no longer hears the signal.
+  transfer.signal.addEventListener('abort', () => void reader.cancel().catch(() => undefined));
+  throwIfCancelled(transfer.signal);
   let savedBytes = startByte;
   for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
     savedBytes += chunk.value.length;

@@ -19,7 +19,7 @@ export function useDownloadAction(): DownloadAction | null {
     case 'absent':
       return { label: 'Download', icon: 'download', run: start };
     case 'paused':
-      return { label: 'Resume', icon: 'download', run: start };
+      return { label: 'Resume', icon: 'download', run: () => void downloader.resume() };
     case 'failed':
       return { label: 'Retry', icon: 'retry', run: start };
     case 'downloading':
