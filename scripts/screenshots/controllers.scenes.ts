@@ -20,8 +20,8 @@ export const walkThrough: WalkThrough = async (page, capture) => {
   await page.getByText('No controllers connected').waitFor();
   await capture('controllers-empty');
 
-  await page.evaluate("plugIn('Novation Launchpad MK2'); plugIn('Keystation 49')");
-  await button(page, 'Test, Novation Launchpad MK2').click();
-  await page.evaluate("sendMidi('Novation Launchpad MK2', [0x90, 72, 127])");
+  await page.evaluate("plugIn('Launchpad MK2'); plugIn('Keystation 49')");
+  await button(page, 'Test, Launchpad MK2').click();
+  await page.evaluate("sendMidi('Launchpad MK2', [0x90, 72, 127])");
   await capture('controllers');
 };

@@ -36,7 +36,10 @@ export interface Connection {
   receive(message: MidiMessage): void;
   setChannel(channel: number): void;
   setTesting(isTesting: boolean): void;
-  /** Puts it in the app's mode and repaints it, or gives it its own mode back. */
+  /**
+   * Puts it in the app's mode and repaints it, or gives it its own mode back. One that could not be
+   * opened is tried again, since the user may have left to close the app that had it.
+   */
   refreshMode(): void;
   repaintSoon(): void;
   close(): void;
@@ -88,8 +91,16 @@ export function connect(
   }
 
   function refreshMode(): void {
-    if (isAppInCharge()) painter?.takeOver();
-    else painter?.handBack();
+    if (!isAppInCharge()) painter?.handBack();
+    else if (status.getState().problem === 'cannotOpen') openDevice();
+    else painter?.takeOver();
+  }
+
+  function openDevice(): void {
+    status.setState({ problem: null });
+    (profile ? openController(profile) : openKeyboard()).catch(() =>
+      status.setState({ problem: 'cannotOpen' }),
+    );
   }
 
   async function openController(known: Profile): Promise<void> {
@@ -125,7 +136,8 @@ export function connect(
       ? pressedOnController(profile, message)
       : pressedOnKeyboard(channel, message);
     const open = session.getState();
-    if (!pressed) return;
+    // Notes played into another app reach this one too, and must not fill or launch its pads.
+    if (!pressed || !isAppInCharge()) return;
     if (isTesting) status.setState({ lastPressed: onGrid(pressed) });
     else if (pressed.type === 'moveRows')
       status.setState({ firstRow: clamp(firstRow + pressed.by, 0, GRID_ROWS - rowCount) });
@@ -133,9 +145,7 @@ export function connect(
   }
 
   status.subscribe(() => painter?.repaintSoon());
-  (profile ? openController(profile) : openKeyboard()).catch(() =>
-    status.setState({ problem: 'cannotOpen' }),
-  );
+  openDevice();
 
   return {
     status,

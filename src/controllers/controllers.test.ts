@@ -146,6 +146,26 @@ describe('mishaps', () => {
     expect([topLeftPlayback(), devices()[0].problem]).toEqual(['playing', 'cannotLight']);
   });
 
+  test('a mode command that failed is sent again', async () => {
+    app.fakes.midi.failsToSend = true;
+    await replay(LAUNCHPAD);
+
+    app.fakes.midi.failsToSend = false;
+    await jest.advanceTimersByTimeAsync(3000);
+
+    expect([sentTo('pad')[0], devices()[0].problem]).toEqual([PROGRAMMER_MODE, null]);
+  });
+
+  test('a failed send is not tried again once the device is gone', async () => {
+    app.fakes.midi.failsToSend = true;
+    await replay(LAUNCHPAD, { unplug: 'pad' });
+    const send = jest.spyOn(app.fakes.midi, 'send');
+
+    await jest.advanceTimersByTimeAsync(10_000);
+
+    expect(send).not.toHaveBeenCalled();
+  });
+
   test('a device that cannot be opened says so', async () => {
     app.fakes.midi.failsToOpen = true;
 
@@ -175,6 +195,35 @@ describe('leaving the app', () => {
     await setForeground(false);
 
     expect(sentTo('pad')).toEqual([]);
+  });
+
+  test('in silence keeps notes meant for another app off the grid', async () => {
+    await replay(KEYBOARD);
+    await setForeground(false);
+
+    await replay({ from: 'keys', hex: '90 24 40' });
+
+    expect(filledPads()).toEqual([]);
+  });
+
+  test('while it plays leaves the pads working', async () => {
+    await playFromLaunchpad();
+    await setForeground(false);
+
+    await replay(TOP_LEFT_PRESS);
+
+    expect(topLeftPlayback()).toBe('stopping');
+  });
+
+  test('and coming back opens a device that another app had', async () => {
+    app.fakes.midi.failsToOpen = true;
+    await replay(LAUNCHPAD);
+
+    await setForeground(false);
+    app.fakes.midi.failsToOpen = false;
+    await setForeground(true);
+
+    expect([sentTo('pad')[0], devices()[0].problem]).toEqual([PROGRAMMER_MODE, null]);
   });
 
   test('and coming back sets the mode and repaints', async () => {

@@ -108,14 +108,12 @@ export function createControllers({
   return {
     store,
     async start() {
-      await savedDevices
-        .load()
-        .catch(() =>
-          notices.show({
-            tone: 'problem',
-            message: 'Your keyboards’ channel filters could not be read, so every channel plays.',
-          }),
-        );
+      await savedDevices.load().catch(() =>
+        notices.show({
+          tone: 'problem',
+          message: 'Your keyboards’ channel filters could not be read, so every channel plays.',
+        }),
+      );
       followSession(session, subscribeToPadViews, followGrid);
       isInForeground.subscribe((hasReturned) => (hasReturned ? refreshModes() : followGrid()));
       listenToMidi(driver, {
@@ -129,14 +127,12 @@ export function createControllers({
       const connection = connectionOf(id);
       if (!connection) return;
       connection.setChannel(channel);
-      await savedDevices
-        .save(connection.status.getState())
-        .catch((error: unknown) =>
-          notices.show({
-            tone: 'problem',
-            message: `The channel could not be saved. ${explain(error)}`,
-          }),
-        );
+      await savedDevices.save(connection.status.getState()).catch((error: unknown) =>
+        notices.show({
+          tone: 'problem',
+          message: `The channel could not be saved. ${explain(error)}`,
+        }),
+      );
     },
     test(id) {
       for (const connection of connections())

@@ -2,11 +2,12 @@ import { UNLIT, type Light } from './lights';
 import type { MidiBytes } from './midiDriver';
 import type { Button, Control, Profile } from './profiles/profile';
 
-/** Push drops commands that come closer together than this. */
+/** Push wants time for each command, and other drivers give it this much. */
 const BETWEEN_COMMANDS_MS = 10;
 const AFTER_MODE_CHANGE_MS = 100;
 const BETWEEN_PAINTS_MS = 33;
 const TICK_MS = 250;
+const AFTER_FAILED_SEND_MS = 2000;
 
 /** Keeps one controller's lights in step with the app, sending only what has changed. */
 export interface Painter {
@@ -30,7 +31,7 @@ interface PainterNeeds {
 
 export function createPainter({ profile, lightOf, isAnimating, send }: PainterNeeds): Painter {
   const shown = new Map<Button, string>();
-  let isInMode = false;
+  let stage: 'stopped' | 'entering' | 'painting' = 'stopped';
   let nextStep: ReturnType<typeof setTimeout> | undefined;
   let isPaintDue = false;
 
@@ -39,44 +40,53 @@ export function createPainter({ profile, lightOf, isAnimating, send }: PainterNe
     nextStep = setTimeout(step, delayMs);
   }
 
-  async function sendChanges(tick: number): Promise<void> {
+  /** After a failed send nobody knows the controller's mode or lights, so all is sent again. */
+  async function sendOrStartOver(messages: MidiBytes[]): Promise<void> {
+    const wasSent = await send(messages);
+    if (wasSent || stage === 'stopped') return;
+    stage = 'entering';
+    after(AFTER_FAILED_SEND_MS, takeOver);
+  }
+
+  function sendChanges(tick: number): void {
     const changes = profile.buttons.flatMap((button) => {
       const messages = profile.light(button, lightOf(button.control, tick), tick);
       if (shown.get(button) === String(messages)) return [];
       shown.set(button, String(messages));
       return messages;
     });
-    // After a failed send nobody knows what is lit, so the next paint sends everything.
-    if (changes.length > 0 && !(await send(changes))) shown.clear();
+    if (changes.length > 0) void sendOrStartOver(changes);
   }
 
   function paint(): void {
     isPaintDue = false;
-    void sendChanges(Math.floor(Date.now() / TICK_MS));
+    sendChanges(Math.floor(Date.now() / TICK_MS));
     if (!profile.animatesItself || isAnimating()) after(TICK_MS - (Date.now() % TICK_MS), paint);
   }
 
   function enter([command, ...rest]: MidiBytes[]): void {
-    void send([command]);
+    void sendOrStartOver([command]);
     if (rest.length > 0) return after(BETWEEN_COMMANDS_MS, () => enter(rest));
     after(AFTER_MODE_CHANGE_MS, () => {
-      isInMode = true;
+      stage = 'painting';
       paint();
     });
   }
 
-  function stop(): void {
-    isInMode = false;
+  function takeOver(): void {
+    stage = 'entering';
     shown.clear();
+    enter(profile.enter);
+  }
+
+  function stop(): void {
+    stage = 'stopped';
     clearTimeout(nextStep);
   }
 
   return {
     stop,
-    takeOver() {
-      stop();
-      enter(profile.enter);
-    },
+    takeOver,
     handBack() {
       stop();
       void send([
@@ -85,7 +95,7 @@ export function createPainter({ profile, lightOf, isAnimating, send }: PainterNe
       ]);
     },
     repaintSoon() {
-      if (!isInMode || isPaintDue) return;
+      if (stage !== 'painting' || isPaintDue) return;
       isPaintDue = true;
       after(BETWEEN_PAINTS_MS, paint);
     },

@@ -50,7 +50,7 @@ export function DeviceGroup({ device }: { device: ControllerStatus }): ReactNode
           icon="warning"
           tone="danger"
           title={PROBLEMS[problem]}
-          detail="Close any other app that uses it, then plug it in again."
+          detail="Close any other app that uses it, or plug it in again."
         />
       )}
       {isTesting && (
