@@ -19,8 +19,15 @@ interface Level {
   limitingDb: number;
 }
 
+/** A change of level that comes in as a value moves between two others. */
+interface Lift {
+  from: number;
+  to: number;
+  fullDb: number;
+}
+
 const LEVELS: Record<Category, Level> = {
-  Drums: { loudnessDb: -17, ceilingDb: -9.8, limitingDb: 1.5 },
+  Drums: { loudnessDb: -16.5, ceilingDb: -9.8, limitingDb: 1.5 },
   Bass: { loudnessDb: -24, ceilingDb: -16.5, limitingDb: 3 },
   Lead: { loudnessDb: -29.5, ceilingDb: -19.5, limitingDb: 3 },
   Melody: { loudnessDb: -30.5, ceilingDb: -19.5, limitingDb: 3.5 },
@@ -30,8 +37,10 @@ const LEVELS: Record<Category, Level> = {
   Perc: { loudnessDb: -32, ceilingDb: -19, limitingDb: 2 },
 };
 
-const SOFT_DRUMS = { liftDb: -3, fromVelocity: 0.8, overVelocity: 0.25 };
-const WASHED = { liftDb: 2.5, fromReverb: 0.4, overReverb: 0.2 };
+/** Softly played drums stay soft: the lift grows as their hardest hit's velocity falls. */
+const SOFT_DRUMS: Lift = { from: 0.8, to: 0.55, fullDb: -3 };
+/** A part washed in reverb sounds far off: the lift grows with its reverb amount. */
+const WASHED: Lift = { from: 0.4, to: 0.6, fullDb: 2.5 };
 
 const WINDOW_FRAMES = secondsToFrames(0.125);
 
@@ -50,14 +59,11 @@ function* measure(loop: MidSide): Work<{ loudness: number; peak: number }> {
   return { loudness: Math.sqrt(weightedPower / totalPower), peak };
 }
 
-/** Softly played drums stay soft. Parts washed in reverb sound far off, and are given that room. */
 function liftDb({ category, notes, sound }: Score): number {
-  if (category !== 'Drums')
-    return WASHED.liftDb * clamp((sound.reverb - WASHED.fromReverb) / WASHED.overReverb, 0, 1);
-  const hardest = Math.max(0, ...notes.map(({ velocity }) => velocity));
-  return (
-    SOFT_DRUMS.liftDb * clamp((SOFT_DRUMS.fromVelocity - hardest) / SOFT_DRUMS.overVelocity, 0, 1)
-  );
+  const liftAt = ({ from, to, fullDb }: Lift, value: number): number =>
+    fullDb * clamp((value - from) / (to - from), 0, 1);
+  if (category !== 'Drums') return liftAt(WASHED, sound.reverb);
+  return liftAt(SOFT_DRUMS, Math.max(0, ...notes.map(({ velocity }) => velocity)));
 }
 
 /** Sets a clip's level so that any eight of them, one of each category, make a balanced row. */

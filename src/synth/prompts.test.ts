@@ -9,10 +9,7 @@ import { centroidHz } from '@/test/measure/spectrum';
 
 import { renderScore } from './renderScore';
 
-const CASES = STYLE_IDS.map((style, index) => ({
-  style,
-  category: CATEGORIES[index % CATEGORIES.length],
-}));
+const CASES = CATEGORIES.map((category, index) => ({ category, style: STYLE_IDS[index] }));
 
 function scoreFor(fields, prompt) {
   const context = buildContext({ ...fields, prompt, bars: 2 });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { CATEGORIES } from '@/src/music/categories';
 import { PERCUSSION_PIECES } from '@/src/music/drumPieces';

@@ -65,7 +65,7 @@ export interface Sound {
   brightness: number;
   /** How long notes ring. 0.5 is the voice's own length. */
   decay: number;
-  /** How slowly notes swell. 0 is the voice's own attack. */
+  /** How slowly notes swell, up to 4 s or a third of the note. 0 is the voice's own attack. */
   attack: number;
   /** Detune, vibrato and filter motion. At 0 the voice holds a steady, exact pitch. */
   movement: number;

@@ -3,7 +3,7 @@ import { SAMPLE_RATE_HZ } from '@/src/music/time';
 
 import { monoOf, peak, type Signal } from './level';
 
-export interface OnsetOptions {
+interface OnsetOptions {
   /** How far below the signal's peak a sample still counts as sound. */
   thresholdDb?: number;
   /** How long the signal must stay under that before a sound counts as a new one. */

@@ -4,7 +4,7 @@ import { powerSpectrum } from './spectrum';
 const CENTS_PER_OCTAVE = 1200;
 const WINDOW_FRAMES = 32_768;
 
-export interface PitchOptions {
+interface PitchOptions {
   /** Narrow the search to find a fundamental that is weaker than its overtones. */
   lowHz?: number;
   highHz?: number;

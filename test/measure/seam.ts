@@ -1,6 +1,6 @@
 import { channelsOf, type Signal } from './level';
 
-/** Under one 16-bit step or so, nothing can be heard. */
+/** -80 dBFS, or three 16-bit steps. */
 const INAUDIBLE_JUMP = 1e-4;
 
 function largestJump(samples: Float32Array): number {

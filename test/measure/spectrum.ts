@@ -4,13 +4,13 @@ import { SAMPLE_RATE_HZ } from '@/src/music/time';
 
 import { monoOf, type Signal } from './level';
 
-export interface Spectrum {
+interface Spectrum {
   /** Each bin's share of the signal's mean square. */
   power: Float64Array;
   binHz: number;
 }
 
-export interface SpectrumOptions {
+interface SpectrumOptions {
   /** A power of two. */
   windowFrames?: number;
   sampleRateHz?: number;

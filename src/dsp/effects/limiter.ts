@@ -7,6 +7,7 @@ import type { MidSide } from './midSide';
 
 /** The gain runs in a straight line across each block, of about 5 ms. */
 const BLOCK_FRAMES = 256;
+const ATTACK_BLOCKS = 3;
 const RELEASE_BLOCKS = 10;
 const BLOCKS_PER_YIELD = 32;
 
@@ -55,11 +56,11 @@ function rampBlock(
   }
 }
 
-/** Holds both edges of a block down to `gain`, and lets the edges after it recover. */
+/** Holds a block to `gain`, with a slope down to it and a longer one back up. */
 function duck(edgeGains: Float32Array, block: number, gain: number): void {
-  for (let later = 0; later <= RELEASE_BLOCKS; later++) {
+  for (let later = 1 - ATTACK_BLOCKS; later <= RELEASE_BLOCKS; later++) {
     const edge = wrap(block + later, edgeGains.length);
-    const recovery = Math.max(0, later - 1) / RELEASE_BLOCKS;
+    const recovery = Math.max(0, -later / ATTACK_BLOCKS, (later - 1) / RELEASE_BLOCKS);
     edgeGains[edge] = Math.min(edgeGains[edge], blend(gain, 1, recovery));
   }
 }

@@ -7,10 +7,10 @@ import { inControlBlocks, steady, type Curve } from '@/src/dsp/curve';
 import { SAMPLE_RATE_HZ } from '@/src/music/time';
 import type { Work } from '@/src/work/work';
 
-export interface Filter {
+interface Filter {
   kind: 'lowPass' | 'bandPass' | 'highPass';
   cutoffAt: Curve;
-  /** Q. Left out, the response is flat up to the cutoff. */
+  /** Q, from 0.5 up. Left out, the response is flat up to the cutoff. */
   resonance?: number;
 }
 

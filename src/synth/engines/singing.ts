@@ -22,7 +22,7 @@ export interface SingingPatch extends Diction {
   throatTopHz: number;
   syllables: readonly Syllable[];
   attackSeconds: number;
-  /** The level of the noise in the voice, against the fundamental's. */
+  /** The level of the noise in the voice, against the fundamental's. Never 0. */
   breath: number;
   /** How far flat a note starts. */
   scoopCents: number;

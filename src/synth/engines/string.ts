@@ -5,8 +5,7 @@
 import { centsToRatio } from '@/src/dsp/cents';
 import { blend, fall, rise, type Curve } from '@/src/dsp/curve';
 import { addOscillator } from '@/src/dsp/sources/oscillator';
-import { createWavetable } from '@/src/dsp/sources/wavetable';
-import { HIGHEST_PARTIAL_HZ } from '@/src/dsp/sources/wavetable';
+import { createWavetable, HIGHEST_PARTIAL_HZ } from '@/src/dsp/sources/wavetable';
 import type { Studio } from '@/src/synth/studio';
 import type { Tone } from '@/src/synth/voice';
 import { waveOf, type Wave } from '@/src/synth/waves';

@@ -28,6 +28,7 @@ function centsFrom(pitch, audio) {
   return centsBetween(pitchHz(audio, { lowHz: hz * 0.7, highHz: hz * 1.4 }), hz);
 }
 
+/** The power that lies between the harmonics of `hz`, against all the power. */
 function offHarmonicDb(audio, hz) {
   const { power, binHz } = powerSpectrum(audio);
   const isOff = (bin) => Math.abs(bin * binHz - Math.round((bin * binHz) / hz) * hz) > hz / 8;

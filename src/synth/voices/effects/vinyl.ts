@@ -2,7 +2,7 @@ import { steady, sway, type Curve } from '@/src/dsp/curve';
 import { addKnock, addNoiseBand } from '@/src/synth/engines/layers';
 import { along, scatter, texture } from '@/src/synth/engines/texture';
 
-const HISS = { hz: 2600, resonance: 0.6, level: 0.035 };
+const HISS = { hz: 2600, resonance: 0.6, level: 0.012 };
 /** The hiss swells once a turn, at 33⅓ turns a minute. */
 const TURN = { swayAt: sway(0.555), depth: 0.2 };
 /** Many faint ticks of dust, and now and then the pop of a scratch. */

@@ -5,7 +5,6 @@ import { SAMPLE_RATE_HZ } from '@/src/music/time';
 import { addKnock, softenStrike } from '@/src/synth/engines/layers';
 import { autoPan } from '@/src/synth/engines/motion';
 import type { Voice } from '@/src/synth/voice';
-import type { Work } from '@/src/work/work';
 
 /** How long a tine rings at 220 Hz. Shorter tines die sooner. */
 const DECAY = { hz: 220, seconds: 9, slope: 0.75 };
@@ -21,7 +20,7 @@ const CLANG_MODES = [
   { ratio: 17.9, level: 0.035, decaySeconds: 0.16 },
 ];
 const HAMMER = { hz: 450, level: 0.06, decaySeconds: 0.04 };
-const CONTACT_SECONDS = 0.003;
+const CONTACT_SECONDS = 0.005;
 const BLOCK_FRAMES = 8192;
 
 /** Writes the pickup's voltage, which is the rate at which the tine changes its magnetic flux. */
