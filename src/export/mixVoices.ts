@@ -1,19 +1,18 @@
-/** The live graph's arithmetic, on arrays, as far as the master gain. */
+/** The part of the live graph's arithmetic that changes along the song: fades, ducking and the sum. */
 import { edgeGain, FADE_OUT_FRAMES } from '@/src/audio/edgeFades';
-import { panGains, type Mix } from '@/src/audio/mixRules';
-import type { ClipLoop } from '@/src/audio/prepareLoop';
-import { decibelsToGain } from '@/src/dsp/decibels';
 import { inFrameBlocks } from '@/src/dsp/frameBlocks';
 import { loopSlice } from '@/src/dsp/loopSlice';
 import { createSilence, type StereoAudio } from '@/src/dsp/stereoAudio';
+import { clamp } from '@/src/music/numbers';
 import type { SongVoice } from '@/src/playback/songVoices';
 import type { Work } from '@/src/work/work';
 
-import { weightedSum, type Term } from './weightedSum';
+import { addUp } from './addUp';
+import type { MixedLoop } from './loopLoader';
 
-const BLOCK_FRAMES = 2048;
+const BLOCK_FRAMES = 4096;
 
-export type LoadedVoice = SongVoice & ClipLoop;
+export type LoadedVoice = SongVoice & MixedLoop;
 
 export interface FrameSpan {
   startFrame: number;
@@ -24,51 +23,39 @@ export function soundsIn(voice: FrameSpan, span: FrameSpan): boolean {
   return voice.startFrame < span.endFrame && voice.endFrame > span.startFrame;
 }
 
-/** A loop as a voice plays it during a span: in phase, and faded at the voice's edges. */
-function play(
-  loop: StereoAudio,
-  voice: SongVoice,
-  { startFrame, endFrame }: FrameSpan,
-): StereoAudio {
+/** A copy of a loop as a voice plays it during a span: in phase, and faded at the voice's edges. */
+function play(loop: StereoAudio, voice: SongVoice, span: FrameSpan): StereoAudio {
+  const { startFrame, endFrame } = span;
   const shiftFrames = voice.offsetFrames - voice.startFrame;
   const { left, right } = loopSlice(loop, startFrame + shiftFrames, endFrame + shiftFrames);
-  const isClearOfEdges =
-    startFrame >= voice.startFrame + voice.fadeInFrames &&
-    endFrame <= voice.endFrame - FADE_OUT_FRAMES;
-  if (isClearOfEdges) return { left, right };
+  const indexOf = (frame: number): number => clamp(frame, startFrame, endFrame) - startFrame;
+  const [entry, exit] = [indexOf(voice.startFrame), indexOf(voice.endFrame)];
+  const risen = indexOf(voice.startFrame + voice.fadeInFrames);
+  const falling = indexOf(voice.endFrame - FADE_OUT_FRAMES);
 
-  for (let frame = 0; frame < left.length; frame += 1) {
-    const gain = edgeGain(voice, startFrame + frame);
-    left[frame] *= gain;
-    right[frame] *= gain;
+  for (const samples of [left, right]) {
+    samples.fill(0, 0, entry).fill(0, exit);
+    for (let at = entry; at < risen; at += 1) samples[at] *= edgeGain(voice, startFrame + at);
+    for (let at = falling; at < exit; at += 1) samples[at] *= edgeGain(voice, startFrame + at);
   }
   return { left, right };
 }
 
-function sumVoices(voices: LoadedVoice[], mix: Mix, span: FrameSpan): StereoAudio {
-  const toLeft: Term[] = [];
-  const toRight: Term[] = [];
-  for (const voice of voices) {
-    const column = mix.columns[voice.clip.col];
-    const gain = decibelsToGain(voice.clip.gainDb) * column.gain * mix.masterGain;
-    const pan = panGains(column.pan);
-    const { left, right } = play(voice.audio, voice, span);
-    toLeft.push({ samples: left, gain: gain * pan.leftToLeft });
-    toLeft.push({ samples: right, gain: gain * pan.rightToLeft });
-    toRight.push({ samples: left, gain: gain * pan.leftToRight });
-    toRight.push({ samples: right, gain: gain * pan.rightToRight });
-  }
-  const frames = span.endFrame - span.startFrame;
-  return { left: weightedSum(toLeft, frames), right: weightedSum(toRight, frames) };
+function sumAudio(voices: LoadedVoice[], span: FrameSpan): StereoAudio {
+  const played = voices.flatMap((voice) => (voice.audio ? play(voice.audio, voice, span) : []));
+  const sumOf = (side: keyof StereoAudio): Float32Array =>
+    addUp(
+      played.map((audio) => audio[side]),
+      span.endFrame - span.startFrame,
+    );
+  return { left: sumOf('left'), right: sumOf('right') };
 }
 
 function sumTriggers(voices: LoadedVoice[], span: FrameSpan): Float32Array {
-  const terms = voices.flatMap(({ trigger, ...voice }) =>
-    trigger ? { samples: play({ left: trigger, right: trigger }, voice, span).left, gain: 1 } : [],
+  const played = voices.flatMap((voice) =>
+    voice.trigger ? [play({ left: voice.trigger, right: voice.trigger }, voice, span).left] : [],
   );
-  return terms.length === 1
-    ? terms[0].samples
-    : weightedSum(terms, span.endFrame - span.startFrame);
+  return addUp(played, span.endFrame - span.startFrame);
 }
 
 function addDucked(
@@ -88,29 +75,24 @@ function addDucked(
 }
 
 /** Columns that duck equally are added up first, and ducked as one. */
-function mixBlock(voices: LoadedVoice[], mix: Mix, span: FrameSpan): StereoAudio {
-  const duckAmountOf = (voice: LoadedVoice): number => mix.columns[voice.clip.col].duckAmount;
-  const sumDuckedBy = (duckAmount: number): StereoAudio =>
-    sumVoices(
-      voices.filter((voice) => duckAmountOf(voice) === duckAmount),
-      mix,
-      span,
-    );
+function mixBlock(voices: LoadedVoice[], span: FrameSpan): StereoAudio {
+  const duckedBy = (amount: number): LoadedVoice[] =>
+    voices.filter((voice) => voice.duckAmount === amount);
 
-  const sum = sumDuckedBy(0);
+  const sum = sumAudio(duckedBy(0), span);
   const trigger = sumTriggers(voices, span);
-  for (const duckAmount of new Set(voices.map(duckAmountOf))) {
-    if (duckAmount !== 0) addDucked(sum, sumDuckedBy(duckAmount), trigger, duckAmount);
+  for (const amount of new Set(voices.map((voice) => voice.duckAmount))) {
+    if (amount !== 0) addDucked(sum, sumAudio(duckedBy(amount), span), trigger, amount);
   }
   return sum;
 }
 
-export function* mixVoices(voices: LoadedVoice[], mix: Mix, span: FrameSpan): Work<StereoAudio> {
+export function* mixVoices(voices: LoadedVoice[], span: FrameSpan): Work<StereoAudio> {
   const mixed = createSilence(span.endFrame - span.startFrame);
   yield* inFrameBlocks(mixed.left.length, BLOCK_FRAMES, (start, end) => {
     const block = { startFrame: span.startFrame + start, endFrame: span.startFrame + end };
     const sounding = voices.filter((voice) => soundsIn(voice, block));
-    const { left, right } = mixBlock(sounding, mix, block);
+    const { left, right } = mixBlock(sounding, block);
     mixed.left.set(left, start);
     mixed.right.set(right, start);
   });

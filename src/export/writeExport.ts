@@ -6,7 +6,7 @@ import type { Column, ProjectDocument } from '@/src/project/records';
 import type { FileStore } from '@/src/storage/fileStore';
 import type { Takes } from '@/src/storage/takes';
 
-import { createLoopLoader, type RunWork } from './loopLoader';
+import type { RunWork } from './loopLoader';
 import type { ExportPlan } from './exportPlan';
 import { writeWav, type Rendering, type WavRecipe } from './writeWav';
 
@@ -105,7 +105,8 @@ export async function writeExport(task: ExportTask): Promise<number> {
     plan,
     run,
     voices: songVoices(document, plan.range.startBar, plan.range.endBar),
-    loadLoop: createLoopLoader(takes, timingOf(document.project), run),
+    takes,
+    timing: timingOf(document.project),
   };
   const excessDb = await writeFiles(task, rendering, 0);
   if (excessDb === 0) return 0;

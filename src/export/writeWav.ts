@@ -4,13 +4,14 @@ import { createPcmEncoder, PCM_BLOCK_FRAMES } from '@/src/dsp/pcm';
 import { createStreamResampler } from '@/src/dsp/resample/streamResampler';
 import type { StereoAudio } from '@/src/dsp/stereoAudio';
 import { wavHeader } from '@/src/dsp/wav';
-import { SAMPLE_RATE_HZ } from '@/src/music/time';
+import { SAMPLE_RATE_HZ, type Timing } from '@/src/music/time';
 import type { SongVoice } from '@/src/playback/songVoices';
+import type { Takes } from '@/src/storage/takes';
 import type { Work } from '@/src/work/work';
 
-import type { LoadLoop, RunWork } from './loopLoader';
+import { createLoopLoader, type LoadLoop, type RunWork } from './loopLoader';
 import type { ExportPlan } from './exportPlan';
-import { mixVoices, soundsIn, type FrameSpan, type LoadedVoice } from './mixVoices';
+import { mixVoices, soundsIn, type LoadedVoice } from './mixVoices';
 
 /** No more than this much of a file is ever in memory. */
 const PIECE_FRAMES = 2 * SAMPLE_RATE_HZ;
@@ -19,7 +20,8 @@ const PIECE_FRAMES = 2 * SAMPLE_RATE_HZ;
 export interface Rendering {
   plan: ExportPlan;
   voices: SongVoice[];
-  loadLoop: LoadLoop;
+  takes: Takes;
+  timing: Timing;
   run: RunWork;
 }
 
@@ -37,13 +39,10 @@ function isNeeded({ clip }: SongVoice, { columns }: Mix): boolean {
   );
 }
 
-async function mixPiece(rendering: Rendering, mix: Mix, piece: FrameSpan): Promise<StereoAudio> {
+async function loadVoices(voices: SongVoice[], loadLoop: LoadLoop): Promise<LoadedVoice[]> {
   const loaded: LoadedVoice[] = [];
-  for (const voice of rendering.voices) {
-    if (!soundsIn(voice, piece) || !isNeeded(voice, mix)) continue;
-    loaded.push({ ...voice, ...(await rendering.loadLoop(voice.clip)) });
-  }
-  return rendering.run(mixVoices(loaded, mix, piece));
+  for (const voice of voices) loaded.push({ ...voice, ...(await loadLoop(voice.clip)) });
+  return loaded;
 }
 
 /** Renders one file a piece at a time, handing its bytes to `append` in order. */
@@ -52,7 +51,9 @@ export async function writeWav(
   { mix, finishSamples }: WavRecipe,
   append: (bytes: Uint8Array) => Promise<void>,
 ): Promise<void> {
-  const { plan, run } = rendering;
+  const { plan, takes, timing, run } = rendering;
+  const voices = rendering.voices.filter((voice) => isNeeded(voice, mix));
+  const loadLoop = createLoopLoader(takes, timing, mix, run);
   const { sampleRateHz, bitDepth } = plan.choices;
   const encode = createPcmEncoder(bitDepth);
   const resampler =
@@ -68,8 +69,9 @@ export async function writeWav(
 
   await append(wavHeader(plan.framesPerFile, plan.choices));
   for (let startFrame = 0; startFrame < plan.songFrames; startFrame += PIECE_FRAMES) {
-    const endFrame = Math.min(plan.songFrames, startFrame + PIECE_FRAMES);
-    const mixed = await mixPiece(rendering, mix, { startFrame, endFrame });
+    const piece = { startFrame, endFrame: Math.min(plan.songFrames, startFrame + PIECE_FRAMES) };
+    const sounding = voices.filter((voice) => soundsIn(voice, piece));
+    const mixed = await run(mixVoices(await loadVoices(sounding, loadLoop), piece));
     const atFileRate = resampler ? await run(resampler.push(mixed)) : mixed;
     await append(await run(toBytes(atFileRate)));
   }

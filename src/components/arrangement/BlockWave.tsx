@@ -3,7 +3,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { WAVEFORM_BAR_WIDTH } from '@/src/components/waveformPath';
 import { usePeaks } from '@/src/hooks/usePeaks';
-import { playedBars } from '@/src/project/queries';
+import { isLoaded, playedBars } from '@/src/project/queries';
 import type { Clip } from '@/src/project/records';
 import { usePalette } from '@/src/theme/usePalette';
 
@@ -30,7 +30,7 @@ export function BlockWave({
   height,
 }: BlockWaveProps): ReactNode {
   const { fill } = usePalette().columns[clip.col];
-  const peaks = usePeaks(clip.audioPath);
+  const peaks = usePeaks(isLoaded(clip) ? clip.audioPath : null);
   const margin = Math.round(height * MARGIN_SHARE);
   const view = {
     loopWidth: playedBars(clip) * barWidth,

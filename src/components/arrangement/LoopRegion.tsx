@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
@@ -21,7 +21,11 @@ interface LoopRegionProps {
   arranging: Arranging;
 }
 
-export function LoopRegion({ loop, viewport, arranging }: LoopRegionProps): ReactNode {
+export const LoopRegion = memo(function LoopRegion({
+  loop,
+  viewport,
+  arranging,
+}: LoopRegionProps): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
   const { startBar, endBar, enabled } = loop;
@@ -52,7 +56,7 @@ export function LoopRegion({ loop, viewport, arranging }: LoopRegionProps): Reac
       {enabled && <View style={styles.lanes} />}
     </Animated.View>
   );
-}
+});
 
 const useStyles = themedStyles((palette) => ({
   region: {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Pill } from '@/src/components/Pill';
@@ -15,7 +15,10 @@ interface LoopSwitchProps {
   selectedId: string | null;
 }
 
-export function LoopSwitch({ viewport, selectedId }: LoopSwitchProps): ReactNode {
+export const LoopSwitch = memo(function LoopSwitch({
+  viewport,
+  selectedId,
+}: LoopSwitchProps): ReactNode {
   const { project, song, playback } = useSession();
   const { highlight, onHighlight } = usePalette();
   const loop = useProject((document) => document.project.loopRegion);
@@ -49,7 +52,7 @@ export function LoopSwitch({ viewport, selectedId }: LoopSwitchProps): ReactNode
       style={[styles.corner, { left: margin, width: viewport.size.labelsWidth - 2 * margin }]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   corner: { position: 'absolute', top: 6, paddingHorizontal: 0 },

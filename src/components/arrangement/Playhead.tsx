@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { memo, useEffect, type ReactNode } from 'react';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import Animated, {
   useAnimatedReaction,
@@ -29,7 +29,12 @@ interface PlayheadProps {
   arranging: Arranging;
 }
 
-export function Playhead({ draggedBar, viewport, drag, arranging }: PlayheadProps): ReactNode {
+export const Playhead = memo(function Playhead({
+  draggedBar,
+  viewport,
+  drag,
+  arranging,
+}: PlayheadProps): ReactNode {
   const styles = useStyles();
   const { playback } = useSession();
   const restingBar = usePlayback((state) => state.playheadBar);
@@ -81,7 +86,7 @@ export function Playhead({ draggedBar, viewport, drag, arranging }: PlayheadProp
       </Animated.View>
     </>
   );
-}
+});
 
 const useStyles = themedStyles((palette) => ({
   ruler: {

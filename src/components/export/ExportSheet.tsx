@@ -72,16 +72,15 @@ export function ExportSheet(): ReactNode {
       onClose={state.status === 'running' ? () => setPlanToStop(plan) : goBack}
     >
       <PlanCard plan={plan} />
+      {!hasStarted && <ExportOptions choices={choices} onChange={choose} />}
       {exportNotes(document, plan).map((note, index) => (
         <Note key={index} message={note} />
       ))}
       {state.status === 'done' && state.loweredDb > 0 && (
         <Note message={`All stems were lowered by ${state.loweredDb} dB so that none clips.`} />
       )}
-      {hasStarted ? (
+      {hasStarted && (
         <FileList plan={plan} fraction={state.status === 'running' ? state.fraction : 1} />
-      ) : (
-        <ExportOptions choices={choices} onChange={choose} />
       )}
       {planToStop === plan && state.status === 'running' && (
         <ConfirmDialog

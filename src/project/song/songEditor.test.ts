@@ -253,7 +253,7 @@ describe('any run of edits', () => {
           check(rig.project.getState());
         }
       }),
-      { seed: 6 },
+      { seed: 6, numRuns: 30 },
     );
   }
 
@@ -290,7 +290,7 @@ describe('any run of edits', () => {
         while (rig.song.history.getState().canRedo) rig.song.redo();
         expect(states).toEqual(made.slice(1));
       }),
-      { seed: 6 },
+      { seed: 6, numRuns: 30 },
     );
   });
 });

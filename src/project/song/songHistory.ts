@@ -51,7 +51,8 @@ export function createSongHistory(project: ProjectStore): SongHistory {
   }
 
   function publish(): void {
-    store.setState({ canUndo: nextStepIndex(earlier) >= 0, canRedo: nextStepIndex(later) >= 0 });
+    const state = { canUndo: nextStepIndex(earlier) >= 0, canRedo: nextStepIndex(later) >= 0 };
+    if (!shallow(state, store.getState())) store.setState(state);
   }
 
   function show({ blocks, loopRegion }: Song): void {
