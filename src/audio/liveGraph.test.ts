@@ -116,6 +116,14 @@ describe('the graph', () => {
     expect(web.all(FakeGain).flatMap(({ gain }) => gain.events)).toHaveLength(1);
   });
 
+  it('starts a glide after the block that may be rendering', async () => {
+    const { web, graph } = await graphWithDrums();
+    graph.setMix(mixOf(changeColumn(2, { muted: true })(buildProject())));
+
+    const [glide] = web.all(FakeGain).flatMap(({ gain }) => gain.events);
+    expect(glide.frame - web.currentFrame).toBeGreaterThan(128);
+  });
+
   it('keeps the eight columns and the trigger rendering with a running source of 0', async () => {
     const { web } = await graphWithDrums();
     const [{ isStarted, offset, outputs }] = web.all(FakeConstant);

@@ -17,6 +17,8 @@ import type { Analyser, Gain, GraphNode, Param, SampleBuffer, WebAudio } from '.
 const MONO = 1;
 const STEREO = 2;
 const GLIDE_SECONDS = 0.008;
+/** Two of the 128-frame blocks in which sound is rendered. */
+const GLIDE_LEAD_SECONDS = 256 / SAMPLE_RATE_HZ;
 const FAR_OFF_SECONDS = 1e9;
 const NUDGE_FRAMES = 0.001;
 /** The clipper's curve spans this many times full scale, each way. */
@@ -56,9 +58,11 @@ function createGlide({ context }: WebAudio, param: Param, first: number): (value
   return (value) => {
     if (value === target) return;
     target = value;
+    // Phone: a glide that starts in the block being rendered jumps to where it would have got to.
+    const startSeconds = context.currentTime + GLIDE_LEAD_SECONDS;
     // Phone: a param holds 64 pending events and drops the rest.
-    param.cancelScheduledValues(context.currentTime);
-    param.setTargetAtTime(value, context.currentTime, GLIDE_SECONDS);
+    param.cancelScheduledValues(startSeconds);
+    param.setTargetAtTime(value, startSeconds, GLIDE_SECONDS);
   };
 }
 
