@@ -46,13 +46,32 @@ export function createLiveEngine(
   const webAudio = (): WebAudio => (opened ??= open(SAMPLE_RATE_HZ));
   const isRunning = (): boolean => hasOutput && opened?.context.state === 'running';
 
+  /** An Android stream whose headphones went while it was paused may never start again. */
+  async function startNewContext(): Promise<void> {
+    const dead = webAudio().context;
+    opened = undefined;
+    graph = undefined;
+    await dead.close();
+    await startRendering(webAudio().context);
+  }
+
   async function takeOutput(): Promise<void> {
     if (!mix) throw new Error('The engine was resumed before it had a mix');
-    if (!hasOutput) await session?.begin(onLost);
-    await startRendering(webAudio().context);
+    await session?.begin(onLost);
+    await startRendering(webAudio().context).catch(startNewContext);
     hasOutput = true;
     graph ??= createLiveGraph(webAudio(), mix);
     graph.setMix(mix);
+  }
+
+  /** An output that is still ours was only paused by the system, and its voices carry on. */
+  function resume(): Promise<void> {
+    return hasOutput ? startRendering(webAudio().context).catch(giveUp) : takeOutput();
+  }
+
+  function giveUp(error: unknown): never {
+    giveOutputBack();
+    throw error;
   }
 
   function giveOutputBack(): void {
@@ -88,7 +107,7 @@ export function createLiveEngine(
     meters: createMeters(() => (hasOutput ? graph : undefined)),
     isRunning,
     createSound,
-    resume: () => takeTurn(takeOutput),
+    resume: () => takeTurn(resume),
     currentFrame: () => Math.round((opened?.context.currentTime ?? 0) * SAMPLE_RATE_HZ),
     setIdle(isIdle) {
       clearTimeout(idleTimer);
@@ -96,7 +115,8 @@ export function createLiveEngine(
     },
     setMix(changed) {
       mix = changed;
-      if (isRunning()) graph?.setMix(mix);
+      // The system pauses and restarts the output by itself when headphones are plugged in.
+      if (hasOutput) graph?.setMix(mix);
     },
     onInterrupted(listener) {
       listeners.add(listener);

@@ -49,6 +49,7 @@ export interface LiveContext {
   readonly destination: GraphNode;
   resume(): Promise<void>;
   suspend(): Promise<void>;
+  close(): Promise<void>;
   createBuffer(channels: number, frames: number, sampleRateHz: number): SampleBuffer;
   createBufferSource(): BufferSource;
   createConstantSource(): GraphNode & { offset: Param; start(): void };

@@ -176,6 +176,10 @@ export class FakeWebAudio implements WebAudio, LiveContext {
     this.resumedAtMs = null;
   }
 
+  close(): Promise<void> {
+    return this.suspend();
+  }
+
   createBuffer(numberOfChannels: number, frames: number, sampleRateHz: number): SampleBuffer {
     const channels = Array.from({ length: numberOfChannels }, () => new Float32Array(frames));
     const duration = frames / sampleRateHz;
