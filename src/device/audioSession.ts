@@ -1,11 +1,10 @@
 import { Platform } from 'react-native';
 import { AudioManager } from 'react-native-audio-api';
 
+import { requireHeadphones } from '@/modules/headphones';
 import type { AudioSession } from '@/src/audio/liveEngine';
 import { ExplainedError } from '@/src/notices/explain';
 import type { Unsubscribe } from '@/src/work/stores';
-
-const OUTPUT_POLL_MS = 500;
 
 function watchInterruptions(onLost: () => void): Unsubscribe {
   // On Android this also asks for audio focus, which pauses other players.
@@ -26,22 +25,14 @@ function watchRouteChanges(onLost: () => void): Unsubscribe {
   return () => subscription.remove();
 }
 
-/** The library reports no route changes on Android, so an output that goes has to be noticed. */
-function pollOutputs(onLost: () => void): Unsubscribe {
-  let knownIds: string[] = [];
-  async function look(): Promise<void> {
-    const ids = (await AudioManager.getDevicesInfo()).availableOutputs.map(({ id }) => id);
-    const hasLostOne = knownIds.some((id) => !ids.includes(id));
-    knownIds = ids;
-    if (hasLostOne) onLost();
-  }
-  void look();
-  const timer = setInterval(look, OUTPUT_POLL_MS);
-  return () => clearInterval(timer);
+/** The audio library reports no route changes on Android. */
+function watchAndroidHeadphones(onLost: () => void): Unsubscribe {
+  const subscription = requireHeadphones().addListener('onLost', onLost);
+  return () => subscription.remove();
 }
 
 export function createDeviceAudioSession(): AudioSession {
-  const watchHeadphones = Platform.OS === 'ios' ? watchRouteChanges : pollOutputs;
+  const watchHeadphones = Platform.OS === 'ios' ? watchRouteChanges : watchAndroidHeadphones;
   let watches: Unsubscribe[] = [];
 
   function stopWatching(): void {
