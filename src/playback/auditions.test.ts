@@ -1,10 +1,11 @@
 import { changeClip, removeClip } from '@/src/project/edits';
+import { buildBlock } from '@/test/buildSong';
 import { createOfflineRig } from '@/test/playback/offlineAudio';
 import { between, constant, largestStep, levelsAt, ramp } from '@/test/playback/signals';
 import { twoScenes } from '@/test/playback/twoScenes';
 
 describe('the audition of a fresh clip', () => {
-  it('plays it once from its top, with the transport left stopped', async () => {
+  it('plays it once from its top', async () => {
     const { playback, addClip, playUntil, render } = createOfflineRig();
     const clip = await addClip({ row: 0, col: 2 }, ramp(0.4));
     playback.audition(clip.id);
@@ -13,16 +14,28 @@ describe('the audition of a fresh clip', () => {
     expect(levelsAt(await render(), 0.5, 1.5, 2.5)).toEqual([0.1, 0.3, 0]);
   });
 
-  it('shows its progress on a pad that is still stopped, until it is over', async () => {
+  it('shows its progress', async () => {
+    const { playback, lead1, playUntil } = await twoScenes();
+    playback.audition(lead1.id);
+    await playUntil(0.5);
+
+    expect(playback.clipProgress(lead1.id)).toBe(0.25);
+  });
+
+  it('leaves its pad and the transport stopped', async () => {
+    const { playback, lead1, stateOf, playUntil } = await twoScenes();
+    playback.audition(lead1.id);
+    await playUntil(0.5);
+
+    expect([stateOf(lead1), playback.store.getState().isRunning]).toEqual(['stopped', false]);
+  });
+
+  it('is listed until it is over', async () => {
     const { playback, lead1, playUntil } = await twoScenes();
     playback.audition(lead1.id);
 
-    await playUntil(0.5);
-    expect(playback.clipProgress(lead1.id)).toBe(0.25);
-    expect(playback.store.getState()).toMatchObject({
-      isRunning: false,
-      auditionClipIds: [lead1.id],
-    });
+    await playUntil(1.9);
+    expect(playback.store.getState().auditionClipIds).toEqual([lead1.id]);
     await playUntil(2);
     expect(playback.store.getState().auditionClipIds).toEqual([]);
   });
@@ -127,6 +140,19 @@ describe('the audition of a variation', () => {
     await playUntil(5.4);
 
     expect(levelsAt(await render(), 2.4, 3, 5, 5.3)).toEqual([0.03, 0.32, 0.12, 0.03]);
+  });
+
+  it('keeps to the phrase of the block that it replaces in the song', async () => {
+    const { playback, project, lead1, variation, playUntil, render } = await withVariation(
+      ramp(0.4),
+    );
+    project.edit((document) => ({ ...document, blocks: [buildBlock(lead1, 1, 2)] }));
+    playback.playSong();
+    await playUntil(2.5);
+    playback.auditionVariation(variation);
+    await playUntil(3.1);
+
+    expect(levelsAt(await render(), 3)).toEqual([0.1]);
   });
 
   it('plays on with no return to the old take when it is chosen', async () => {

@@ -16,6 +16,7 @@ import type { YieldToScreen } from '@/src/work/work';
 import type { Material } from './barPlan';
 import { createDeck, type Passage } from './deck';
 import { auditionVariation, carryOn, stop, type Intent } from './intents';
+import { likelyClips } from './likelyClips';
 import { createSoundLoader } from './loadSound';
 import {
   catchUp,
@@ -30,7 +31,7 @@ import {
 import { describePerformance, reuseUnchanged, type PlaybackState } from './playbackState';
 import { finishedBlocks } from './recording';
 import { createSoundCache } from './soundCache';
-import type { Transport } from './transport';
+import { launcherOf, type Transport } from './transport';
 
 const FRAMES_PER_MS = SAMPLE_RATE_HZ / 1000;
 /** The audio clock moves in steps, so a timer can find it just short of its mark and wait again. */
@@ -113,8 +114,8 @@ export function createConductor(options: ConductorOptions): Conductor {
       cutOff();
       notices.show({ tone: 'problem', message: `Sound could not start. ${explain(error)}` });
     }
-    perform(carryOn);
     isResuming = false;
+    perform(carryOn);
   }
 
   function rehearse(intent: Intent, material: Material): Rehearsal {
@@ -164,7 +165,8 @@ export function createConductor(options: ConductorOptions): Conductor {
     if (audio.isRunning()) sound(intent, material);
     else waitForEngine(intent, material);
     audio.setIdle(isAtRest(performance));
-    cache.need(clipsToLoad(performance, document), timingOf(document.project));
+    const likely = likelyClips(launcherOf(performance.transport), document);
+    cache.need(clipsToLoad(performance, document), timingOf(document.project), likely);
 
     const finished = performance.recording?.isFinished ? performance.recording : null;
     if (finished) performance = { ...performance, recording: null };

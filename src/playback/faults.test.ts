@@ -18,6 +18,17 @@ describe('a clip that is slow to load', () => {
     expect(levelsAt(await render(), 3.99, 4.01)).toEqual([0, 0.3]);
   });
 
+  it('makes the bar from the last beat if a row near its own is playing', async () => {
+    const { playback, delayReads, playUntil, render } = await twoScenes();
+    playback.launchScene(0);
+    await playUntil(1.9);
+    delayReads(200);
+    playback.launchScene(1);
+    await playUntil(2.1);
+
+    expect(levelsAt(await render(), 2.01)).toEqual([0.32]);
+  });
+
   it('makes the bar if it was preloaded on touch-down', async () => {
     const { playback, lead2, delayReads, playUntil, render } = await twoScenes();
     playback.play();
@@ -54,6 +65,15 @@ describe.each([
     expect(notices.store.getState()).toEqual([
       { tone: 'problem', message: expect.stringMatching(`“Lead” cannot be played.*${fault}`) },
     ]);
+  });
+
+  it('does not disturb a set that leaves it alone', async () => {
+    const { playback, files, pathOf, lead2, notices, playUntil } = await twoScenes();
+    await spoil(files, pathOf(lead2));
+    playback.launchScene(0);
+    await playUntil(5);
+
+    expect(notices.store.getState()).toEqual([]);
   });
 
   it('lets the rest of its scene play', async () => {
@@ -96,6 +116,16 @@ describe('the output', () => {
     await playUntil(1.2);
 
     expect(levelsAt(await render(), 1.1)).toEqual([0.03]);
+  });
+
+  it('is resumed again if it stops just as it has started', async () => {
+    const { playback, engine, playUntil, web } = await twoScenes();
+    const { resume } = engine;
+    jest.spyOn(engine, 'resume').mockImplementationOnce(() => resume().then(() => web.suspend()));
+    playback.play();
+    await playUntil(2.5);
+
+    expect(playback.position()?.bar).toBe(1);
   });
 
   it('is kept while the transport runs in silence', async () => {

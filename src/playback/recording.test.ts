@@ -45,17 +45,28 @@ describe('Record', () => {
     ]);
   });
 
-  it('is only armed until a clip plays, and leaves out the silence before', async () => {
-    const { playback, project, lead1, playUntil } = await twoScenes();
-    playback.setRecording(true);
-    playback.play();
-    await playUntil(5);
-    playback.toggleClip(lead1.id);
-    expect(playback.store.getState().recording).toBe('armed');
+  async function launchAfterSilence() {
+    const rig = await twoScenes();
+    rig.playback.setRecording(true);
+    rig.playback.play();
+    await rig.playUntil(5);
+    rig.playback.toggleClip(rig.lead1.id);
+    return rig;
+  }
 
+  it('is only armed until a clip plays', async () => {
+    const { playback, playUntil } = await launchAfterSilence();
+
+    expect(playback.store.getState().recording).toBe('armed');
     await playUntil(6);
     expect(playback.store.getState().recording).toBe('on');
+  });
+
+  it('leaves out the silence before the first clip', async () => {
+    const { playback, project, playUntil } = await launchAfterSilence();
+    await playUntil(7);
     playback.stop();
+
     expect(project.getState().blocks).toMatchObject([{ startBar: 0, lengthBars: 1 }]);
   });
 

@@ -12,9 +12,12 @@ export const CACHE_BUDGET_BYTES = 128_000_000;
 /** Loads sounds one at a time, and keeps those that were needed last. */
 interface SoundCache {
   get(clip: LoadedClip, timing: Timing): Sound | undefined;
-  /** Names the clips that are sounding or pending. They load in this order and are never dropped. */
-  need(clips: readonly LoadedClip[], timing: Timing): void;
-  /** Loads clips that may be needed soon, after those that are. */
+  /**
+   * Names the clips that are sounding or pending. They load in this order and are never dropped.
+   * The `likely` ones, which must fit the budget, load when there is nothing else to load.
+   */
+  need(clips: readonly LoadedClip[], timing: Timing, likely?: readonly LoadedClip[]): void;
+  /** Loads the clips under a finger, after those that are needed. */
   preload(clips: readonly LoadedClip[], timing: Timing): void;
   /** Drops the sounds made from a take that no longer exists. */
   forget(audioPath: string): void;
@@ -52,6 +55,8 @@ export function createSoundCache({ load, onLoaded, onFailed }: SoundCacheOptions
   const orderFor = createOrderBook();
   let needed: Order[] = [];
   let preloads: Order[] = [];
+  let guesses: Order[] = [];
+  const failedGuessKeys = new Set<string>();
   let loading: { key: string; controller: AbortController } | null = null;
 
   function keepAsNewest(key: string, entry = sounds.get(key)): void {
@@ -70,15 +75,28 @@ export function createSoundCache({ load, onLoaded, onFailed }: SoundCacheOptions
     }
   }
 
+  /** A clip that nobody has asked for fails in silence, and is left until somebody does. */
+  function fail(key: string, clip: LoadedClip, error: unknown): void {
+    const isAskedFor = [...needed, ...preloads].some((order) => order.key === key);
+    needed = needed.filter((order) => order.key !== key);
+    if (isAskedFor) onFailed(clip, error);
+    else failedGuessKeys.add(key);
+  }
+
+  /** What is still missing of the most urgent kind. */
+  function openOrders(): Order[] {
+    const isMissing = ({ key }: Order): boolean => !sounds.has(key);
+    if (needed.some(isMissing)) return needed.filter(isMissing);
+    if (preloads.some(isMissing)) return preloads.filter(isMissing);
+    return guesses.filter((order) => isMissing(order) && !failedGuessKeys.has(order.key));
+  }
+
   async function fulfil({ key, clip, timing }: Order, signal: AbortSignal): Promise<void> {
     try {
       const sound = await load(clip, timing, signal);
       if (!signal.aborted) keepAsNewest(key, { sound, audioPath: clip.audioPath });
     } catch (error) {
-      if (!signal.aborted) {
-        needed = needed.filter((order) => order.key !== key);
-        onFailed(clip, error);
-      }
+      if (!signal.aborted) fail(key, clip, error);
     }
     loading = null;
     preloads = preloads.filter((order) => order.key !== key);
@@ -88,8 +106,7 @@ export function createSoundCache({ load, onLoaded, onFailed }: SoundCacheOptions
 
   function tidyAndLoad(): void {
     dropOldest();
-    const isMissing = ({ key }: Order): boolean => !sounds.has(key);
-    const open = (needed.some(isMissing) ? needed : preloads).filter(isMissing);
+    const open = openOrders();
     if (loading) {
       if (!open.some(({ key }) => key === loading?.key)) loading.controller.abort();
     } else if (open.length > 0) {
@@ -100,9 +117,10 @@ export function createSoundCache({ load, onLoaded, onFailed }: SoundCacheOptions
 
   return {
     get: (clip, timing) => sounds.get(orderFor(clip, timing).key)?.sound,
-    need(clips, timing) {
+    need(clips, timing, likely = []) {
       needed = clips.map((clip) => orderFor(clip, timing));
-      needed.forEach(({ key }) => keepAsNewest(key));
+      guesses = likely.map((clip) => orderFor(clip, timing));
+      [...guesses, ...needed].forEach(({ key }) => keepAsNewest(key));
       tidyAndLoad();
     },
     preload(clips, timing) {
@@ -117,6 +135,7 @@ export function createSoundCache({ load, onLoaded, onFailed }: SoundCacheOptions
     clear() {
       needed = [];
       preloads = [];
+      guesses = [];
       sounds.clear();
       loading?.controller.abort();
     },

@@ -1,5 +1,6 @@
 import { timingOf, type LoadedClip } from '@/src/project/queries';
 
+import type { Bar } from './barClock';
 import { freshPart, type Material } from './barPlan';
 import { passageOf, type Passage } from './deck';
 import { LAUNCH_MARGIN_FRAMES } from './margins';
@@ -19,6 +20,12 @@ export function startVariation(variation: Variation, frame: number, material: Ma
   return { wanted, heard: { clip: wanted, startFrame: frame + LAUNCH_MARGIN_FRAMES } };
 }
 
+/** In the song each block has a phrase of its own, so the column's block is followed, or any. */
+function elapsedBarsFor({ col }: LoadedClip, { parts, launcher }: Bar): number {
+  const followed = parts.find(({ clip }) => clip.col === col) ?? parts.at(0);
+  return followed?.elapsedBars ?? launcher.phraseBar;
+}
+
 /** It keeps to the transport's phrase, or loops from its top when there is none. */
 export function variationPassages(
   variation: Variation | null,
@@ -33,7 +40,7 @@ export function variationPassages(
     return part ? [passageOf(part, { startFrame, endFrame: Infinity, timing })] : [];
   }
   return barsOf(transport).flatMap((bar) => {
-    const part = freshPart({ clip, elapsedBars: bar.launcher.phraseBar }, bar.timing, material);
+    const part = freshPart({ clip, elapsedBars: elapsedBarsFor(clip, bar) }, bar.timing, material);
     return part ? passageOf(part, bar) : [];
   });
 }
