@@ -4,7 +4,7 @@ import type { Claims } from './expo';
 
 const LOCAL_MODULES = {
   apple: ['audio-buffer-size', 'backup-exclusion', 'usb-midi'],
-  android: ['usb-midi'],
+  android: ['headphones', 'usb-midi'],
 };
 
 export function checkLocalModules(): Claims {
