@@ -1,5 +1,5 @@
 import { deleteClip } from '@/src/actions/deleteClip';
-import { changeColumn } from '@/src/project/edits';
+import { changeColumn, changeProject } from '@/src/project/edits';
 import { buildChoices } from '@/test/builders';
 import { openTestSession } from '@/test/openTestSession';
 import { restartOn } from '@/test/restart';
@@ -39,6 +39,35 @@ test('the project changed last is listed first', async () => {
   session.project.edit(changeColumn(0, { muted: true }));
 
   expect(names(core)).toEqual(['Test', 'Later']);
+});
+
+describe('the list, while the newest project is edited,', () => {
+  async function listsAround(edit, laterMs = 1000) {
+    jest.setSystemTime(new Date('2027-01-01T12:00:00Z'));
+    const { core, session } = await openTestSession();
+    const before = core.workspace.projects.getState();
+    await jest.advanceTimersByTimeAsync(laterMs);
+    session.project.edit(edit);
+    return { before, after: core.workspace.projects.getState() };
+  }
+
+  test('is not redrawn for a fader', async () => {
+    const { before, after } = await listsAround(changeColumn(0, { gainDb: -3 }));
+
+    expect(after).toBe(before);
+  });
+
+  test('shows a new tempo at once', async () => {
+    const { after } = await listsAround(changeProject({ bpm: 90 }));
+
+    expect(after[0].project.bpm).toBe(90);
+  });
+
+  test('keeps the modified time right to the minute', async () => {
+    const { after } = await listsAround(changeColumn(0, { gainDb: -3 }), 60_000);
+
+    expect(after[0].project.updatedAt).toBe('2027-01-01T12:01:00.000Z');
+  });
 });
 
 test('a project that is not open can be renamed', async () => {

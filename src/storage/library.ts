@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import { explain, ExplainedError } from '@/src/notices/explain';
 import { afterRestart } from '@/src/project/afterRestart';
@@ -16,6 +17,8 @@ import {
   PROJECTS_FOLDER,
   removeProjectFolder,
 } from './projectFolders';
+
+const MS_PER_MINUTE = 60_000;
 
 /** A row of the list. One that cannot be opened has a `problem`, and may have no `project`. */
 export interface LibraryEntry {
@@ -43,6 +46,10 @@ function newestFirst(first: LibraryEntry, second: LibraryEntry): number {
   return modifiedMs(second) - modifiedMs(first);
 }
 
+function shownInList({ name, bpm, keyRoot, keyMode, updatedAt }: Project): unknown[] {
+  return [name, bpm, keyRoot, keyMode, Math.floor(Date.parse(updatedAt) / MS_PER_MINUTE)];
+}
+
 export function createLibrary(needs: StorageNeeds): Library {
   const { files } = needs;
   const entries = createStore<LibraryEntry[]>(() => []);
@@ -57,6 +64,15 @@ export function createLibrary(needs: StorageNeeds): Library {
 
   function list(id: string, project: Project | null, problem: string | null = null): void {
     entries.setState([{ id, project, problem }, ...entriesWithout(id)].sort(newestFirst), true);
+  }
+
+  /** A dragged fader edits the project every frame, which must not redraw the list. */
+  function followEdit(id: string, project: Project): void {
+    const listed = entryOf(id)?.project;
+    // Work that winds down after its project has been deleted must not list it again.
+    if (!listed) return;
+    const isFirst = entries.getState()[0].id === id;
+    if (!isFirst || !shallow(shownInList(listed), shownInList(project))) list(id, project);
   }
 
   async function readEntry(id: string): Promise<LibraryEntry> {
@@ -85,8 +101,7 @@ export function createLibrary(needs: StorageNeeds): Library {
         const opened = await openProject(needs, projectFolder(id));
         list(id, opened.project.getState().project);
         opened.project.subscribe(({ project }, before) => {
-          // Work that winds down after its project has been deleted must not list it again.
-          if (project !== before.project && entryOf(id)) list(id, project);
+          if (project !== before.project) followEdit(id, project);
         });
         return opened;
       } catch (error) {
