@@ -27,7 +27,7 @@ function footnoteFor(stage: DownloadStage): string {
   if (stage === 'unavailable')
     return 'This build has no address to download the model from. The built-in preview engine makes your clips.';
   if (ON_ITS_WAY.includes(stage)) return 'No need to wait. The download goes on while you play.';
-  return 'Without it, the built-in preview engine makes your clips. You can download it later in Settings.';
+  return 'The model writes your clips. Skip it and the built-in preview engine does, until you download it in Settings.';
 }
 
 /** The first launch: offers the model, and never makes anyone wait for it. */
