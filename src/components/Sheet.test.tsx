@@ -13,7 +13,8 @@ async function pullDown(translationY) {
 }
 
 beforeEach(async () => {
-  await renderApp(await startTestCore(), '/new-project');
+  await renderApp(await startTestCore());
+  await press('Create project');
 });
 
 test('a tap outside closes a sheet', () => {
