@@ -1,10 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
 import { State } from 'react-native-gesture-handler';
 
+import { CoreContext } from '@/src/hooks/useCore';
+import { SessionContext } from '@/src/hooks/useSession';
 import { removeClip } from '@/src/project/edits';
 import { buildBlock } from '@/test/buildSong';
 import { openTestSession } from '@/test/openTestSession';
-import { passMs, press, renderApp } from '@/test/renderApp';
+import { passMs, press } from '@/test/renderApp';
 import {
   dragAlong,
   dragTrayCard,
@@ -12,6 +15,8 @@ import {
   tapTimeline,
   tapTrayCard,
 } from '@/test/touchTimeline';
+
+import { ArrangementScreen } from './ArrangementScreen';
 
 const BASS = 1;
 const BLOCK_LABEL = /^\w+: .*, bars? /;
@@ -21,7 +26,16 @@ async function showSong(blocksOf = () => []) {
   const app = await openTestSession({ choices: { bpm: 240 } });
   const [drums, bass] = [await app.fill(0, 0), await app.fill(0, BASS)];
   app.session.project.edit((document) => ({ ...document, blocks: blocksOf(bass) }));
-  await renderApp(app, `/project/${app.projectId}/arrange`);
+  renderRouter({
+    index: () => (
+      <CoreContext value={app.core}>
+        <SessionContext value={app.session}>
+          <ArrangementScreen />
+        </SessionContext>
+      </CoreContext>
+    ),
+  });
+  await passMs(0);
   return { ...app, drums, bass };
 }
 
@@ -162,6 +176,13 @@ it('plays the song from where the playhead was dragged to', async () => {
   await press('Play song from playhead');
   await passMs(540);
   expect(session.playback.songPosition()).toBeCloseTo(5.5, 1);
+});
+
+it('scrolls to an undone edit that is out of sight', async () => {
+  const { session, bass } = await showSong((clip) => [buildBlock(clip, 400, 4)]);
+  act(() => session.song.placeClips([bass], 404));
+  await press('Undo');
+  expect(shownBlocks()).toEqual(['Bass 401–404']);
 });
 
 it('draws only the part of a long song that is scrolled to', async () => {

@@ -56,7 +56,7 @@ describe('a running export', () => {
     const app = await openSheet();
     app.pace.isSlow = true;
     await press('Export mixdown');
-    await passMs(400);
+    while (app.session.exporter.store.getState().fraction === 0) await passMs(100);
     return app;
   }
 
