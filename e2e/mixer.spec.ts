@@ -4,18 +4,31 @@ import { createProject, fillPads, skipSetup } from './helpers/app';
 import { listenToOutput, outputPeak } from './helpers/output';
 import { takeRenders, watchRenders } from './helpers/renders';
 
+const DRUMS_COL = 0;
+const PAD_COL = 4;
+
 test.use({ hasTouch: true });
 
 test.beforeEach(async ({ page }) => {
   await watchRenders(page);
   await listenToOutput(page);
   await skipSetup(page);
+});
+
+async function waitForScopeToMove(page: Page) {
+  const trace = page.getByTestId('scope').locator('path');
+  const pictures = new Set();
+  const countPictures = async () => pictures.add(await trace.getAttribute('d')).size;
+  await expect.poll(countPictures, { intervals: [100] }).toBeGreaterThan(5);
+}
+
+async function openMixerWithDrums(page: Page) {
   await createProject(page);
-  await fillPads(page, 0, [0]);
+  await fillPads(page, 0, [DRUMS_COL]);
   await page.getByTestId('scene-0').click();
   await page.getByRole('tab', { name: 'Mixer' }).click();
-  await expect.poll(() => outputPeak(page)).toBeGreaterThan(0.05);
-});
+  await waitForScopeToMove(page);
+}
 
 /** Puts a finger on each fader and pulls them down together, without letting go. */
 async function pullDown(page: Page, names: string[], points: number) {
@@ -33,12 +46,16 @@ async function pullDown(page: Page, names: string[], points: number) {
 }
 
 test('the sound follows a fader before the finger lifts', async ({ page }) => {
+  await openMixerWithDrums(page);
+  await expect.poll(() => outputPeak(page)).toBeGreaterThan(0.05);
+
   await pullDown(page, ['Drums'], 300);
 
   await expect.poll(() => outputPeak(page)).toBeLessThan(0.0001);
 });
 
 test('two fingers move two faders, and no other strip renders again', async ({ page }) => {
+  await openMixerWithDrums(page);
   await takeRenders(page);
 
   await pullDown(page, ['Bass', 'Pad'], 100);
@@ -49,13 +66,27 @@ test('two fingers move two faders, and no other strip renders again', async ({ p
 });
 
 test('the scope moves with no React render', async ({ page }) => {
-  const trace = page.getByTestId('scope').locator('path');
-  const pictures = new Set();
-  const countPictures = async () => pictures.add(await trace.getAttribute('d')).size;
-  await expect.poll(countPictures).toBeGreaterThan(3);
+  // The transport's counter renders on every beat, so the sound is a 48-second audition instead.
+  await createProject(page, { bpm: 40 });
+  await fillPads(page, 0, [PAD_COL]);
+  await page.getByRole('tab', { name: 'Mixer' }).click();
+  await waitForScopeToMove(page);
   await takeRenders(page);
 
-  await expect.poll(countPictures).toBeGreaterThan(9);
+  await waitForScopeToMove(page);
 
   expect((await takeRenders(page)).commits).toBe(0);
+});
+
+test('on a phone the strips scroll and the master stays', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 844 });
+  await createProject(page);
+  await page.getByRole('tab', { name: 'Mixer' }).click();
+  await page.getByTestId('strip-Drums').getByRole('heading').hover();
+  await expect(page.getByTestId('strip-Perc')).not.toBeInViewport();
+
+  await page.mouse.wheel(1000, 0);
+
+  await expect(page.getByTestId('strip-Perc')).toBeInViewport();
+  await expect(page.getByTestId('strip-Master')).toBeInViewport();
 });
