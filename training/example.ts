@@ -38,7 +38,8 @@ export function examplesOfRow(
   return parts.map((part) => {
     const { category, frames } = part;
     const others = parts.filter((other) => other.category !== category && !isDoubling(part, other));
-    const row = Object.fromEntries(others.map((other) => [other.category, other.frames]));
+    const row: Setting['row'] = {};
+    for (const other of others) row[other.category] ??= other.frames;
     const controls = measureControls(part, shared.meter, shared.chords);
     return { piece, setting: { ...shared, category, row, controls }, frames };
   });

@@ -36,12 +36,17 @@ async function countRepeats(
   return patterns.length - new Set(patterns.map(fingerprint)).size;
 }
 
+interface Sample {
+  styles?: readonly StyleId[];
+  columns?: readonly Category[];
+}
+
 export function describeVariety(
   compose: Compose,
-  { styles = STYLE_IDS }: { styles?: readonly StyleId[] } = {},
+  { styles = STYLE_IDS, columns = CATEGORIES }: Sample = {},
 ): void {
   describe.each(styles)('fifty seeds of %s', (style) => {
-    const varied = CATEGORIES.filter(
+    const varied = columns.filter(
       (category) => category !== 'Bass' || !STYLES_WITH_A_FIXED_BASS.includes(style),
     );
 

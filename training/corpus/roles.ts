@@ -10,6 +10,7 @@ const TIMPANI_PROGRAM = 47;
 const FIRST_UNPITCHED_PROGRAM = 113;
 
 const HIGHEST_BASS_PITCH = 48;
+const HIGHEST_LEFT_HAND_PITCH = 55;
 const LOWEST_LEAD_PITCH = 57;
 const LEAST_CHORD_SIZE = 1.7;
 const LEAST_PAD_STEPS = 7;
@@ -51,6 +52,7 @@ export function inferRole({ name, program, notes }: Track, steps: number): Categ
 /** A song's first track is its voice. The piano only accompanies, so it is never the Lead. */
 export function inferSongRole(track: Track, index: number, steps: number): Category {
   if (index === 0) return 'Vocal';
+  if (average(track.notes.map(({ pitch }) => pitch)) <= HIGHEST_LEFT_HAND_PITCH) return 'Bass';
   const role = inferRole(track, steps);
   return role === 'Lead' ? 'Melody' : role;
 }

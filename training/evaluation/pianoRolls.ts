@@ -26,7 +26,9 @@ function drawRoll({ title, notes, bars, barSteps }: PianoRoll): string {
     ({ step, lateSteps = 0, lengthSteps, pitch, velocity }) =>
       `<rect x="${(step + lateSteps) * stepWidth}" y="${(highest - pitch) * noteHeight}" width="${lengthSteps * stepWidth}" height="${noteHeight}" fill="#0050c0" fill-opacity="${velocity}" stroke="#fff" stroke-width="0.6"/>`,
   );
-  return [`<text y="-4">${title}</text>`, ...barBoxes, ...noteBoxes].join('\n');
+  return [`<text y="-4">${title.replaceAll('&', '&amp;')}</text>`, ...barBoxes, ...noteBoxes].join(
+    '\n',
+  );
 }
 
 /** A sheet of piano rolls as an SVG picture. Louder notes are darker. */

@@ -1,11 +1,11 @@
 import { share } from '@/src/model/statistics';
 import { cutExamples } from '@/training/corpus/excerpts';
 import { isByPeople, readCorpus, type Split } from '@/training/corpus/sources';
-import { withoutRepeats, type Example } from '@/training/example';
+import type { Example } from '@/training/example';
+import { cutPhrases } from '@/training/mix';
 
 import { countPitches, describeLine } from './lines';
 
-const BARS = 4;
 /** A line with this many pitches is unlikely to turn up in another piece by chance. */
 const LEAST_TELLING_PITCHES = 4;
 const MOST_SHARED_LINES = 0.1;
@@ -29,7 +29,7 @@ export function readSplits(corpus: string): Splits {
   const files = readCorpus(corpus);
   const trainingLines = new Set<string>();
   for (const file of files) {
-    for (const { frames } of cutExamples(file, [{ bars: BARS, everyBars: 1 }])) {
+    for (const { frames } of cutExamples(file, [{ bars: 4, everyBars: 1 }])) {
       const line = describeLine(frames);
       splits.lines.add(line);
       if (file.split === 'training') trainingLines.add(line);
@@ -37,7 +37,7 @@ export function readSplits(corpus: string): Splits {
   }
 
   for (const file of files.filter(({ origin }) => isByPeople(origin))) {
-    const examples = withoutRepeats(cutExamples(file, [{ bars: BARS, everyBars: BARS }]));
+    const examples = cutPhrases(file);
     const telling = examples.filter(({ frames }) => countPitches(frames) >= LEAST_TELLING_PITCHES);
     const shared = share(telling, ({ frames }) => trainingLines.has(describeLine(frames)));
     if (file.split !== 'training' && shared > MOST_SHARED_LINES)

@@ -1,0 +1,23 @@
+import { share } from '@/src/model/statistics';
+import type { ComposedRow } from '@/test/composing/composeRow';
+
+import { encodeClip, type SideBySide } from './clips';
+import { describeLine } from './lines';
+import type { Splits } from './splits';
+import { percent, verdict, type Row } from './table';
+
+const MOST_FOUND = 0.01;
+
+export function findInCorpus(rows: SideBySide<ComposedRow[]>, { lines }: Splits): Row[] {
+  return (['Lead', 'Melody', 'Vocal'] as const).map((category) => {
+    const found = (composed: ComposedRow[]): number =>
+      share(composed, (row) => lines.has(describeLine(encodeClip(row[category]).frames)));
+    return {
+      Column: category,
+      Lines: rows.model.length,
+      Model: percent(found(rows.model)),
+      'Under 1%': verdict(found(rows.model) < MOST_FOUND),
+      Preview: percent(found(rows.preview)),
+    };
+  });
+}
