@@ -4,7 +4,7 @@ import { hasMismatch } from '@/src/project/mismatch';
 import { clipAt, isLoaded, type Pad } from '@/src/project/queries';
 import type { Clip } from '@/src/project/records';
 import type { Session } from '@/src/session/session';
-import type { Unsubscribe } from '@/src/work/stores';
+import { subscribeToAll, type Unsubscribe } from '@/src/work/stores';
 
 /** What a pad shows, on screen and on a controller. It is flat, so compare two of them shallowly. */
 export interface PadView {
@@ -54,6 +54,5 @@ export function padView({ project, playback, generation }: Session, pad: Pad): P
 /** Calls back whenever the view of any pad may have changed. */
 export function subscribeToPadViews(session: Session, listener: () => void): Unsubscribe {
   const stores = [session.project, session.playback.store, session.generation.engineStatus];
-  const subscriptions = stores.map((store) => store.subscribe(listener));
-  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  return subscribeToAll(stores, listener);
 }

@@ -26,6 +26,8 @@ export interface RowPart {
 export interface ClipContext extends Timing {
   key: Key;
   style: StyleId;
+  /** The style that sets the row's swing. Left out, it is the clip's own. */
+  rowStyle?: StyleId;
   category: Category;
   bars: ClipBars;
   prompt: string;

@@ -1,5 +1,6 @@
-import type { ClipContext, RowFeel, RowPart } from '@/src/composer/clipContext';
+import type { ClipContext, RowPart } from '@/src/composer/clipContext';
 import { drawRowFeel } from '@/src/composer/rowFeel';
+import type { ProjectEdit } from '@/src/project/edits';
 import { isAwaitingTake } from '@/src/project/jobRecords';
 import { keyOf, loadedClipsInRow, timingOf } from '@/src/project/queries';
 import type { Clip, ProjectDocument } from '@/src/project/records';
@@ -12,8 +13,8 @@ export interface TakeRequest extends Pick<
   Clip,
   'row' | 'col' | 'category' | 'prompt' | 'style' | 'bars' | 'seed'
 > {
-  /** Stands in for the row's chords, swing and kit, and replaces them once the take is made. */
-  feel?: RowFeel;
+  /** A change that the project gets along with this take, and that the take must already fit. */
+  pendingEdit?: ProjectEdit;
 }
 
 function summarise({ category, prompt }: RowPart): string {
@@ -25,12 +26,13 @@ function summarise({ category, prompt }: RowPart): string {
  * order it was made in, with the same seeds, comes back as the same parts.
  */
 export function buildClipContext(
-  document: ProjectDocument,
+  current: ProjectDocument,
   details: DetailsByAudioPath,
-  { row, col, category, prompt, style, bars, feel }: TakeRequest,
+  { row, col, category, prompt, style, bars, pendingEdit }: TakeRequest,
 ): ClipContext {
+  const document = pendingEdit ? pendingEdit(current) : current;
   const { project } = document;
-  const scene = { ...document.scenes[row], ...feel };
+  const scene = document.scenes[row];
   const timing = timingOf(project);
   const rowParts = loadedClipsInRow(document, row)
     .filter((clip) => clip.col !== col && !isAwaitingTake(document, clip.id))
@@ -40,6 +42,7 @@ export function buildClipContext(
     ...timing,
     key: keyOf(project),
     style,
+    rowStyle: scene.style,
     category,
     bars,
     prompt,

@@ -22,7 +22,7 @@ export async function fillPad(
     if (notice) notices.dismiss(notice);
     // A seed that failed might fail again, but a clip whose file was lost needs its seed back.
     const seed = failed.audioPath === null ? drawSeed() : failed.seed;
-    return clipJobs.start({ ...failed, seed });
+    return clipJobs.start([{ ...failed, seed }]);
   }
 
   /** There is no job to wait for when the pad's pre-generated clip is ready. */
@@ -32,7 +32,7 @@ export async function fillPad(
 
     const clip = newClip(project.getState(), pad, drawSeed());
     project.edit(addClip(clip));
-    return clipJobs.start(clip);
+    return clipJobs.start([clip]);
   }
 
   const existing = clipAt(project.getState(), pad);

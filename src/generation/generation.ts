@@ -18,9 +18,9 @@ export interface Generation {
   engineStatus: ReadonlyStore<EngineStatus>;
   /** Fills an empty pad or retries a failed one. Resolves with null if no clip came of it. */
   fillPad(pad: Pad): Promise<LoadedClip | null>;
-  /** Gives clips new takes, and then offers Undo. The old takes play on meanwhile. */
+  /** Gives clips new takes, all at once, and then offers Undo. The old takes play on meanwhile. */
   regenerate(regeneration: Regeneration): Promise<void>;
-  /** Leaves the clip's pad as it was before its unfinished job. */
+  /** Leaves the clip's pad as it was, and its whole row if that is being regenerated. */
   cancel(clipId: string): void;
   variationsFor(pad: Pad): Variations;
   commitVariation(variation: LoadedClip): void;
@@ -42,7 +42,10 @@ export function createGeneration(needs: GenerationNeeds): Generation {
     regenerate: (regeneration) => regenerate(needs, clipJobs, undoOffers, regeneration),
     cancel: clipJobs.cancel,
     variationsFor: (pad) => createVariations(project, queue, pad),
-    commitVariation: (variation) => commitVariation(needs, clipJobs, undoOffers, variation),
+    commitVariation(variation) {
+      pregeneration.noteUse(variation);
+      commitVariation(needs, clipJobs, undoOffers, variation);
+    },
     noteUse: pregeneration.noteUse,
     dispose() {
       pregeneration.dispose();

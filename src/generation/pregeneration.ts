@@ -4,6 +4,7 @@ import { isAwaitingTake } from '@/src/project/jobRecords';
 import { newClip } from '@/src/project/newClip';
 import { clipById, isSamePad, type Pad } from '@/src/project/queries';
 import type { Clip } from '@/src/project/records';
+import { subscribeToAll } from '@/src/work/stores';
 
 import { buildClipContext } from './buildClipContext';
 import type { ClipJobs } from './clipJobs';
@@ -86,7 +87,7 @@ export function startPregeneration(
     const clip = { ...newClip(project.getState(), pad, drawSeed()), isPregenerated: true };
     hidden = { clipId: clip.id, madeFrom: describeInputs(clip) };
     project.editInBackground(addClip(clip));
-    void clipJobs.start(clip);
+    void clipJobs.start([clip]);
   }
 
   function reviewWhenQuiet(): void {
@@ -100,10 +101,8 @@ export function startPregeneration(
   }
 
   const conditions = [hasUserJobs, isBatteryLow, isInForeground, settings.store, engine.status];
-  const subscriptions = [
-    project.subscribe(reviewWhenQuiet),
-    ...conditions.map((condition) => condition.subscribe(giveWayAtOnce)),
-  ];
+  const stopWatchingProject = project.subscribe(reviewWhenQuiet);
+  const stopWatchingConditions = subscribeToAll(conditions, giveWayAtOnce);
   reviewWhenQuiet();
 
   return {
@@ -124,7 +123,8 @@ export function startPregeneration(
     },
     dispose() {
       clearTimeout(quietTimer);
-      subscriptions.forEach((unsubscribe) => unsubscribe());
+      stopWatchingProject();
+      stopWatchingConditions();
     },
   };
 }

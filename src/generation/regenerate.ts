@@ -1,8 +1,8 @@
 import { changeClip, type ProjectEdit } from '@/src/project/edits';
 import { inOrder } from '@/src/project/gridEdits';
 import { clipById, type LoadedClip } from '@/src/project/queries';
+import type { Clip, ProjectDocument } from '@/src/project/records';
 
-import type { TakeRequest } from './buildClipContext';
 import type { ClipJobs } from './clipJobs';
 import type { GenerationNeeds } from './generationNeeds';
 import type { UndoOffers } from './undoOffers';
@@ -14,44 +14,43 @@ export interface Regeneration {
   /** In the order in which they are made. */
   clips: LoadedClip[];
   /** What the new takes do differently. */
-  changes: Partial<Pick<TakeRequest, 'seed' | 'style' | 'feel'>>;
-  /** What Undo does besides bringing back the old takes. */
-  alsoOnUndo?: ProjectEdit;
+  changes: Partial<Pick<Clip, 'seed' | 'style'>>;
+  /** A change to the row that the new takes are made for, and that comes and goes with them. */
+  rowChange?: { edit: ProjectEdit; undo: ProjectEdit };
 }
 
-/** Leaves alone a clip that has been deleted or given yet another take since. */
-function bringBack(old: LoadedClip, newAudioPath: string): ProjectEdit {
+/** Leaves alone a clip that has been deleted, or given yet another take, since it was regenerated. */
+function bringBack(old: LoadedClip, regenerated: ProjectDocument): ProjectEdit {
+  const newAudioPath = clipById(regenerated, old.id)?.audioPath;
   return (document) => {
     const clip = clipById(document, old.id);
-    if (clip?.audioPath !== newAudioPath) return document;
+    if (!clip || clip.audioPath !== newAudioPath) return document;
     return changeClip(clip.id, withTake(clip, old))(document);
   };
 }
 
 export async function regenerate(
-  { takes, notices }: GenerationNeeds,
+  { project, takes, notices }: GenerationNeeds,
   clipJobs: ClipJobs,
   undoOffers: UndoOffers,
-  { subject, clips, changes, alsoOnUndo = inOrder() }: Regeneration,
+  { subject, clips, changes, rowChange }: Regeneration,
 ): Promise<void> {
+  if (clips.length === 0) return;
   const oldTakes = clips.map((clip) => takes.hold(clip.audioPath));
   clips.forEach((clip) => clipJobs.cancel(clip.id));
-  const outcomes = await Promise.all(clips.map((clip) => clipJobs.start({ ...clip, ...changes })));
+  const requests = clips.map((clip) => ({ ...clip, ...changes }));
+  const outcome = await clipJobs.start(requests, rowChange?.edit);
 
-  const undoEdits = outcomes.flatMap((outcome, index) =>
-    outcome.status === 'done' ? [bringBack(clips[index], outcome.audioPath)] : [],
-  );
-  if (undoEdits.length > 0) {
-    const what = undoEdits.length === clips.length ? `“${subject}”` : `part of “${subject}”`;
-    undoOffers.offer(`Regenerated ${what}.`, oldTakes, inOrder(...undoEdits, alsoOnUndo));
-  } else {
-    oldTakes.forEach((take) => take.release());
+  if (outcome.status === 'done') {
+    const undoEdits = clips.map((old) => bringBack(old, project.getState()));
+    if (rowChange) undoEdits.push(rowChange.undo);
+    undoOffers.offer(`Regenerated “${subject}”.`, oldTakes, inOrder(...undoEdits));
+    return;
   }
 
-  const failure = outcomes.find((outcome) => outcome.status === 'failed');
-  if (failure) {
-    const what = undoEdits.length === 0 ? `“${subject}”` : `Some of “${subject}”`;
-    const message = `${what} could not be regenerated, and is unchanged. ${failure.reason}`;
+  oldTakes.forEach((take) => take.release());
+  if (outcome.status === 'failed') {
+    const message = `“${subject}” could not be regenerated, and is unchanged. ${outcome.reason}`;
     notices.show({ tone: 'problem', message });
   }
 }

@@ -82,6 +82,18 @@ test('it takes the place of a pre-generated clip', async () => {
   expect(rig.project.getState().clips).toMatchObject([{ prompt: 'acid', isPregenerated: false }]);
 });
 
+test('its row is then the one to pre-generate in', async () => {
+  const rig = createGenerationRig({ pregenerationOn: true });
+  await commitOne({ row: 3, col: 0 }, rig);
+  await wait(2 * JOB_MS);
+
+  expect(rig.project.getState().clips.at(-1)).toMatchObject({
+    row: 3,
+    col: 1,
+    isPregenerated: true,
+  });
+});
+
 describe('on a loaded pad', () => {
   async function replaceReversedClip() {
     const rig = createGenerationRig();
