@@ -47,10 +47,35 @@ function measureClip(score: Score, audio: StereoAudio): MeasuredClip {
   };
 }
 
-function addLoop(mix: Float32Array, loop: Float32Array, duck: Float32Array, depth: number): void {
-  for (let frame = 0; frame < mix.length; frame += 1) {
-    mix[frame] += loop[frame % loop.length] * (1 - depth * duck[frame % duck.length]);
+function addLoop(mix: Float32Array, loop: Float32Array): void {
+  for (let start = 0; start < mix.length; start += loop.length) {
+    const frames = Math.min(loop.length, mix.length - start);
+    for (let frame = 0; frame < frames; frame += 1) mix[start + frame] += loop[frame];
   }
+}
+
+function sumOf(loops: StereoAudio[], frames: number): StereoAudio {
+  const mix = createSilence(frames);
+  for (const { left, right } of loops) {
+    addLoop(mix.left, left);
+    addLoop(mix.right, right);
+  }
+  return mix;
+}
+
+function mixPeakDb(
+  steady: StereoAudio,
+  ducked: StereoAudio,
+  duck: Float32Array,
+  depth: number,
+): number {
+  const mix = createSilence(duck.length);
+  for (let frame = 0; frame < duck.length; frame += 1) {
+    const gain = 1 - depth * duck[frame];
+    mix.left[frame] = steady.left[frame] + gain * ducked.left[frame];
+    mix.right[frame] = steady.right[frame] + gain * ducked.right[frame];
+  }
+  return peakDb(mix);
 }
 
 /** Composes a row by the rules, renders it, and measures its clips and their sum. */
@@ -58,20 +83,16 @@ export async function measureRow(fields: Partial<ClipContext>, seed: number): Pr
   const row = await composeRow(composeByRules, fields, seed);
   const scores = Object.values(row).map((clip, column) => scoreOf(clip, seed + column));
   const loops = scores.map((score) => runToEnd(renderScore(score)));
-  const duck = runToEnd(duckEnvelope(loops[0]));
 
-  function mixPeakDb(duckDepth: number): number {
-    const mix = createSilence(Math.max(...loops.map(({ left }) => left.length)));
-    loops.forEach(({ left, right }, column) => {
-      const depth = DUCKED.includes(scores[column].category) ? duckDepth : 0;
-      addLoop(mix.left, left, duck, depth);
-      addLoop(mix.right, right, duck, depth);
-    });
-    return peakDb(mix);
-  }
+  const frames = Math.max(...loops.map(({ left }) => left.length));
+  const duckedLoops = loops.filter((_, column) => DUCKED.includes(scores[column].category));
+  const steadyLoops = loops.filter((loop) => !duckedLoops.includes(loop));
+  const [steady, ducked] = [sumOf(steadyLoops, frames), sumOf(duckedLoops, frames)];
+  const duck = new Float32Array(frames);
+  addLoop(duck, runToEnd(duckEnvelope(loops[0])));
 
   return {
     clips: scores.map((score, column) => measureClip(score, loops[column])),
-    peaksDb: [mixPeakDb(0), mixPeakDb(DUCK_DEPTH)],
+    peaksDb: [mixPeakDb(steady, ducked, duck, 0), mixPeakDb(steady, ducked, duck, DUCK_DEPTH)],
   };
 }

@@ -59,7 +59,6 @@ export const electricPiano: Voice = {
     yield* inFrameBlocks(frames, BLOCK_FRAMES, (start, end) =>
       pickUp(samples.subarray(start, end), tine, gain),
     );
-    yield* softenStrike(samples, CONTACT_SECONDS);
 
     const clang = CLANG_MODES.map(({ ratio, level, decaySeconds }) => ({
       hz: hz * ratio,
@@ -67,6 +66,7 @@ export const electricPiano: Voice = {
       decaySeconds,
     }));
     yield* addModes(samples, clang);
+    yield* softenStrike(samples, CONTACT_SECONDS);
     yield* addKnock(samples, HAMMER, studio);
     return samples;
   },
