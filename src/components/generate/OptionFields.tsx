@@ -5,12 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { FormTextField } from '@/src/components/FormTextField';
 import { PillGroup } from '@/src/components/PillGroup';
 import { StylePicker } from '@/src/components/StylePicker';
+import { readPrompt } from '@/src/composer/prompt/readPrompt';
 import { VARIATION_COUNTS } from '@/src/generation/variations';
 import { useIsWide } from '@/src/hooks/useIsWide';
 import { CATEGORIES, CLIP_LENGTHS_BARS } from '@/src/music/categories';
 import { TOUCH_TARGET } from '@/src/theme/sizes';
 
-import { readTypedPrompt, type Choices, type TypedChoices } from './generateForm';
+import { usablePrompt, type Choices, type TypedChoices } from './generateForm';
 
 const PROMPT_NAMES_STYLE = 'The prompt names this style. Remove that word to pick another.';
 
@@ -25,7 +26,7 @@ export function OptionFields({ control, col }: OptionFieldsProps): ReactNode {
   const { field: bars } = useController({ control, name: 'bars' });
   const { field: count } = useController({ control, name: 'count' });
   const prompt = useWatch({ control, name: 'prompt' });
-  const promptStyle = readTypedPrompt(prompt, CATEGORIES[col])?.controls.style;
+  const promptStyle = readPrompt(usablePrompt(prompt), CATEGORIES[col]).controls.style;
 
   return (
     <>

@@ -4,13 +4,14 @@ import { ScrollView, View } from 'react-native';
 
 import { Pill } from '@/src/components/Pill';
 import { TextField } from '@/src/components/TextField';
-import { SUGGESTIONS } from '@/src/composer/prompt/suggestions';
+import { readPrompt } from '@/src/composer/prompt/readPrompt';
+import { suggestionsFor } from '@/src/composer/prompt/suggestions';
 import { CATEGORIES } from '@/src/music/categories';
 import { MAX_PROMPT_CHARACTERS } from '@/src/project/limits';
 import { GUTTER } from '@/src/theme/sizes';
 import { themedStyles } from '@/src/theme/themedStyles';
 
-import { readTypedPrompt, type Choices, type TypedChoices } from './generateForm';
+import { usablePrompt, type Choices, type TypedChoices } from './generateForm';
 import { UnderstoodWords } from './UnderstoodWords';
 
 const VOCAL_HINT = 'Vocals are wordless singing or chops. They do not sing lyrics.';
@@ -32,10 +33,7 @@ export function PromptField({ control, col }: PromptFieldProps): ReactNode {
     field: { ref, value: prompt, onChange, onBlur },
     fieldState,
   } = useController({ control, name: 'prompt' });
-  const unusedSuggestions = SUGGESTIONS[category].filter(
-    (words) => !prompt.toLowerCase().includes(words.toLowerCase()),
-  );
-  const reading = readTypedPrompt(prompt, category);
+  const usable = usablePrompt(prompt);
 
   return (
     <View style={styles.field}>
@@ -55,7 +53,9 @@ export function PromptField({ control, col }: PromptFieldProps): ReactNode {
         returnKeyType="done"
         submitBehavior="blurAndSubmit"
       />
-      {reading && <UnderstoodWords words={reading.understood} col={col} />}
+      {usable !== '' && (
+        <UnderstoodWords words={readPrompt(usable, category).understood} col={col} />
+      )}
       <ScrollView
         horizontal
         keyboardShouldPersistTaps="handled"
@@ -63,7 +63,7 @@ export function PromptField({ control, col }: PromptFieldProps): ReactNode {
         style={styles.edgeToEdge}
         contentContainerStyle={styles.suggestions}
       >
-        {unusedSuggestions.map((words) => (
+        {suggestionsFor(usable, category).map((words) => (
           <Pill
             key={words}
             label={`+ ${words}`}

@@ -10,7 +10,7 @@ export function UnderstoodWords({ words, col }: { words: string[]; col: number }
     return (
       <View style={styles.line}>
         <Text variant="caption" tone="secondary">
-          No words understood yet. Try one of these.
+          No words understood yet. Try English words like these.
         </Text>
       </View>
     );
@@ -20,7 +20,7 @@ export function UnderstoodWords({ words, col }: { words: string[]; col: number }
       <Text variant="caption" tone="secondary">
         Understood
       </Text>
-      {[...new Set(words)].map((word) => (
+      {words.map((word) => (
         <View key={word} style={[styles.chip, { backgroundColor: tint }]}>
           <Text variant="label" color={text}>
             {word}

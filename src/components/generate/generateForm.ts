@@ -1,9 +1,8 @@
 import { z } from 'zod';
 
-import { readPrompt } from '@/src/composer/prompt/readPrompt';
 import { STYLE_IDS } from '@/src/composer/styleNames';
 import { VARIATION_COUNTS } from '@/src/generation/variations';
-import { CATEGORIES, CLIP_LENGTHS_BARS, DEFAULT_BARS, type Category } from '@/src/music/categories';
+import { CATEGORIES, CLIP_LENGTHS_BARS, DEFAULT_BARS } from '@/src/music/categories';
 import { promptInput, seedInput } from '@/src/project/inputs';
 import { clipAt, type Pad } from '@/src/project/queries';
 import type { ProjectDocument } from '@/src/project/records';
@@ -31,11 +30,7 @@ export function startingChoices(document: ProjectDocument, pad: Pad): TypedChoic
   };
 }
 
-/** Null for a prompt that is empty or over the limit, so that a huge paste is never parsed. */
-export function readTypedPrompt(
-  typed: string,
-  category: Category,
-): ReturnType<typeof readPrompt> | null {
-  const prompt = promptInput.safeParse(typed).data;
-  return prompt ? readPrompt(prompt, category) : null;
+/** Empty for a prompt that is over the limit, so that a huge paste is never read. */
+export function usablePrompt(typed: string): string {
+  return promptInput.safeParse(typed).data ?? '';
 }

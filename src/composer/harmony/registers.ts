@@ -24,6 +24,7 @@ const LOWEST_UPPER_PITCH = 50;
 const HIGHEST_PITCH = 96;
 const NARROWEST_SEMITONES = 16;
 const SEMITONES_PER_TURN = 7;
+export const TURNS_PER_OCTAVE = SEMITONES_PER_OCTAVE / SEMITONES_PER_TURN;
 
 /** A column's register, moved by a prompt's "low" or "high". */
 export function registerOf(category: Category, registerDial: number): Register {

@@ -1,3 +1,4 @@
+import { TURNS_PER_OCTAVE } from '@/src/composer/harmony/registers';
 import type { Category } from '@/src/music/categories';
 
 import type { Term } from './term';
@@ -5,10 +6,19 @@ import type { Term } from './term';
 const ALL_BUT_FX: readonly Category[] = ['Drums', 'Bass', 'Lead', 'Melody', 'Pad', 'Vocal', 'Perc'];
 
 const MOOD_WORDS: readonly Term[] = [
-  { words: ['dark', 'darker', 'moody', 'murky', 'gloomy'], dials: { brightness: -1 } },
-  { words: ['muffled', 'dull', 'filtered', 'underwater'], dials: { brightness: -1.4 } },
-  { words: ['bright', 'brighter', 'shiny', 'sparkly', 'sparkling'], dials: { brightness: 1 } },
-  { words: ['crisp', 'sharp', 'snappy'], dials: { brightness: 0.7, length: -0.4 } },
+  {
+    words: ['dark', 'darker', 'moody', 'murky', 'gloomy', 'sinister', 'menacing', 'evil'],
+    dials: { brightness: -1 },
+  },
+  {
+    words: ['muffled', 'dull', 'filtered', 'low-pass', 'lowpass', 'underwater'],
+    dials: { brightness: -1.4 },
+  },
+  {
+    words: ['bright', 'brighter', 'shiny', 'sparkly', 'sparkling', 'high-pass', 'high end'],
+    dials: { brightness: 1 },
+  },
+  { words: ['crisp', 'crispy', 'sharp', 'snappy'], dials: { brightness: 0.7, length: -0.4 } },
   { words: ['warm', 'warmer', 'round', 'cosy', 'cozy'], dials: { brightness: -0.5, tape: 0.4 } },
   { words: ['cold', 'icy', 'digital'], dials: { brightness: 0.6, tape: -1, movement: -0.5 } },
   {
@@ -16,11 +26,21 @@ const MOOD_WORDS: readonly Term[] = [
     dials: { brightness: -0.6, drive: -0.8, attack: 0.3 },
   },
   {
-    words: ['chill', 'calm', 'relaxed', 'laid-back', 'lazy', 'peaceful'],
+    words: [
+      'chill',
+      'calm',
+      'relaxed',
+      'laid-back',
+      'lazy',
+      'peaceful',
+      'chilled',
+      'low-key',
+      'low energy',
+    ],
     dials: { density: -0.5, brightness: -0.4 },
   },
   {
-    words: ['sad', 'melancholy', 'melancholic', 'lonely'],
+    words: ['sad', 'melancholy', 'melancholic', 'lonely', 'emotional'],
     dials: { brightness: -0.6, density: -0.5, reverb: 0.5 },
   },
   {
@@ -44,11 +64,11 @@ const MOOD_WORDS: readonly Term[] = [
     dials: { drive: 1.1, brightness: 0.5 },
   },
   {
-    words: ['energetic', 'intense', 'lively', 'upbeat'],
+    words: ['energetic', 'intense', 'lively', 'upbeat', 'high energy', 'pumping', 'banging'],
     dials: { density: 0.6, brightness: 0.4, drive: 0.3 },
   },
   {
-    words: ['heavy', 'fat', 'thick', 'beefy'],
+    words: ['heavy', 'fat', 'thick', 'beefy', 'phat', 'low end'],
     dials: { drive: 0.7, length: 0.4, brightness: -0.2 },
   },
   { words: ['punchy', 'knocking'], dials: { drive: 0.6, length: -0.4, attack: -1 } },
@@ -59,6 +79,7 @@ const MOOD_WORDS: readonly Term[] = [
       'distortion',
       'gritty',
       'crunchy',
+      'drive',
       'driven',
       'overdrive',
       'saturated',
@@ -67,12 +88,25 @@ const MOOD_WORDS: readonly Term[] = [
   },
   { words: ['clean', 'pure', 'polished'], dials: { drive: -1, tape: -1, brightness: 0.2 } },
   {
-    words: ['dusty', 'vintage', 'tape', 'worn', 'retro', 'nostalgic', 'old-school'],
+    words: [
+      'dusty',
+      'vintage',
+      'tape',
+      'worn',
+      'retro',
+      'nostalgic',
+      'old-school',
+      'oldschool',
+      'old skool',
+    ],
     dials: { tape: 1.2 },
   },
   { words: ['vinyl'], columns: ALL_BUT_FX, dials: { tape: 1.2 } },
-  { words: ['wobbly', 'wobble', 'moving', 'detuned', 'vibrato'], dials: { movement: 1.5 } },
-  { words: ['static', 'still'], dials: { movement: -1 } },
+  {
+    words: ['wobbly', 'wobble', 'wub', 'moving', 'detune', 'detuned', 'vibrato'],
+    dials: { movement: 1.5 },
+  },
+  { words: ['static', 'motionless'], dials: { movement: -1 } },
 ];
 
 const DENSITY_WORDS: readonly Term[] = [
@@ -84,11 +118,16 @@ const DENSITY_WORDS: readonly Term[] = [
 
 const REGISTER_WORDS: readonly Term[] = [
   {
-    words: ['low', 'lower', 'pitched down', 'octave down'],
+    words: ['low', 'lower', 'pitched down'],
     dials: { register: -1, brightness: -0.3 },
   },
   { words: ['deep', 'deeper'], dials: { register: -0.7, brightness: -0.7 } },
-  { words: ['high', 'higher', 'pitched up', 'octave up'], dials: { register: 1, brightness: 0.3 } },
+  { words: ['high', 'higher', 'pitched up'], dials: { register: 1, brightness: 0.3 } },
+  { words: ['octave up', 'up an octave', 'octave higher'], dials: { register: TURNS_PER_OCTAVE } },
+  {
+    words: ['octave down', 'down an octave', 'octave lower'],
+    dials: { register: -TURNS_PER_OCTAVE },
+  },
   { words: ['soaring'], dials: { register: 0.7, length: 0.8, reverb: 0.5 } },
   { words: ['male'], columns: ['Vocal'], dials: { register: -1.5 } },
   { words: ['female'], columns: ['Vocal'], dials: { register: 0.4 } },

@@ -14,8 +14,8 @@ const KIT_WORDS: readonly Term[] = [
 ];
 
 const PIECE_WORDS: readonly Term[] = [
-  { words: ['kick', 'bass drum'], pieces: ['kick'] },
-  { words: ['snare'], pieces: ['snare'] },
+  { words: ['kick', 'kick drum', 'bass drum'], pieces: ['kick'] },
+  { words: ['snare', 'snare drum'], pieces: ['snare'] },
   { words: ['claps'], pieces: ['clap'] },
   { words: ['backbeat'], pieces: ['snare', 'clap'] },
   { words: ['rim', 'rimshot', 'side stick'], pieces: ['rim'] },
@@ -26,7 +26,7 @@ const PIECE_WORDS: readonly Term[] = [
   { words: ['ride', 'cymbals'], pieces: ['ride'] },
   { words: ['shaker', 'maracas'], pieces: ['shaker'] },
   { words: ['tambourine'], pieces: ['tambourine'] },
-  { words: ['congas', 'tribal'], pieces: ['congaSlap', 'highConga', 'lowConga'] },
+  { words: ['congas', 'tribal', 'afro', 'latin'], pieces: ['congaSlap', 'highConga', 'lowConga'] },
   { words: ['bongos'], pieces: ['highBongo', 'lowBongo'] },
   { words: ['timbales'], pieces: ['highTimbale', 'lowTimbale'] },
   { words: ['clave'], pieces: ['clave'] },
@@ -41,7 +41,7 @@ const BASS_WORDS: readonly Term[] = [
   { words: ['acid', '303', 'squelchy'], columns: ['Bass', 'Lead'], voice: 'acidBass' },
   { words: ['reese', 'growl', 'growling'], columns: ['Bass'], voice: 'reeseBass' },
   { words: ['fm', 'donk', 'hollow'], columns: ['Bass'], voice: 'fmBass' },
-  { words: ['saw', 'sawtooth', 'analog', 'analogue'], columns: ['Bass'], voice: 'sawBass' },
+  { words: ['saw', 'sawtooth', 'analog', 'analogue', 'moog'], columns: ['Bass'], voice: 'sawBass' },
   {
     words: ['electric', 'upright', 'plucked', 'pluck', 'slap', 'guitar', 'acoustic', 'live'],
     columns: ['Bass'],
@@ -57,11 +57,15 @@ const KEYS_AND_LEAD_WORDS: readonly Term[] = [
   },
   { words: ['square', 'chiptune', '8-bit'], columns: ['Bass', ...TUNE_COLUMNS], voice: 'square' },
   { words: ['pluck', 'plucked', 'harp', 'pizzicato'], columns: TUNE_COLUMNS, voice: 'pluck' },
-  { words: ['flute', 'whistle'], columns: UPPER_COLUMNS, voice: 'flute' },
+  { words: ['flute', 'woodwind', 'whistle'], columns: UPPER_COLUMNS, voice: 'flute' },
   { words: ['bells', 'chimes', 'glockenspiel', 'music box'], columns: TUNE_COLUMNS, voice: 'bell' },
-  { words: ['brass', 'horns', 'trumpet'], columns: UPPER_COLUMNS, voice: 'brass' },
   {
-    words: ['electric piano', 'e-piano', 'rhodes', 'wurlitzer'],
+    words: ['brass', 'horns', 'trumpet', 'sax', 'saxophone'],
+    columns: UPPER_COLUMNS,
+    voice: 'brass',
+  },
+  {
+    words: ['electric piano', 'e-piano', 'rhodes', 'wurlitzer', 'wurly'],
     columns: TUNE_COLUMNS,
     voice: 'electricPiano',
   },
@@ -79,7 +83,11 @@ const KEYS_AND_LEAD_WORDS: readonly Term[] = [
 
 const PAD_AND_VOCAL_WORDS: readonly Term[] = [
   { words: ['analog', 'analogue'], columns: ['Pad'], voice: 'warmPad' },
-  { words: ['strings', 'violin', 'orchestral'], columns: UPPER_COLUMNS, voice: 'stringPad' },
+  {
+    words: ['strings', 'violin', 'cello', 'orchestral'],
+    columns: UPPER_COLUMNS,
+    voice: 'stringPad',
+  },
   {
     words: ['glass', 'glassy', 'crystal', 'shimmer', 'shimmering'],
     columns: ['Pad'],
@@ -95,14 +103,18 @@ const PAD_AND_VOCAL_WORDS: readonly Term[] = [
 
 const EFFECT_WORDS: readonly Term[] = [
   {
-    words: ['riser', 'rising', 'uplifter', 'build', 'build-up', 'buildup'],
+    words: ['riser', 'rising', 'uplifter', 'build', 'build-up', 'buildup', 'sweep up'],
     columns: ['FX'],
     voice: 'riser',
   },
-  { words: ['downlifter', 'falling', 'drop', 'sub drop'], columns: ['FX'], voice: 'downlifter' },
+  {
+    words: ['downlifter', 'falling', 'drop', 'sub drop', 'sweep down'],
+    columns: ['FX'],
+    voice: 'downlifter',
+  },
   { words: ['impact', 'boom', 'crash', 'explosion'], columns: ['FX'], voice: 'impact' },
   { words: ['reverse', 'reversed', 'backwards'], columns: ['FX'], voice: 'reverseHit' },
-  { words: ['sweep', 'whoosh', 'noise', 'white noise'], columns: ['FX'], voice: 'sweep' },
+  { words: ['sweep', 'whoosh'], columns: ['FX'], voice: 'sweep' },
   { words: ['metal', 'metallic', 'clang'], columns: ['FX'], voice: 'metal' },
   { words: ['zaps', 'laser', 'synth toms'], columns: ['FX'], voice: 'zap' },
   { words: ['scratch', 'scratching', 'turntable', 'rewind'], columns: ['FX'], voice: 'scratch' },
@@ -110,6 +122,14 @@ const EFFECT_WORDS: readonly Term[] = [
   { words: ['rain', 'rainy', 'drizzle'], columns: ['FX'], voice: 'rain' },
   { words: ['wind', 'windy', 'breeze'], columns: ['FX'], voice: 'wind' },
   { words: ['shimmer', 'shimmering', 'glitter'], columns: ['FX'], voice: 'shimmer' },
+];
+
+const GENERIC_WORDS: readonly Term[] = [
+  { words: ['keys', 'keyboard'], columns: TUNE_COLUMNS, voice: 'electricPiano', isGeneric: true },
+  { words: ['synth'], columns: ['Bass'], voice: 'sawBass', isGeneric: true },
+  { words: ['synth'], columns: TUNE_COLUMNS, voice: 'supersaw', isGeneric: true },
+  { words: ['synth'], columns: ['Pad'], voice: 'warmPad', isGeneric: true },
+  { words: ['noise', 'white noise'], columns: ['FX'], voice: 'sweep', isGeneric: true },
 ];
 
 /** Words that pick a voice, or the pieces of a kit. */
@@ -120,4 +140,5 @@ export const INSTRUMENT_WORDS: readonly Term[] = [
   ...KEYS_AND_LEAD_WORDS,
   ...PAD_AND_VOCAL_WORDS,
   ...EFFECT_WORDS,
+  ...GENERIC_WORDS,
 ];

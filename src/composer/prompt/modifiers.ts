@@ -11,7 +11,29 @@ export const ONLY: Modifier = { words: ['only', 'just', 'nothing but'], weight: 
 
 export const MODIFIERS: readonly Modifier[] = [
   {
-    words: ['no', 'without', 'zero', 'remove', 'mute', 'lose', 'skip', 'minus', 'neither'],
+    words: [
+      'no',
+      'without',
+      'zero',
+      'remove',
+      'mute',
+      'lose',
+      'skip',
+      'minus',
+      'neither',
+      'w/o',
+      'sans',
+      'avoid',
+      'except',
+      'take out',
+      'leave out',
+      'get rid',
+      'drop the',
+      'cut the',
+      'kill the',
+      'everything but',
+      'anything but',
+    ],
     weight: REMOVAL_WEIGHT,
   },
   { words: ['not', 'non', 'never', "don't", 'nothing'], weight: REMOVAL_WEIGHT },
@@ -27,16 +49,31 @@ export const MODIFIERS: readonly Modifier[] = [
       'not many',
       'nothing too',
       'without too',
+      'too',
+      'reduce',
       'hardly',
       'barely',
     ],
     weight: -0.5,
   },
   {
-    words: ['slightly', 'a bit', 'a little', 'a touch', 'a hint', 'somewhat', 'subtle'],
+    words: [
+      'slightly',
+      'a bit',
+      'a little',
+      'a touch',
+      'a hint',
+      'somewhat',
+      'kind of',
+      'kinda',
+      'subtle',
+    ],
     weight: 0.5,
   },
-  { words: ['more', 'extra', 'lots', 'a lot', 'plenty'], weight: 1.4 },
+  {
+    words: ['more', 'extra', 'lots', 'a lot', 'loads', 'tons', 'plenty', 'not enough'],
+    weight: 1.4,
+  },
   { words: ['very', 'really', 'super', 'extremely', 'ultra', 'much'], weight: 1.7 },
   ONLY,
 ];
@@ -57,4 +94,10 @@ export const FILLER_WORDS: readonly string[] = [
   'be',
   'make',
   'it',
+  'please',
 ];
+
+export const JOINING_WORDS: readonly string[] = ['and', 'or', 'nor', '/'];
+
+/** Like the pieces of a kit, these are things that a prompt lists: "no reverb and delay". */
+export const EFFECT_NOUNS: readonly string[] = ['reverb', 'delay', 'echo', 'chorus', 'distortion'];

@@ -38,6 +38,32 @@ describe('the words understood', () => {
     expect(understood('Reggaetón')).toEqual(['reggaeton']);
   });
 
+  test.each([
+    ['agressive', 'aggressive'],
+    ['tecno', 'techno'],
+    ['drak', 'dark'],
+    ['no hihatts', 'no hihats'],
+    ['four on the flooor', 'four on the floor'],
+  ])('put right the slip in "%s"', (prompt, expected) => {
+    expect(understood(prompt)).toEqual([expected]);
+  });
+
+  test('leave out real words that are a letter away from known ones', () => {
+    expect(understood('strong sample, eight bars, right, night, key', 'Melody')).toEqual([]);
+  });
+
+  test('include full-width letters', () => {
+    expect(understood('ｎｏ，ｄａｒｋ')).toEqual(['dark']);
+  });
+
+  test.each([
+    ['R&B keys', 'Melody', 'electricPiano'],
+    ['synth brass', 'Lead', 'brass'],
+    ['white noise riser', 'FX', 'riser'],
+  ])('pick the most particular instrument in "%s"', (prompt, category, voice) => {
+    expect(readPrompt(prompt, category).controls.voice).toBe(voice);
+  });
+
   test('leave out what belongs to another column', () => {
     expect(understood('dark piano with high hats and a riser', 'Bass')).toEqual(['dark']);
   });
@@ -76,6 +102,8 @@ describe('modifiers', () => {
     ['no hats dark', ['no hats', 'dark']],
     ['no, dark', ['dark']],
     ['no vocals dark', ['dark']],
+    ['no вокал dark', ['dark']],
+    ['no hats, dark or warm', ['no hats', 'dark', 'warm']],
     ['no hats and dark', ['no hats', 'dark']],
   ])('reach only the next word in "%s"', (prompt, expected) => {
     expect(understood(prompt)).toEqual(expected);
@@ -85,8 +113,23 @@ describe('modifiers', () => {
     ['no reverb or delay', ['no reverb', 'no delay']],
     ['without kick and snare', ['no kick', 'no snare']],
     ['kick and hats only', ['only kick', 'only hats']],
+    ['kick only, dark or warm', ['only kick', 'dark', 'warm']],
+    ['no kick, snare or hats', ['no kick', 'no snare', 'no hats']],
+    ['no reverb, delay, or echo', ['no reverb', 'no delay', 'no echo']],
+    ['no hats/claps', ['no hats', 'no claps']],
+    ['no vocals or hats', ['no hats']],
   ])('cover a whole list in "%s"', (prompt, expected) => {
     expect(understood(prompt)).toEqual(expected);
+  });
+
+  test.each([
+    ['too busy', 'less busy'],
+    ['too much reverb', 'less reverb'],
+    ['not enough hats', 'more hats'],
+    ['get rid of the kick', 'no kick'],
+    ['w/o kick', 'no kick'],
+  ])('read "%s" as "%s"', (prompt, expected) => {
+    expect(understood(prompt)).toEqual([expected]);
   });
 
   test('stay negative when they pile up', () => {

@@ -60,11 +60,18 @@ function describe({ word, term, modifier }: Mention): string {
   return `${modifier.words[0]} ${word}`;
 }
 
+function genericLast(mentions: Mention[]): Mention[] {
+  return [
+    ...mentions.filter(({ term }) => !term.isGeneric),
+    ...mentions.filter(({ term }) => term.isGeneric),
+  ];
+}
+
 /** What a prompt asks of a clip in this column. Words that mean nothing here are passed over. */
 export function readPrompt(prompt: string, category: Category): PromptReading {
   const controls = neutralControls();
   const understood = new Set<string>();
-  for (const mention of scanPrompt(prompt, category)) {
+  for (const mention of genericLast(scanPrompt(prompt, category))) {
     if (applyMention(controls, mention, category)) understood.add(describe(mention));
   }
   return { understood: [...understood], controls };

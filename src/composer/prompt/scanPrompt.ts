@@ -1,107 +1,78 @@
 import type { Category } from '@/src/music/categories';
 
-import { FILLER_WORDS, MODIFIERS, ONLY, type Modifier } from './modifiers';
-import { actsIn, type Term } from './term';
-import { VOCABULARY } from './vocabulary';
+import { EFFECT_NOUNS, FILLER_WORDS, JOINING_WORDS, ONLY, type Modifier } from './modifiers';
+import { splitIntoPhrases } from './phrases';
+import type { Term } from './term';
+import { plainText } from './tokens';
 
-/** A term that a prompt uses, as the vocabulary spells it. */
-export interface Mention {
+/** Something that a prompt names, whether or not it is understood. */
+interface Item {
   word: string;
-  term: Term;
-  modifier?: Modifier;
-}
-
-interface Phrase {
-  word: string;
-  tokens: string[];
   term?: Term;
   modifier?: Modifier;
 }
 
-const CLAUSE_BREAK = /[,.;:!?()\n]| - /;
-const ACCENTS_AND_APOSTROPHES = /[\u0300-\u036f'’]/g;
-
-function singular(token: string): string {
-  if (/(ss|sh|ch|x)es$/.test(token)) return token.slice(0, -2);
-  return /..[^s]s$/.test(token) ? token.slice(0, -1) : token;
+/** A term that a prompt uses, as the vocabulary spells it. */
+export interface Mention extends Item {
+  term: Term;
 }
 
-function tokenize(text: string): string[] {
-  const plain = text.normalize('NFKD').replace(ACCENTS_AND_APOSTROPHES, '').toLowerCase();
-  return (plain.replace(/&/g, ' and ').match(/[a-z0-9]+/g) ?? []).map(singular);
-}
+const SENTENCE_BREAK = /[.;:!?()\n–—。]| - /;
+const COMMA = /[,、]/;
+const END_OF_A_LIST = /\bn?or\b/;
 
-/** Every phrase under its first token, longest first, so that "not too" is found before "not". */
-function indexPhrases(): ReadonlyMap<string, readonly Phrase[]> {
-  const phrases: Phrase[] = [
-    ...VOCABULARY.flatMap((term) => term.words.map((word) => ({ word, term }))),
-    ...MODIFIERS.flatMap((modifier) => modifier.words.map((word) => ({ word, modifier }))),
-  ].map((phrase) => ({ ...phrase, tokens: tokenize(phrase.word) }));
-  const index = new Map<string, Phrase[]>();
-  for (const phrase of phrases.sort(
-    (first, second) => second.tokens.length - first.tokens.length,
-  )) {
-    index.set(phrase.tokens[0], [...(index.get(phrase.tokens[0]) ?? []), phrase]);
-  }
-  return index;
-}
-
-const PHRASES_BY_FIRST_TOKEN = indexPhrases();
-
-/** The longest phrase that starts here. One that means nothing in this column has no term. */
-function phraseAt(tokens: string[], start: number, category: Category): Phrase {
-  const matches = (PHRASES_BY_FIRST_TOKEN.get(tokens[start]) ?? []).filter((phrase) =>
-    phrase.tokens.every((token, offset) => token === tokens[start + offset]),
-  );
-  const matched = matches[0]?.tokens ?? [tokens[start]];
-  const meaningful = matches
-    .filter((phrase) => phrase.tokens.length === matched.length)
-    .find(({ term }) => !term || actsIn(term, category));
-  return meaningful ?? { word: matched.join(' '), tokens: matched };
-}
-
-function splitIntoPhrases(clause: string, category: Category): Phrase[] {
-  const tokens = tokenize(clause);
-  const phrases: Phrase[] = [];
-  for (let start = 0; start < tokens.length;) {
-    const phrase = phraseAt(tokens, start, category);
-    phrases.push(phrase);
-    start += phrase.tokens.length;
-  }
-  return phrases;
+/** A comma ends a clause, unless it is part of a list such as "no kick, snare or hats". */
+function splitIntoClauses(sentence: string): string[] {
+  const parts = sentence.split(COMMA);
+  const listLength = parts.findIndex((part) => END_OF_A_LIST.test(part)) + 1;
+  return [parts.slice(0, listLength).join(' and '), ...parts.slice(listLength)];
 }
 
 /** "No reverb or delay" and "no kick and snare" refuse both; "no hats and dark" does not. */
-function continuesList(previous: Mention, joiningWord: string, term: Term): boolean {
-  if (joiningWord === 'or' || joiningWord === 'nor') return true;
-  return joiningWord === 'and' && Boolean(previous.term.pieces && term.pieces);
+function continuesList(previous: Item, joiningWord: string | undefined, next: Item): boolean {
+  if (joiningWord !== 'and') return joiningWord !== undefined;
+  const pair = [previous, next];
+  return (
+    pair.every(({ term }) => term?.pieces) || pair.every(({ word }) => EFFECT_NOUNS.includes(word))
+  );
 }
 
-function scanClause(clause: string, category: Category): Mention[] {
-  const phrases = splitIntoPhrases(clause, category);
-  const mentions: Mention[] = [];
+/** "Only" may also come last: "kick and hats only". */
+function applyTrailing(modifier: Modifier | undefined, items: Item[]): Item[] {
+  if (modifier !== ONLY) return items;
+  return items.map((item) => ({ ...item, modifier: item.modifier ?? ONLY }));
+}
+
+function scanClause(clause: string, category: Category): Item[] {
+  let items: Item[] = [];
   let pending: Modifier | undefined;
-  for (const [index, { word, term, modifier }] of phrases.entries()) {
+  let joiningWord: string | undefined;
+  for (const { word, term, modifier } of splitIntoPhrases(clause, category)) {
     if (modifier) {
       // A refusal outlasts what follows it: "no more hats", "not really dark".
       if (!pending || pending.weight > 0) pending = modifier;
-    } else if (term) {
-      const previous = mentions.at(-1);
-      if (previous && continuesList(previous, phrases[index - 1].word, term)) {
+    } else if (JOINING_WORDS.includes(word)) {
+      items = applyTrailing(pending, items);
+      pending = undefined;
+      joiningWord = word;
+    } else if (!FILLER_WORDS.includes(word)) {
+      const previous = items.at(-1);
+      if (previous && continuesList(previous, joiningWord, { word, term })) {
         pending ??= previous.modifier;
       }
-      mentions.push({ word, term, modifier: pending });
+      items.push({ word, term, modifier: pending });
       pending = undefined;
-    } else if (!FILLER_WORDS.includes(word)) {
-      pending = undefined;
+      joiningWord = undefined;
     }
   }
-  // "Only" may also come last: "kick and hats only".
-  if (pending !== ONLY) return mentions;
-  return mentions.map((mention) => ({ ...mention, modifier: mention.modifier ?? ONLY }));
+  return applyTrailing(pending, items);
 }
 
 /** The terms of a prompt that mean something in this column, in the order they were typed. */
 export function scanPrompt(prompt: string, category: Category): Mention[] {
-  return prompt.split(CLAUSE_BREAK).flatMap((clause) => scanClause(clause, category));
+  return plainText(prompt)
+    .split(SENTENCE_BREAK)
+    .flatMap(splitIntoClauses)
+    .flatMap((clause) => scanClause(clause, category))
+    .filter((item): item is Mention => item.term !== undefined);
 }

@@ -1,5 +1,7 @@
 import type { Category } from '@/src/music/categories';
 
+import { readPrompt } from './readPrompt';
+
 /** Words to offer under the prompt. Each is understood in its column. */
 export const SUGGESTIONS: Record<Category, readonly string[]> = {
   Drums: [
@@ -88,3 +90,13 @@ export const SUGGESTIONS: Record<Category, readonly string[]> = {
     'echo',
   ],
 };
+
+/** Those that would add something: a prompt that names an instrument has no use for a second. */
+export function suggestionsFor(prompt: string, category: Category): string[] {
+  const { understood, controls } = readPrompt(prompt, category);
+  return SUGGESTIONS[category].filter((words) => {
+    const { voice, figure } = readPrompt(words, category).controls;
+    const isSettled = (voice && controls.voice) || (figure && controls.figure);
+    return !isSettled && !understood.some((said) => said === words || said.endsWith(` ${words}`));
+  });
+}

@@ -13,6 +13,8 @@ export interface Term {
   words: readonly string[];
   /** Narrows the columns in which the words have this meaning. */
   columns?: readonly Category[];
+  /** Gives way to any other voice, as in "synth brass" and "noise riser". */
+  isGeneric?: boolean;
   dials?: Partial<Dials>;
   voice?: VoiceName;
   figure?: FigureName;

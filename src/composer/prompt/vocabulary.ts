@@ -7,10 +7,17 @@ import type { Term } from './term';
 /** Each acts in the columns that have a figure of that name. */
 const RHYTHM_WORDS: readonly Term[] = [
   {
-    words: ['four on the floor', 'four to the floor', '4 on the floor', '4x4'],
+    words: [
+      'four on the floor',
+      'four to the floor',
+      'four on floor',
+      '4 on the floor',
+      '4 to the floor',
+      '4x4',
+    ],
     figure: 'fourOnTheFloor',
   },
-  { words: ['breakbeat', 'break', 'broken beat'], figure: 'breakbeat' },
+  { words: ['breakbeat', 'break', 'break beat', 'broken beat', 'amen'], figure: 'breakbeat' },
   { words: ['rolling', 'rolls', 'roller'], figure: 'rolling' },
   { words: ['offbeat', 'off-beat', 'skank'], figure: 'offbeat' },
   { words: ['driving', 'eighths', '8ths'], figure: 'driving' },
@@ -52,8 +59,22 @@ const STYLE_WORDS: readonly Term[] = [
   },
   { words: ['uk garage', 'garage', 'ukg', 'two-step', '2-step', '2step'], style: 'uk-garage' },
   { words: ['boom bap', 'boombap', 'hip-hop', 'hiphop', 'rap'], style: 'boom-bap' },
-  { words: ['trap', 'drill'], style: 'trap' },
-  { words: ['lo-fi', 'lofi', 'low-fi', 'chillhop', 'jazzy', 'jazz'], style: 'lo-fi' },
+  { words: ['trap', 'drill', 'phonk'], style: 'trap' },
+  {
+    words: [
+      'lo-fi',
+      'lofi',
+      'low-fi',
+      'chillhop',
+      'jazzy',
+      'jazz',
+      'r&b',
+      'rnb',
+      'r n b',
+      'neo-soul',
+    ],
+    style: 'lo-fi',
+  },
   { words: ['funk', 'disco', 'boogie'], style: 'funk' },
   {
     words: ['synthwave', 'synth wave', 'retrowave', 'outrun', '80s', 'eighties'],
