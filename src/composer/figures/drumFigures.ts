@@ -1,11 +1,15 @@
 import type { Lane, Line } from '@/src/composer/rhythm/notation';
 import type { KitPiece } from '@/src/music/drumPieces';
 
+export const FOUR_ON_THE_FLOOR_KICK: Line =
+  'X...X...X...X... X...X...X... X.....X..... X...X...X.....';
+export const BROKEN_KICK: Line = 'X.+.......X+.... X.+...X..... X.+......+X. X.+.....X+....';
+
 /** Beats that a prompt can ask for. Their lanes take the place of the style's own. */
 export const DRUM_FIGURES = {
-  fourOnTheFloor: [['X...X...X...X... X...X...X... X.....X..... X...X...X.....', 'kick']],
+  fourOnTheFloor: [[FOUR_ON_THE_FLOOR_KICK, 'kick']],
   breakbeat: [
-    ['X.+.......X+.... X.+...X..... X.+......+X. X.+.....X+....', 'kick'],
+    [BROKEN_KICK, 'kick'],
     ['.?..X..o.o..X.?o .?..X..oX?.o ...o.?X..o.? .?..X..o.?.ox?', 'snare'],
   ],
   rolling: [['xoxoxoxrxoxoR-xr xoxoxoxrxoR- xoxoxrxoxoR- xoxoxoxrxoxoR-', 'closedHat']],

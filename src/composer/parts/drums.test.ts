@@ -33,6 +33,27 @@ test('house plays in double time at 60 BPM', () => {
   expect(stepsOf('kick', { bpm: 60, bars: 1 })).toEqual([0, 2, 4, 6, 8, 10, 12, 14]);
 });
 
+test('in half time the kicks of 7/8 still start groups, and one starts each bar', () => {
+  expect(stepsOf('kick', { style: 'trance', meter: '7/8', bpm: 240 })).toEqual([0, 8, 14]);
+});
+
+test('in double time 7/8 still has a kick at the start of every group', () => {
+  expect(stepsOf('kick', { meter: '7/8', bpm: 60, bars: 1 })).toEqual([0, 2, 4, 8, 10, 12]);
+});
+
+test('swing in half time never delays the start of a 7/8 bar', () => {
+  const kicks = hitsOn(drums({ meter: '7/8', bpm: 240, swing: 0.6 }), 'kick');
+  expect(kicks.find(({ step }) => step === 14)).not.toHaveProperty('lateSteps');
+});
+
+test.each([{ prompt: 'half time' }, { style: 'reggaeton', rowStyle: 'uk-garage' }])(
+  'a clip slowed by %j leaves eighths straight, as the rest of its row does',
+  (fields) => {
+    const { notes } = drums({ style: 'uk-garage', bpm: 140, swing: 0.62, ...fields });
+    expect(notes.filter(({ lateSteps }) => lateSteps)).toEqual([]);
+  },
+);
+
 test('the lo-fi backbeat is 10 to 25 ms late', () => {
   const [{ lateSteps }] = hitsOn(drums({ style: 'lo-fi', bpm: 80 }), 'rim');
   const lateMs = lateSteps * secondsPerStep(80) * 1000;
@@ -66,10 +87,28 @@ describe('a prompt', () => {
     expect(hitsOn(clip, 'kick')).toEqual(clip.notes);
   });
 
-  test('can thin one piece and fill it out', () => {
-    const hats = (prompt) => stepsOf('closedHat', { style: 'boom-bap', prompt }).length;
-    expect(hats('fewer hats')).toBeLessThan(hats(''));
-    expect(hats('more hats')).toBeGreaterThan(hats(''));
+  const countHats = (prompt) => stepsOf('closedHat', { style: 'boom-bap', prompt }).length;
+
+  test('can thin one piece', () => {
+    expect(countHats('fewer hats')).toBeLessThan(countHats(''));
+  });
+
+  test('can fill one piece out', () => {
+    expect(countHats('more hats')).toBeGreaterThan(countHats(''));
+  });
+
+  test('gets four on the floor from a style that would play in half time', () => {
+    const fields = { style: 'lo-fi', bpm: 120, bars: 1, prompt: 'four on the floor' };
+    expect(stepsOf('kick', fields)).toEqual([0, 4, 8, 12]);
+  });
+
+  test('can refuse four on the floor', () => {
+    expect(stepsOf('kick', { prompt: 'not four on the floor' })).not.toContain(4);
+  });
+
+  test('can refuse rolls', () => {
+    const hats = stepsOf('closedHat', { style: 'trap', prompt: 'no rolls' });
+    expect(hats.filter((step) => !Number.isInteger(step))).toEqual([]);
   });
 
   test("lays a clap on the style's own backbeat", () => {

@@ -56,7 +56,7 @@ function turnsFrom(
     .filter((pitch) => chordPitches.includes(pitch) || !canRub(pitch));
 }
 
-/** Holds a chord for a bar. In some bars the top voice moves on before the rest. */
+/** Holds a chord for a bar. In some bars the top voice moves on or, if it cannot, comes in late. */
 function holdChord(voicing: Voicing, bar: number, plan: ClipPlan): Note[] {
   const { barSteps, harmony, controls, context } = plan;
   const notes = voicing.map((pitch) => toNote(newHit(bar * barSteps, barSteps), pitch));
@@ -64,13 +64,15 @@ function holdChord(voicing: Voicing, bar: number, plan: ClipPlan): Note[] {
   const isTurning = random.chance(
     TURN_CHANCES[bar % 2] + controls.dials.density * TURN_CHANCE_PER_DENSITY,
   );
-  const turns = isTurning ? turnsFrom(voicing, harmony[bar], context.key) : [];
-  if (turns.length === 0) return notes;
+  if (!isTurning) return notes;
 
   const top = notes[notes.length - 1];
   const turnStep = random.pick(beatStartSteps(context.meter).slice(1));
-  const turn = toNote(newHit(top.step + turnStep, barSteps - turnStep), random.pick(turns));
-  return [...notes.slice(0, -1), { ...top, lengthSteps: turnStep }, turn];
+  const restOfBar = newHit(top.step + turnStep, barSteps - turnStep);
+  const turns = turnsFrom(voicing, harmony[bar], context.key);
+  const lower = notes.slice(0, -1);
+  if (turns.length === 0) return [...lower, toNote(restOfBar, top.pitch)];
+  return [...lower, { ...top, lengthSteps: turnStep }, toNote(restOfBar, random.pick(turns))];
 }
 
 /** The chords as a bed under everything else: held, or chopped by a gate. */

@@ -8,7 +8,8 @@ import type { Note } from '@/src/music/note';
 import { createRandom } from '@/src/music/random';
 
 const LONGEST_PASSING_NOTE_STEPS = 2;
-const WIDEST_GAP_TO_GLIDE_STEPS = 1;
+/** A prompt that asks for slides gets them even in a line of short notes with rests between. */
+const WIDEST_GAP_TO_GLIDE_STEPS = { usual: 1, whenAsked: 4 };
 
 export function harmonyAt(step: number, plan: ClipPlan): BarHarmony {
   return plan.harmony[barAt(step, plan) % plan.harmony.length];
@@ -44,11 +45,13 @@ export function restrikeOnChanges(hits: readonly Hit[], plan: ClipPlan): Hit[] {
 
 /** Slides into some notes from the one before. A phrase that repeats slides in the same places. */
 export function addGlides(notes: readonly Note[], usualChance: number, plan: ClipPlan): Note[] {
-  const chance = usualChance + plan.controls.dials.glide;
+  const { glide } = plan.controls.dials;
+  const chance = usualChance + glide;
+  const widestGapSteps = WIDEST_GAP_TO_GLIDE_STEPS[glide > 0 ? 'whenAsked' : 'usual'];
   const glides = notes.map((note, index) => {
     const previous = notes[index - 1];
     if (!previous || previous.pitch === note.pitch) return false;
-    if (note.step - endOf(previous) > WIDEST_GAP_TO_GLIDE_STEPS * plan.stepScale) return false;
+    if (note.step - endOf(previous) > widestGapSteps * plan.stepScale) return false;
     const place = note.step % plan.passSteps;
     return place > 0 && createRandom(plan.seed, `glide ${place}`).chance(chance);
   });

@@ -1,3 +1,4 @@
+import { NORMAL_TIME, stepScaleAt } from '@/src/composer/rhythm/pace';
 import { STYLES } from '@/src/composer/styles/styles';
 import { KIT_PIECES } from '@/src/music/drumPieces';
 import type { Note } from '@/src/music/note';
@@ -19,13 +20,20 @@ function rounded(value: number): number {
   return Math.round(value * THOUSANDTHS) / THOUSANDTHS;
 }
 
-/** In half or double time, the swing belongs on the sixteenths that are felt, not the counted ones. */
-function swingShiftSteps({ context: { bpm, swing }, stepScale }: ClipPlan, note: Note): number {
+/**
+ * In half or double time, the swing belongs on the sixteenths that are felt, not the counted ones.
+ * The row says which those are. A clip that swung at a pace of its own would flam against the rest.
+ */
+function swingShiftSteps({ context, barSteps }: ClipPlan, note: Note): number {
+  const { bpm, swing, style, rowStyle = style } = context;
+  const rowScale = stepScaleAt(bpm, STYLES[rowStyle].usualBpm);
+  if (rowScale === NORMAL_TIME) return 0;
+  const step = note.step % barSteps;
   const feltFrame = noteStartFrame(
-    { ...note, step: note.step / stepScale },
-    { bpm: bpm / stepScale, swing },
+    { ...note, step: step / rowScale },
+    { bpm: bpm / rowScale, swing },
   );
-  const countedFrame = noteStartFrame(note, { bpm, swing });
+  const countedFrame = noteStartFrame({ ...note, step }, { bpm, swing });
   return (feltFrame - countedFrame) / SAMPLE_RATE_HZ / secondsPerStep(bpm);
 }
 

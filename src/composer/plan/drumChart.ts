@@ -1,4 +1,9 @@
-import { DRUM_FIGURES, GUEST_LINES } from '@/src/composer/figures/drumFigures';
+import {
+  BROKEN_KICK,
+  DRUM_FIGURES,
+  FOUR_ON_THE_FLOOR_KICK,
+  GUEST_LINES,
+} from '@/src/composer/figures/drumFigures';
 import type { Controls } from '@/src/composer/prompt/controls';
 import { REMOVAL_WEIGHT } from '@/src/composer/prompt/modifiers';
 import { layPasses, type Grid } from '@/src/composer/rhythm/grid';
@@ -34,6 +39,14 @@ function lanesAskedFor({ figure }: Controls): readonly Lane[] {
   return Object.entries(DRUM_FIGURES).find(([name]) => name === figure)?.[1] ?? [];
 }
 
+/** "No rolls" plays single strokes in their place, and "no four on the floor" breaks up the kick. */
+function withoutRefused(line: Line, { avoidedFigures }: Controls): Line {
+  if (line === FOUR_ON_THE_FLOOR_KICK && avoidedFigures.includes('fourOnTheFloor')) {
+    return BROKEN_KICK;
+  }
+  return avoidedFigures.includes('rolling') ? line.replace(/r/g, '?').replace(/R/g, 'x') : line;
+}
+
 function isSteady(lines: readonly Line[] | undefined): boolean {
   return lines !== undefined && [...lines[0]].some(isDefining);
 }
@@ -53,7 +66,7 @@ export function chartDrums({ Drums }: Style, controls: Controls, seed: number): 
   const chart: DrumChart = new Map();
   for (const [line, piece] of [...Drums.lanes, ...extras]) {
     const [secondLine] = Drums.secondBar?.find((lane) => lane[1] === piece) ?? [line];
-    chart.set(piece, [line, secondLine]);
+    chart.set(piece, [withoutRefused(line, controls), withoutRefused(secondLine, controls)]);
   }
   for (const [line, piece] of lanesAskedFor(controls)) chart.set(piece, [line, line]);
 

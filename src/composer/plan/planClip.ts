@@ -1,8 +1,10 @@
 import type { ClipContext } from '@/src/composer/clipContext';
+import type { FigureName } from '@/src/composer/figures/figureNames';
 import { harmonizeBars } from '@/src/composer/harmony/barHarmony';
 import { registerOf } from '@/src/composer/harmony/registers';
+import type { Controls } from '@/src/composer/prompt/controls';
 import { layOutGrid } from '@/src/composer/rhythm/grid';
-import { stepScaleAt } from '@/src/composer/rhythm/pace';
+import { NORMAL_TIME, stepScaleAt } from '@/src/composer/rhythm/pace';
 import { PIECE_PITCHES } from '@/src/composer/rhythm/pieces';
 import { STYLES } from '@/src/composer/styles/styles';
 
@@ -12,14 +14,30 @@ import { allowedPieces, chartDrums, definingHitsOf } from './drumChart';
 import { readControls } from './readControls';
 import { shapeSound } from './shapeSound';
 
+/** Four on the floor, eighths and sixteenths are counted in the project's bar, at any tempo. */
+const COUNTED_FIGURES: readonly FigureName[] = ['fourOnTheFloor', 'driving', 'running'];
+
+function stepScaleAskedBy({ stepScale, figure }: Controls): number | undefined {
+  return stepScale ?? (figure && COUNTED_FIGURES.includes(figure) ? NORMAL_TIME : undefined);
+}
+
 /** Settles all but the notes. The prompt acts only through its controls, never through the seed. */
 export function planClip(asked: ClipContext, seed: number): ClipPlan {
-  const { category, meter, bars, bpm } = asked;
+  const { category, meter, bars, bpm, rowStyle = asked.style } = asked;
   const controls = readControls(asked);
   const styleId = controls.style ?? asked.style;
   const style = STYLES[styleId];
-  const context = { ...asked, style: styleId, kit: chooseKit(asked.kit, style, controls) };
-  const grid = layOutGrid(meter, bars, controls.stepScale ?? stepScaleAt(bpm, style.usualBpm));
+  const context = {
+    ...asked,
+    style: styleId,
+    rowStyle,
+    kit: chooseKit(asked.kit, style, controls),
+  };
+  const grid = layOutGrid(
+    meter,
+    bars,
+    stepScaleAskedBy(controls) ?? stepScaleAt(bpm, style.usualBpm),
+  );
   const register = registerOf(category, controls.dials.register);
   return {
     ...grid,

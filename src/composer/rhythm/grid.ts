@@ -1,7 +1,8 @@
 import { beatStartSteps, stepsPerBar, type Meter } from '@/src/music/meter';
 
-import type { Hit } from './hits';
-import { HALF_TIME } from './pace';
+import { inTimeOrder, type Hit } from './hits';
+import { DOUBLE_TIME, HALF_TIME } from './pace';
+import { regroup } from './regroup';
 
 /**
  * How written bars lie on a clip. A pass is one time through a written bar: it lasts one bar of
@@ -19,10 +20,18 @@ export interface Grid {
   beats: number[];
 }
 
+/** Double time feels every beat of both passes in a bar, among which are the counted ones. */
+function beatsOf(meter: Meter, stepScale: number): number[] {
+  const counted = beatStartSteps(meter);
+  if (stepScale !== DOUBLE_TIME) return counted;
+  const felt = [0, 1].flatMap((pass) =>
+    counted.map((step) => pass * stepsPerBar(meter) + regroup(step, pass, meter, stepScale)),
+  );
+  return felt.map((step) => step * stepScale);
+}
+
 export function layOutGrid(meter: Meter, bars: number, stepScale: number): Grid {
   const barSteps = stepsPerBar(meter);
-  const counted = beatStartSteps(meter);
-  const felt = counted.flatMap((step) => [step / 2, (barSteps + step) / 2]);
   return {
     // Half time hears two bars of 3/4 as one of 6/4, which is grouped like 6/8.
     writtenMeter: meter === '3/4' && stepScale === HALF_TIME ? '6/8' : meter,
@@ -31,7 +40,7 @@ export function layOutGrid(meter: Meter, bars: number, stepScale: number): Grid 
     passSteps: barSteps * stepScale,
     loopSteps: barSteps * bars,
     passes: Math.ceil(bars / stepScale),
-    beats: stepScale < 1 ? [...counted, ...felt] : counted,
+    beats: beatsOf(meter, stepScale),
   };
 }
 
@@ -52,15 +61,14 @@ export function layPasses<Item extends Hit>(
   grid: Grid,
   hitsOfPass: (pass: number) => Item[],
 ): Item[] {
-  const { passes, passSteps, stepScale, loopSteps } = grid;
-  return Array.from({ length: passes }, (_, pass) =>
+  const { passes, passSteps, stepScale, loopSteps, writtenMeter } = grid;
+  const laid = Array.from({ length: passes }, (_, pass) =>
     hitsOfPass(pass).map((hit) => {
-      const step = pass * passSteps + hit.step * stepScale;
+      const step = pass * passSteps + regroup(hit.step, pass, writtenMeter, stepScale) * stepScale;
       return { ...hit, step, lengthSteps: Math.min(hit.lengthSteps * stepScale, loopSteps - step) };
     }),
-  )
-    .flat()
-    .filter(({ step }) => step < loopSteps);
+  );
+  return inTimeOrder(laid.flat().filter(({ step }) => step < loopSteps));
 }
 
 /** Lets each hit ring until the next, for at most so many written steps. */
