@@ -1,5 +1,6 @@
 import { Stack, type NativeStackNavigationOptions } from 'expo-router';
-import type { ReactNode } from 'react';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect, type ReactNode } from 'react';
 
 import { AppFrame } from '@/src/components/root/AppFrame';
 import { ScreenError } from '@/src/components/root/ScreenError';
@@ -30,6 +31,10 @@ function optionsFor(routeName: string): NativeStackNavigationOptions {
 }
 
 export default function RootLayout(): ReactNode {
+  useEffect(() => {
+    hideSplashScreen();
+  }, []);
+
   return (
     <AppFrame>
       <Stack

@@ -1,4 +1,5 @@
 import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import { Suspense, use, type ComponentType, type ReactNode } from 'react';
 
 import type { Services } from '@/src/core/services';
@@ -7,6 +8,8 @@ import { CoreContext } from '@/src/hooks/useCore';
 
 /** The app's root component, running on whichever services the entry point hands in. */
 export function createApp(services: Services): ComponentType {
+  // The splash screen stays until the root layout has a screen to show.
+  void preventAutoHideAsync();
   const routes = require.context('../app', true, /\.tsx$/);
   const core = startCore(services);
 
@@ -18,7 +21,6 @@ export function createApp(services: Services): ComponentType {
     );
   }
 
-  // The splash screen stays until something is drawn, so it covers the wait for stored settings.
   return function App(): ReactNode {
     return (
       <Suspense>

@@ -4,16 +4,20 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { themedStyles } from '@/src/theme/themedStyles';
 
+import { LayerNotices } from './root/NoticeHost';
+
 interface BackdropProps {
   onClose(): void;
+  /** Room that notices leave at the top. */
+  headroom?: number;
   children: ReactNode;
 }
 
 /**
  * Dims the screen behind a dialog or sheet, and gives it the room that the keyboard leaves. Either
- * may lie outside the app's root view, so gestures get a root of their own.
+ * may lie outside the app's root view, so it has its own gesture root and draws the notices.
  */
-export function Backdrop({ onClose, children }: BackdropProps): ReactNode {
+export function Backdrop({ onClose, headroom, children }: BackdropProps): ReactNode {
   const styles = useStyles();
   return (
     <GestureHandlerRootView style={styles.root}>
@@ -28,6 +32,7 @@ export function Backdrop({ onClose, children }: BackdropProps): ReactNode {
       <KeyboardAvoidingView behavior="padding" onAccessibilityEscape={onClose} style={styles.room}>
         {children}
       </KeyboardAvoidingView>
+      <LayerNotices headroom={headroom} />
     </GestureHandlerRootView>
   );
 }

@@ -9,10 +9,13 @@ import { GUTTER } from '@/src/theme/sizes';
 import { themedStyles } from '@/src/theme/themedStyles';
 
 import { Backdrop } from './Backdrop';
-import { ConfirmDialog } from './ConfirmDialog';
+import { DiscardDialog } from './DiscardDialog';
 import { HeaderButton } from './HeaderButton';
 import { SheetFrame } from './SheetFrame';
 import { Text } from './Text';
+
+/** A phone's sheet has Close where notices appear, so they go under its header. */
+const PHONE_HEADER_HEIGHT = 76;
 
 interface SheetProps {
   title: string;
@@ -74,11 +77,14 @@ export function Sheet({
   );
 
   return (
-    <Backdrop onClose={requestClose}>
+    <Backdrop onClose={requestClose} headroom={isWide ? 0 : PHONE_HEADER_HEIGHT}>
       <SheetFrame label={title} header={header} onClose={requestClose}>
         <ScrollView
           ref={contentRef}
           onScroll={onScroll}
+          // On a small phone the fold can fall between two fields, and hide that there are more.
+          persistentScrollbar
+          onContentSizeChange={() => contentRef.current?.flashScrollIndicators()}
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
@@ -87,16 +93,7 @@ export function Sheet({
         </ScrollView>
         {footer && <View style={[styles.footer, !isWide && styles.ruledOff]}>{footer}</View>}
       </SheetFrame>
-      {isAsking && (
-        <ConfirmDialog
-          title="Discard what you typed?"
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          destructive
-          onConfirm={close}
-          onClose={() => setIsAsking(false)}
-        />
-      )}
+      {isAsking && <DiscardDialog onDiscard={close} onClose={() => setIsAsking(false)} />}
     </Backdrop>
   );
 }

@@ -1,9 +1,14 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
+import { hide } from 'expo-splash-screen';
+import { AccessibilityInfo, Modal, Platform } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
 
 import { PALETTES } from '@/src/theme/palettes';
 import { openTestSession } from '@/test/openTestSession';
-import { passMs, press, renderApp } from '@/test/renderApp';
+import { passMs, press, renderApp, typeInto } from '@/test/renderApp';
 import { startTestCore } from '@/test/startTestCore';
+
+jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
 
 async function showNotice(notice) {
   const app = await startTestCore();
@@ -15,6 +20,12 @@ async function showNotice(notice) {
 const isNoticeShowing = () => screen.queryByText('Something happened.') !== null;
 
 afterEach(() => jest.restoreAllMocks());
+
+test('the splash screen goes once there is a screen to show', async () => {
+  hide.mockClear();
+  await renderApp(await startTestCore());
+  expect(hide).toHaveBeenCalledTimes(1);
+});
 
 test('the appearance setting overrides the system', async () => {
   await renderApp(await startTestCore({ preferences: { appearance: 'dark' } }));
@@ -41,6 +52,29 @@ test("a notice's button can still be pressed after nine seconds", async () => {
   await passMs(9000);
   await press('Undo');
   expect(run).toHaveBeenCalledTimes(1);
+});
+
+test('a notice is drawn in front of an open dialog', async () => {
+  await showNotice({ tone: 'problem' });
+  await press('Create project');
+  await typeInto('Name', 'Night Drive');
+  await press('Close');
+  const dialogLayer = screen.UNSAFE_getByType(Platform.OS === 'ios' ? FullWindowOverlay : Modal);
+  expect(within(dialogLayer).getByText('Something happened.')).toBeOnTheScreen();
+});
+
+test('a notice is not spoken again when a sheet opens', async () => {
+  await showNotice({ tone: 'problem' });
+  AccessibilityInfo.announceForAccessibility.mockClear();
+  await press('Create project');
+  expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
+});
+
+test('a notice outlasts a sheet that it was drawn on', async () => {
+  await showNotice({ tone: 'problem' });
+  await press('Create project');
+  await press('Close');
+  expect(isNoticeShowing()).toBe(true);
 });
 
 test('a link that leads nowhere offers the way back', async () => {

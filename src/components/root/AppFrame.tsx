@@ -9,7 +9,7 @@ import { useCore } from '@/src/hooks/useCore';
 import { PALETTES, type Scheme } from '@/src/theme/palettes';
 import { PaletteContext } from '@/src/theme/usePalette';
 
-import { NoticeBanners } from './NoticeBanners';
+import { NoticeHost } from './NoticeHost';
 
 /** The navigators paint this background behind every screen. */
 const NAVIGATION_THEMES = {
@@ -30,8 +30,9 @@ export function AppFrame({ children }: { children: ReactNode }): ReactNode {
   return (
     <GestureHandlerRootView>
       <PaletteContext value={PALETTES[scheme]}>
-        <ThemeProvider value={NAVIGATION_THEMES[scheme]}>{children}</ThemeProvider>
-        <NoticeBanners />
+        <ThemeProvider value={NAVIGATION_THEMES[scheme]}>
+          <NoticeHost>{children}</NoticeHost>
+        </ThemeProvider>
       </PaletteContext>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
     </GestureHandlerRootView>

@@ -1,11 +1,10 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { Icon } from '@/src/components/Icon';
 import { Text } from '@/src/components/Text';
 import { Touchable } from '@/src/components/Touchable';
-import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import { useCore } from '@/src/hooks/useCore';
 import { useEntrance } from '@/src/hooks/useEntrance';
 import type { Notice } from '@/src/notices/notices';
@@ -13,10 +12,6 @@ import { RADIUS, SHADOW, TOUCH_TARGET } from '@/src/theme/sizes';
 import { themedStyles } from '@/src/theme/themedStyles';
 import { usePalette } from '@/src/theme/usePalette';
 
-const READING_MS = 5000;
-const DECIDING_MS = 10_000;
-
-/** News goes by itself. A problem stays until it is dismissed, so that it cannot be missed. */
 export function NoticeBanner({ notice }: { notice: Notice }): ReactNode {
   const { message, action } = notice;
   const isProblem = notice.tone === 'problem';
@@ -24,16 +19,6 @@ export function NoticeBanner({ notice }: { notice: Notice }): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
   const fadingIn = useEntrance();
-  useAnnouncement(message);
-
-  useEffect(() => {
-    if (isProblem) return;
-    const timer = setTimeout(
-      () => notices.dismiss(notice),
-      notice.action ? DECIDING_MS : READING_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [isProblem, notice, notices]);
 
   return (
     <Animated.View accessibilityRole="alert" style={[styles.banner, fadingIn]}>

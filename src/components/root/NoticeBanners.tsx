@@ -1,7 +1,5 @@
-import { usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
-import { FullWindowOverlay } from 'react-native-screens';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useTopBarInset } from '@/src/components/TopBar';
@@ -9,26 +7,20 @@ import { useCore } from '@/src/hooks/useCore';
 
 import { NoticeBanner } from './NoticeBanner';
 
-export function NoticeBanners(): ReactNode {
-  const shown = useStore(useCore().notices.store);
-  const top = useTopBarInset();
-  const pathname = usePathname();
-  if (shown.length === 0) return null;
+export interface NoticeBannersProps {
+  /** Room to leave above them, for buttons that must stay within reach. */
+  headroom?: number;
+}
 
-  const banners = (
+export function NoticeBanners({ headroom = 0 }: NoticeBannersProps): ReactNode {
+  const shown = useStore(useCore().notices.store);
+  const top = useTopBarInset() + headroom;
+  return (
     <View style={[styles.banners, { top }]}>
       {shown.map((notice) => (
         <NoticeBanner key={notice.message} notice={notice} />
       ))}
     </View>
-  );
-  if (Platform.OS !== 'ios') return banners;
-
-  // iOS presents a sheet over the whole app, so the overlay is put on top anew for each route.
-  return (
-    <FullWindowOverlay key={pathname} unstable_accessibilityContainerViewIsModal={false}>
-      {banners}
-    </FullWindowOverlay>
   );
 }
 
