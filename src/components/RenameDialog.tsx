@@ -1,14 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { explain } from '@/src/notices/explain';
 import { nameInput } from '@/src/project/inputs';
+import { FADE } from '@/src/theme/motion';
 
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
 import { Dialog } from './Dialog';
+import { DiscardDialog } from './DiscardDialog';
 import { FormTextField } from './FormTextField';
 
 const renameForm = z.object({ name: nameInput });
@@ -22,10 +24,19 @@ interface RenameDialogProps {
 }
 
 export function RenameDialog({ title, name, onRename, onClose }: RenameDialogProps): ReactNode {
-  const { control, handleSubmit, setError, formState } = useForm({
+  const { control, handleSubmit, setError, setFocus, formState } = useForm({
     resolver: zodResolver(renameForm),
     defaultValues: { name },
   });
+  const { isDirty, isSubmitting } = formState;
+  const [isAsking, setIsAsking] = useState(false);
+
+  // Android opens no keyboard for a field that takes the focus before its dialog's window is up.
+  useEffect(() => {
+    if (isAsking) return;
+    const timer = setTimeout(() => setFocus('name'), FADE.duration);
+    return () => clearTimeout(timer);
+  }, [isAsking, setFocus]);
 
   const save = handleSubmit(async (typed) => {
     try {
@@ -36,14 +47,15 @@ export function RenameDialog({ title, name, onRename, onClose }: RenameDialogPro
     }
   });
 
+  if (isAsking) return <DiscardDialog onDiscard={onClose} onClose={() => setIsAsking(false)} />;
+
   return (
-    <Dialog title={title} onClose={onClose}>
+    <Dialog title={title} onClose={isDirty ? () => setIsAsking(true) : onClose}>
       <FormTextField
         control={control}
         name="name"
         label="Name"
         hideLabel
-        autoFocus
         selectTextOnFocus
         returnKeyType="done"
         submitBehavior="submit"
@@ -51,7 +63,7 @@ export function RenameDialog({ title, name, onRename, onClose }: RenameDialogPro
       />
       <ButtonRow>
         <Button label="Cancel" onPress={onClose} />
-        <Button label="Save" kind="primary" busy={formState.isSubmitting} onPress={save} />
+        <Button label="Save" kind="primary" busy={isSubmitting} onPress={save} />
       </ButtonRow>
     </Dialog>
   );

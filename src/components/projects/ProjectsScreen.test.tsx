@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 
 import { buildChoices } from '@/test/builders';
 import { openTestSession } from '@/test/openTestSession';
@@ -46,6 +47,29 @@ test('a rename that cannot be saved says why and keeps what was typed', async ()
   await press('Save');
   expect(screen.getByText(/^The name could not be saved\. .+/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Night Drive')).toBeOnTheScreen();
+});
+
+test('the name takes the focus once its dialog is up', async () => {
+  await showOneProject();
+  await choose('Rename');
+  TextInput.prototype.focus.mockClear();
+  await passMs(200);
+  expect(TextInput.prototype.focus).toHaveBeenCalledTimes(1);
+});
+
+test('a tap outside a rename asks before the typed name is lost', async () => {
+  await showOneProject();
+  await choose('Rename');
+  await typeInto('Name', 'Night Drive');
+  fireEvent.press(screen.getByTestId('backdrop'));
+  await press('Keep editing');
+  expect(screen.getByDisplayValue('Night Drive')).toBeOnTheScreen();
+});
+
+test('holding a project opens its menu', async () => {
+  await showOneProject();
+  fireEvent(screen.getByText('Test'), 'longPress');
+  expect(screen.getByLabelText('Rename')).toBeOnTheScreen();
 });
 
 test('a duplicate joins the list', async () => {
