@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -28,6 +29,17 @@ test.each([
 ])('after a pull of %d points, the sheet being open is %s', async (distance, expected) => {
   await pullDown(distance);
   expect(isOpen()).toBe(expected);
+});
+
+test('two presses on Close that arrive together leave the screen behind open', async () => {
+  act(() => router.replace('/credits'));
+  act(() => router.push('/new-project'));
+  const close = screen.getByLabelText('Close');
+  await act(async () => {
+    fireEvent.press(close);
+    fireEvent.press(close);
+  });
+  expect(screen).toHavePathname('/credits');
 });
 
 test('closing asks before typed text is lost, and can be taken back', async () => {
