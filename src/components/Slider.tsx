@@ -21,7 +21,11 @@ import { useSliderDrag } from './useSliderDrag';
 const THUMB_SIZE = 28;
 const SMALL_THUMB_SIZE = 20;
 
-const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }, { name: 'reset', label: 'Reset' }];
+const ACTIONS = [
+  { name: 'increment', label: 'Increase' },
+  { name: 'decrement', label: 'Decrease' },
+  { name: 'reset', label: 'Reset' },
+];
 
 interface SliderProps {
   /** Read by a screen reader. The caller draws any label and value that are to be seen. */

@@ -1,11 +1,5 @@
 import type { ReactNode } from 'react';
-import {
-  StyleSheet,
-  View,
-  type AccessibilityActionEvent,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
@@ -43,8 +37,8 @@ export function GridKey({
   const lightOpacity = useSharedValue(0);
   const lighting = useAnimatedStyle(() => ({ opacity: lightOpacity.get() }));
 
-  function onAction({ nativeEvent }: AccessibilityActionEvent): void {
-    actions.find(({ name }) => name === nativeEvent.actionName)?.run();
+  function perform(actionName: string): void {
+    actions.find(({ name }) => name === actionName)?.run();
   }
 
   return (
@@ -55,7 +49,9 @@ export function GridKey({
         accessibilityRole="button"
         aria-label={label}
         accessibilityActions={actions.map((action) => ({ name: action.name, label: action.label }))}
-        onAccessibilityAction={onAction}
+        onAccessibilityAction={({ nativeEvent }) => perform(nativeEvent.actionName)}
+        // VoiceOver's double-tap arrives here, and TalkBack's as the action.
+        onAccessibilityTap={() => perform('activate')}
         style={[styles.key, style]}
       >
         {children}

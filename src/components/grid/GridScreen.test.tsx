@@ -1,5 +1,6 @@
 import { act, fireEvent } from '@testing-library/react-native';
 import { screen } from 'expo-router/testing-library';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { changeProject } from '@/src/project/edits';
 import { openTestSession } from '@/test/openTestSession';
@@ -91,11 +92,27 @@ test('a double-tap opens the editor and leaves the sound as it was', async () =>
   expect(stateOf('pad-0-0')).toBe('Playing');
 });
 
+test('a double-tap counts when a busy JS thread hears of its second tap late', async () => {
+  await showPlayingGrid();
+  await tapKey('pad-0-0');
+  fireGestureHandler(getByGestureTestId('pad-0-0-tap'));
+  jest.setSystemTime(Date.now() + 1000);
+  await passMs(0);
+  expect(screen).toHavePathname('/clip');
+});
+
 test('a hold opens the Generate sheet and leaves the sound as it was', async () => {
   await showPlayingGrid();
   await holdKey('pad-0-1');
   expect(screen).toHavePathnameWithParams('/generate?row=0&col=1');
   expect(stateOf('pad-0-1')).toBe('Playing');
+});
+
+test("VoiceOver's double-tap is one tap on the pad", async () => {
+  await showPlayingGrid();
+  fireEvent(screen.getByTestId('pad-1-0'), 'accessibilityTap');
+  await passMs(0);
+  expect(stateOf('pad-1-0')).toBe('Queued to play');
 });
 
 test('a screen reader opens the editor without a double-tap', async () => {

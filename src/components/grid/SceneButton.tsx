@@ -14,7 +14,7 @@ import { usePalette } from '@/src/theme/usePalette';
 
 import { GridKey } from './GridKey';
 import type { GridLayout } from './gridLayout';
-import { sceneView } from './sceneView';
+import { sceneLabel, sceneView } from './sceneView';
 import { WaitingOutline } from './WaitingOutline';
 
 /** A phone's scene button has room for about seven letters. */
@@ -26,8 +26,6 @@ const SHORT_STYLE_LABELS: Record<StyleId, string> = {
   synthwave: 'Synth',
   reggaeton: 'Regg.',
 };
-
-const STATE_WORDS = { empty: ', empty', stopped: '', starting: ', queued', playing: ', playing' };
 
 interface SceneButtonProps {
   row: number;
@@ -50,7 +48,7 @@ export const SceneButton = memo(function SceneButton({ row, layout }: SceneButto
   return (
     <GridKey
       testID={`scene-${row}`}
-      label={`Launch ${name}, ${STYLE_LABELS[style]}${STATE_WORDS[state]}`}
+      label={sceneLabel({ name, style }, { state, hasMismatch })}
       actions={[
         { name: 'activate', label: 'Launch', run: launch },
         { name: 'longpress', label: 'Edit scene', run: edit },

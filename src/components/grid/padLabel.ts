@@ -19,6 +19,7 @@ const PLAYBACK_WORDS: Record<PlayState, string> = {
 };
 
 const BADGE_WORDS = { preview: 'preview', upgrade: 'preview, upgrade available' };
+export const MISMATCH_WORDS = 'key or tempo mismatch';
 
 function detailsOf({ clip, content, ...view }: PadView): (string | false | null | undefined)[] {
   if (content !== 'loaded') return [CONTENT_WORDS[content], content === 'failed' && clip?.error];
@@ -27,7 +28,7 @@ function detailsOf({ clip, content, ...view }: PadView): (string | false | null 
     clip?.name,
     clip && formatBars(playedBars(clip)),
     view.sourceBadge && BADGE_WORDS[view.sourceBadge],
-    view.hasMismatch && 'key or tempo mismatch',
+    view.hasMismatch && MISMATCH_WORDS,
     view.isRegenerating && 'regenerating',
   ];
 }

@@ -1,4 +1,4 @@
-import { sceneView } from './sceneView';
+import { sceneLabel, sceneView } from './sceneView';
 
 function rowOf(...playStates) {
   const clips = playStates.map((playback) => ({ content: 'loaded', playback, hasMismatch: false }));
@@ -19,4 +19,10 @@ test.each([
   [['playing', 'stopping'], 'playing'],
 ])('a scene whose clips are %j is %s', (playStates, state) => {
   expect(sceneView(rowOf(...playStates)).state).toBe(state);
+});
+
+test('a scene button tells a screen reader its state and its badge', () => {
+  expect(
+    sceneLabel({ name: 'Drop', style: 'techno' }, { state: 'playing', hasMismatch: true }),
+  ).toBe('Launch Drop, Techno, playing, key or tempo mismatch');
 });
