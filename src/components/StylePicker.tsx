@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { STYLE_IDS, STYLE_LABELS, type StyleId } from '@/src/composer/styleNames';
 
@@ -17,7 +18,11 @@ export function StylePicker({ label = 'Style', ...props }: StylePickerProps): Re
       label={label}
       options={STYLE_IDS}
       labelOf={(style) => STYLE_LABELS[style]}
+      pillStyle={styles.justified}
       {...props}
     />
   );
 }
+
+/** Narrow enough for three lines on a small phone. */
+const styles = StyleSheet.create({ justified: { flexGrow: 1, paddingHorizontal: 9 } });

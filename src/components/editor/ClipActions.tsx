@@ -6,13 +6,14 @@ import { regenerateClip } from '@/src/actions/regenerateClip';
 import { Button } from '@/src/components/Button';
 import { ButtonRow } from '@/src/components/ButtonRow';
 import { ConfirmDialog } from '@/src/components/ConfirmDialog';
+import { useArrangementQuestion } from '@/src/components/generate/useArrangementQuestion';
 import { useProject, useSession } from '@/src/hooks/useSession';
 import { isAwaitingTake } from '@/src/project/jobRecords';
 import type { Clip } from '@/src/project/records';
 import { countBlocksUsing } from '@/src/project/song/blocks';
 
 import { useCanUpgrade } from './useCanUpgrade';
-import { arrangementBlocks, lossWarning } from './wording';
+import { lossWarning } from './wording';
 
 interface ClipActionsProps {
   clip: Clip;
@@ -24,8 +25,17 @@ export function ClipActions({ clip, onDuplicate }: ClipActionsProps): ReactNode 
   const blockCount = useProject(({ blocks }) => countBlocksUsing(blocks, clip.id));
   const isRegenerating = useProject((document) => isAwaitingTake(document, clip.id));
   const regenerateVerb = useCanUpgrade(clip) ? 'Upgrade' : 'Regenerate';
-  const [question, setQuestion] = useState<'regenerate' | 'delete' | null>(null);
-  const regenerate = (): void => void regenerateClip(session, clip.id);
+  const [askAboutArrangement, arrangementQuestion] = useArrangementQuestion();
+  const [isAskingToDelete, setIsAskingToDelete] = useState(false);
+
+  function regenerate(): void {
+    askAboutArrangement({
+      clips: [clip],
+      subject: clip.name,
+      verb: 'Regenerate',
+      run: () => void regenerateClip(session, clip.id),
+    });
+  }
 
   return (
     <>
@@ -34,33 +44,25 @@ export function ClipActions({ clip, onDuplicate }: ClipActionsProps): ReactNode 
           label={regenerateVerb}
           busy={isRegenerating}
           style={styles.button}
-          onPress={blockCount > 0 ? () => setQuestion('regenerate') : regenerate}
+          onPress={regenerate}
         />
         <Button label="Duplicate" style={styles.button} onPress={onDuplicate} />
         <Button
           label="Delete"
           kind="danger"
           style={styles.button}
-          onPress={() => setQuestion('delete')}
+          onPress={() => setIsAskingToDelete(true)}
         />
       </ButtonRow>
-      {question === 'regenerate' && (
-        <ConfirmDialog
-          title={`${regenerateVerb} “${clip.name}”?`}
-          message={`Its ${arrangementBlocks(blockCount)} will play the new take too.`}
-          confirmLabel={regenerateVerb}
-          onConfirm={regenerate}
-          onClose={() => setQuestion(null)}
-        />
-      )}
-      {question === 'delete' && (
+      {arrangementQuestion}
+      {isAskingToDelete && (
         <ConfirmDialog
           title={`Delete “${clip.name}”?`}
           message={lossWarning(blockCount)}
           confirmLabel="Delete"
           destructive
           onConfirm={() => deleteClip(session, clip.id)}
-          onClose={() => setQuestion(null)}
+          onClose={() => setIsAskingToDelete(false)}
         />
       )}
     </>

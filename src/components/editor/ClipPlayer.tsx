@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { tapPad } from '@/src/actions/tapPad';
 import { Icon } from '@/src/components/Icon';
 import { Text } from '@/src/components/Text';
 import { Touchable } from '@/src/components/Touchable';
 import { useHaptics } from '@/src/hooks/useHaptics';
+import { usePlayback } from '@/src/hooks/usePlayback';
 import { useSession } from '@/src/hooks/useSession';
 import { playStateOf, type PlayState } from '@/src/playback/playbackState';
 import type { LoadedClip } from '@/src/project/queries';
@@ -26,7 +26,7 @@ export function ClipPlayer({ clip }: { clip: LoadedClip }): ReactNode {
   const session = useSession();
   const haptics = useHaptics();
   const { fill, onFill } = usePalette().columns[clip.col];
-  const playState = useStore(session.playback.store, (state) => playStateOf(state, clip.id));
+  const playState = usePlayback((state) => playStateOf(state, clip.id));
   const isLaunched = playState === 'starting' || playState === 'playing';
   const hasPrompt = clip.prompt !== '';
 

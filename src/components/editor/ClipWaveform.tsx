@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
-import { useStore } from 'zustand';
 
 import { Text } from '@/src/components/Text';
 import { Waveform } from '@/src/components/Waveform';
 import { useEveryFrame } from '@/src/hooks/useEveryFrame';
 import { useMeasuredSize } from '@/src/hooks/useMeasuredSize';
 import { usePeaks } from '@/src/hooks/usePeaks';
+import { usePlayback } from '@/src/hooks/usePlayback';
 import { useSession } from '@/src/hooks/useSession';
 import { playedBars, type LoadedClip } from '@/src/project/queries';
 import { RADIUS } from '@/src/theme/sizes';
@@ -15,12 +15,13 @@ import { themedStyles } from '@/src/theme/themedStyles';
 import { usePalette } from '@/src/theme/usePalette';
 
 const RULER_HEIGHT = 20;
+/** Under this window height the waveform gives up room, so that every control stays in view. */
+const SHORT_WINDOW = 740;
 
 function Playhead({ clipId, travelPoints }: { clipId: string; travelPoints: number }): ReactNode {
   const styles = useStyles();
   const { playback } = useSession();
-  const mayBeHeard = useStore(
-    playback.store,
+  const mayBeHeard = usePlayback(
     ({ isRunning, auditionClipIds }) => isRunning || auditionClipIds.includes(clipId),
   );
   const progress = useSharedValue<number | null>(null);
@@ -54,11 +55,17 @@ export function ClipWaveform({ clip }: { clip: LoadedClip }): ReactNode {
   const { fill } = usePalette().columns[clip.col];
   const peaks = usePeaks(clip.audioPath);
   const [{ width }, onLayout] = useMeasuredSize();
+  const isShort = useWindowDimensions().height < SHORT_WINDOW;
   return (
     <View aria-hidden style={styles.panel}>
       <View onLayout={onLayout}>
         <BarLines bars={playedBars(clip)} />
-        <Waveform peaks={peaks} color={fill} reversed={clip.reversed} style={styles.waveform} />
+        <Waveform
+          peaks={peaks}
+          color={fill}
+          reversed={clip.reversed}
+          style={[styles.waveform, isShort && styles.shortWaveform]}
+        />
         <Playhead clipId={clip.id} travelPoints={width} />
       </View>
     </View>
@@ -71,6 +78,7 @@ const useStyles = themedStyles((palette) => ({
   bar: { justifyContent: 'flex-end', borderLeftWidth: 1, borderLeftColor: palette.veil },
   barNumber: { marginLeft: 3, marginBottom: 4 },
   waveform: { height: 112, marginTop: 14, marginBottom: RULER_HEIGHT },
+  shortWaveform: { height: 64 },
   playhead: {
     position: 'absolute',
     top: 0,

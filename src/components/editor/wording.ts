@@ -50,14 +50,10 @@ export function padName({ row, col }: Pad): string {
   return `${CATEGORIES[col]} in row ${row + 1}`;
 }
 
-export function arrangementBlocks(count: number): string {
-  return `${formatCount(count, 'block')} in the arrangement`;
-}
-
 /** What is lost when a clip is deleted or replaced. */
 export function lossWarning(blockCount: number): string {
   const finality = 'This cannot be undone.';
   return blockCount === 0
     ? finality
-    : `Its ${arrangementBlocks(blockCount)} will be removed too. ${finality}`;
+    : `Its ${formatCount(blockCount, 'block')} in the arrangement will be removed too. ${finality}`;
 }
