@@ -1,4 +1,4 @@
-import { GlassView, isGlassEffectAPIAvailable } from 'expo-glass-effect';
+import { GlassView } from 'expo-glass-effect';
 import type { ReactNode } from 'react';
 
 import { TOUCH_TARGET } from '@/src/theme/sizes';
@@ -17,16 +17,22 @@ interface HeaderButtonProps {
   disabled?: boolean;
 }
 
-/** A round icon button: glass where the system has it, solid elsewhere. */
+/**
+ * A round icon button, under glass where the system has it. It keeps its own ground there too,
+ * since iOS can leave the glass out on a screen that fades in.
+ */
 export function HeaderButton({ icon, label, onPress, disabled }: HeaderButtonProps): ReactNode {
   const styles = useStyles();
   const { scheme } = usePalette();
   return (
-    <Touchable aria-label={label} disabled={disabled} hitSlop={4} onPress={() => onPress()}>
-      <GlassView
-        colorScheme={scheme}
-        style={[styles.circle, !isGlassEffectAPIAvailable() && styles.solid]}
-      >
+    <Touchable
+      aria-label={label}
+      disabled={disabled}
+      hitSlop={4}
+      onPress={() => onPress()}
+      style={styles.ground}
+    >
+      <GlassView colorScheme={scheme} style={styles.circle}>
         <Icon name={icon} />
       </GlassView>
     </Touchable>
@@ -41,5 +47,5 @@ const useStyles = themedStyles((palette) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  solid: { backgroundColor: palette.veil },
+  ground: { borderRadius: TOUCH_TARGET / 2, backgroundColor: palette.veil },
 }));

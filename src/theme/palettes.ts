@@ -84,7 +84,7 @@ const LIGHT: Palette = {
   pill: '#76768A29',
   floating: WHITE,
   emptyPad: '#F6F6F9',
-  padProgress: '#FFFFFF99',
+  padProgress: '#000000A6',
   separator: '#C6C6C8',
   track: '#D1D1D6',
   thumb: WHITE,
