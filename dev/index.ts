@@ -11,6 +11,7 @@ import { createBrowserFileStore } from './standIns/fileStore';
 import { createBrowserInference } from './standIns/inference';
 import { createBrowserMidiDriver } from './standIns/midiDriver';
 import { createBrowserShare } from './standIns/share';
+import './standIns/switch.css';
 import { yieldToScreen } from './standIns/yieldToScreen';
 
 const cache = createBrowserFileStore('padbloom-cache');
