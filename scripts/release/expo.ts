@@ -8,3 +8,14 @@ export function runExpo(...args: string[]): void {
     stdio: ['ignore', 'ignore', 'inherit'],
   });
 }
+
+export function askAutolinking<Answer>(question: string, platform: string): Answer {
+  const command = [
+    require.resolve('expo/bin/autolinking'),
+    question,
+    '--json',
+    '--platform',
+    platform,
+  ];
+  return JSON.parse(execFileSync(process.execPath, command, { encoding: 'utf8' }));
+}

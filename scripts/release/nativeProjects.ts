@@ -30,10 +30,9 @@ export function checkNativeProjects(folder: string): Claims {
     'Android backup is off': manifest.includes('android:allowBackup="false"'),
     'Android runs no foreground service': !manifest.includes('<service'),
     'Android has a monochrome icon': launcherIcon.includes('<monochrome'),
-    'Android downloads no audio binaries':
-      /disableAudioapiFFmpeg=true[^]*disableAudioapiStaticExternalLibs=true/.test(
-        read('android/gradle.properties'),
-      ),
+    'Android downloads no audio binaries': ['FFmpeg', 'StaticExternalLibs'].every((name) =>
+      read('android/gradle.properties').includes(`disableAudioapi${name}=true`),
+    ),
     'iOS downloads no audio binaries': ['FFMPEG', 'STATIC_EXTERNAL_LIBS'].every((name) =>
       read('ios/Podfile').includes(`DISABLE_AUDIOAPI_${name}'] = '1'`),
     ),

@@ -1,6 +1,6 @@
 import type { MidiBytes } from './midiDriver';
 
-export const NOTE_OFF = 0x80;
+const NOTE_OFF = 0x80;
 export const NOTE_ON = 0x90;
 export const CONTROL_CHANGE = 0xb0;
 const PROGRAM_CHANGE = 0xc0;

@@ -6,7 +6,7 @@ import { createTurnTaker } from '@/src/work/createTurnTaker';
 import type { BundleNetwork } from './bundleNetwork';
 import { absentBundle, modelBundleSchema, type ModelBundle } from './modelBundle';
 
-export const MODEL_FOLDER = 'model';
+const MODEL_FOLDER = 'model';
 const RECORD_PATH = `${MODEL_FOLDER}/bundle.json`;
 
 /** The bundle on disk. It takes its final name only once its checksum is known to be right. */

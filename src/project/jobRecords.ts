@@ -2,7 +2,7 @@ import type { ProjectEdit } from './edits';
 import { newId } from './identifiers';
 import type { GenerationJob, ProjectDocument } from './records';
 
-export function jobOf(document: ProjectDocument, clipId: string): GenerationJob | undefined {
+function jobOf(document: ProjectDocument, clipId: string): GenerationJob | undefined {
   return document.generationJobs.find((job) => job.clipId === clipId);
 }
 

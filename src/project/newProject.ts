@@ -21,7 +21,7 @@ export interface ProjectChoices {
   defaultStyle: StyleId;
 }
 
-export function defaultSceneName(row: number): string {
+function defaultSceneName(row: number): string {
   return `Scene ${row + 1}`;
 }
 

@@ -7,7 +7,7 @@ import type { ReadonlyStore } from '@/src/work/stores';
 
 import type { FileStore } from './fileStore';
 
-export const TAKES_FOLDER = 'takes';
+const TAKES_FOLDER = 'takes';
 
 /** What is stored beside a take's audio. */
 export interface TakeDetails {

@@ -6,7 +6,7 @@ import { LAUNCHPAD_MINI_MK3, LAUNCHPAD_MK2, LAUNCHPAD_PRO_MK3, LAUNCHPAD_X } fro
 import type { Profile } from './profile';
 import { PUSH_2 } from './push2';
 
-export const PROFILES = [
+const PROFILES = [
   LAUNCHPAD_MINI_MK3,
   LAUNCHPAD_X,
   LAUNCHPAD_PRO_MK3,
