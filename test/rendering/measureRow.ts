@@ -1,6 +1,5 @@
 import type { ClipContext } from '@/src/composer/clipContext';
 import { duckEnvelope } from '@/src/audio/duckEnvelope';
-import { composeByRules } from '@/src/composer/composeByRules';
 import { decibelsToGain } from '@/src/dsp/decibels';
 import { createSilence, type StereoAudio } from '@/src/dsp/stereoAudio';
 import type { Category } from '@/src/music/categories';
@@ -8,13 +7,13 @@ import { barsToFrames } from '@/src/music/time';
 import { renderScore } from '@/src/synth/renderScore';
 import type { Score, VoiceName } from '@/src/synth/score';
 import { runToEnd } from '@/src/work/work';
-import { composeRow } from '@/test/composing/composeRow';
+import { composeRow, type Compose } from '@/test/composing/composeRow';
 import { scoreOf } from '@/test/composing/scoreOf';
 import { dcOffset, loudestRmsDb, peakDb } from '@/test/measure/level';
 import { seamJumpRatio, seamKinkRatio } from '@/test/measure/seam';
 import { bandShare } from '@/test/measure/spectrum';
 
-interface MeasuredClip {
+export interface MeasuredClip {
   category: Category;
   voice: VoiceName;
   spareFrames: number;
@@ -25,7 +24,7 @@ interface MeasuredClip {
   shareUnder120Hz: number;
 }
 
-interface MeasuredRow {
+export interface MeasuredRow {
   clips: MeasuredClip[];
   /** With the sidechain off, and as a new project has it. */
   peaksDb: [plain: number, ducked: number];
@@ -78,9 +77,13 @@ function mixPeakDb(
   return peakDb(mix);
 }
 
-/** Composes a row by the rules, renders it, and measures its clips and their sum. */
-export async function measureRow(fields: Partial<ClipContext>, seed: number): Promise<MeasuredRow> {
-  const row = await composeRow(composeByRules, fields, seed);
+/** Composes a row, renders it, and measures its clips and their sum. */
+export async function measureRow(
+  compose: Compose,
+  fields: Partial<ClipContext>,
+  seed: number,
+): Promise<MeasuredRow> {
+  const row = await composeRow(compose, fields, seed);
   const scores = Object.values(row).map((clip, column) => scoreOf(clip, seed + column));
   const loops = scores.map((score) => runToEnd(renderScore(score)));
 
