@@ -48,6 +48,10 @@ test('another style brings its own kit and keeps the row’s chords', () => {
   });
 });
 
+test('another style still swings as the row’s does', () => {
+  expect(contextBeside([], { style: 'lo-fi' }).rowStyle).toBe('house');
+});
+
 test.each([
   ['pitch-shifted', { pitchSemitones: 3 }, 1, [{ step: 4, pitch: 48 }]],
   ['reversed', { reversed: true }, 1, [{ step: 10 }]],

@@ -47,9 +47,12 @@ export const BASS_FIGURES = {
       '.oXx.oXx.oXx.oXx .oXx.oXx.oXx .oXxXx.oXxXx .oXx.oXx.oXxXx',
       '.oXx.oXx.oXx.oX8 .oXx.oXx.oX8 .oXxXx.oXxX8 .oXx.oXx.oXxX8',
       '.X8x.X8x.X8x.X8x .X8x.X8x.X8x .X8x8x.X8x8x .X8x.X8x.X8x8x',
+      '.oX*.o*x.oX*.*Xx .oX*.o*x.*Xx .oX*Xx.o*xX* .oX*.o*x.oX*X*',
+      '.xX8.oX*.x*x.oX* .xX8.oX*.x*x .xX8X*.x*xX* .xX8.oX*.x*xX*',
+      '.Xo*.Xox.*oX.8o* .Xo*.Xox.8o* .Xo*Xo.Xo8o* .Xo*.Xox.*oX8*',
     ],
     kicks: 'dodge',
-    leaps: [ROOT],
+    leaps: [ROOT, OCTAVE],
   },
   rumble: {
     lines: [
@@ -84,6 +87,7 @@ export const BASS_FIGURES = {
       'X-.x-..?..*-.x-> X-.x-..?.*-> X-.x-.?.*-.> X-.x-..?*-.x->',
       'X-.*...+..x-.*.> X-.*...+.x.> X-.*.+..x-.> X-.*...+x-.*.>',
       'X--x...*-.x?.*-. X--x...*-?x. X--x.?*-.x-. X--x...*-.x?*-',
+      'X-.?..x-.+.*-.+> X-.?..x-.+*> X-.?.+x-.*+> X-.?..x-.+*-+>',
     ],
     leaps: [OCTAVE, SEVENTH, FIFTH, SEVENTH_BELOW],
   },
@@ -91,6 +95,7 @@ export const BASS_FIGURES = {
     lines: [
       'X............+>. X........+>. X.......+.>. X..........+>.',
       'X.....?.......*> X....?....*> X..?......*> X.....?.....*>',
+      'X..+.......*.+.> X..+....*+.> X..+....*+.> X..+......*+.>',
     ],
     kicks: 'lock',
     leaps: [FIFTH, SEVENTH_BELOW, OCTAVE, THIRD],
@@ -101,6 +106,7 @@ export const BASS_FIGURES = {
       'X...........+.+. X.......+.+. X.......+..+ X.......+...+.',
       'X...........+..+ X........+.+ X......+.+.. X..........+.+',
       'X...+.......+.+. X...+..+..+. X.+.....+..+ X...+....+..+.',
+      'X..+....+....+.+ X..+....+.++ X.+...+.+..+ X..+....+...++',
     ],
     kicks: 'lock',
     leaps: [OCTAVE, OCTAVE, FIFTH, THIRD],

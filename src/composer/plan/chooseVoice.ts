@@ -5,6 +5,7 @@ import type { Style } from '@/src/composer/styles/style';
 import type { Category } from '@/src/music/categories';
 import { createRandom } from '@/src/music/random';
 import { DRUM_KITS, type DrumKit, type VoiceName } from '@/src/synth/score';
+import { VOICES } from '@/src/synth/voices/voices';
 
 /** A voice appears once for each time the style lists it, which makes it that much likelier. */
 function voicesOf(
@@ -28,6 +29,11 @@ export function chooseKit(rowKit: DrumKit, style: Style, controls: Controls): Dr
   return kits.find((kit) => !controls.avoidedVoices.includes(kit)) ?? rowKit;
 }
 
+/** A bell or a piano cannot slide, so "gliding" passes them over. */
+function suitsPrompt(voice: VoiceName, { avoidedVoices, dials }: Controls): boolean {
+  return !avoidedVoices.includes(voice) && (dials.glide <= 0 || VOICES[voice].glide !== undefined);
+}
+
 /** The prompt's voice, or else one that the style uses for the figure that the prompt wants. */
 export function chooseVoice(context: ClipContext, controls: Controls, seed: number): VoiceName {
   const { category, style, kit } = context;
@@ -44,7 +50,7 @@ export function chooseVoice(context: ClipContext, controls: Controls, seed: numb
     Object.values(STYLES).flatMap((other) => voicesOf(other, category, isAllowed)),
   ];
   const voices = bestFirst
-    .map((choices) => choices.filter((voice) => !controls.avoidedVoices.includes(voice)))
+    .map((choices) => choices.filter((voice) => suitsPrompt(voice, controls)))
     .find((choices) => choices.length > 0);
   return createRandom(seed, `${category} voice`).pick(voices ?? own);
 }

@@ -66,3 +66,16 @@ test.each([
 ])('in %s at %d BPM a written sixteenth lasts %d', (style, bpm, steps) => {
   expect(plan({ style, bpm }).stepScale).toBe(steps);
 });
+
+test('"gliding" picks a voice that can slide', () => {
+  expect(plan({ style: 'ambient', category: 'Lead', prompt: 'gliding' }).sound.voice).toBe('flute');
+});
+
+test('"octave up" moves the register by a whole octave', () => {
+  const lowest = (prompt) => plan({ category: 'Bass', prompt }).register.low;
+  expect(lowest('octave up') - lowest('')).toBe(12);
+});
+
+test('FX keeps its whole pattern where its style plays in half time', () => {
+  expect(plan({ style: 'funk', category: 'FX', bpm: 200 }).stepScale).toBe(1);
+});

@@ -4,7 +4,7 @@ import { harmonizeBars } from '@/src/composer/harmony/barHarmony';
 import { registerOf } from '@/src/composer/harmony/registers';
 import type { Controls } from '@/src/composer/prompt/controls';
 import { layOutGrid } from '@/src/composer/rhythm/grid';
-import { NORMAL_TIME, stepScaleAt } from '@/src/composer/rhythm/pace';
+import { HALF_TIME, NORMAL_TIME, stepScaleAt } from '@/src/composer/rhythm/pace';
 import { PIECE_PITCHES } from '@/src/composer/rhythm/pieces';
 import { STYLES } from '@/src/composer/styles/styles';
 
@@ -17,13 +17,17 @@ import { shapeSound } from './shapeSound';
 /** Four on the floor, eighths and sixteenths are counted in the project's bar, at any tempo. */
 const COUNTED_FIGURES: readonly FigureName[] = ['fourOnTheFloor', 'driving', 'running'];
 
-function stepScaleAskedBy({ stepScale, figure }: Controls): number | undefined {
-  return stepScale ?? (figure && COUNTED_FIGURES.includes(figure) ? NORMAL_TIME : undefined);
+function chooseStepScale({ category, style, bpm }: ClipContext, controls: Controls): number {
+  if (controls.stepScale) return controls.stepScale;
+  if (controls.figure && COUNTED_FIGURES.includes(controls.figure)) return NORMAL_TIME;
+  const stepScale = stepScaleAt(bpm, STYLES[style].usualBpm);
+  // In half time an effect's two bars would end before the flurry that leads back to the top.
+  return category === 'FX' && stepScale === HALF_TIME ? NORMAL_TIME : stepScale;
 }
 
 /** Settles all but the notes. The prompt acts only through its controls, never through the seed. */
 export function planClip(asked: ClipContext, seed: number): ClipPlan {
-  const { category, meter, bars, bpm, rowStyle = asked.style } = asked;
+  const { category, meter, bars, rowStyle = asked.style } = asked;
   const controls = readControls(asked);
   const styleId = controls.style ?? asked.style;
   const style = STYLES[styleId];
@@ -33,11 +37,7 @@ export function planClip(asked: ClipContext, seed: number): ClipPlan {
     rowStyle,
     kit: chooseKit(asked.kit, style, controls),
   };
-  const grid = layOutGrid(
-    meter,
-    bars,
-    stepScaleAskedBy(controls) ?? stepScaleAt(bpm, style.usualBpm),
-  );
+  const grid = layOutGrid(meter, bars, chooseStepScale(context, controls));
   const register = registerOf(category, controls.dials.register);
   return {
     ...grid,

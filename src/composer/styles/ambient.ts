@@ -69,6 +69,8 @@ export const AMBIENT: Style = {
     ensembles: [
       ['triangle', 'woodblock'],
       ['triangle', 'clave'],
+      ['triangle', 'bongos'],
+      ['woodblock', 'congas'],
     ],
     density: -0.6,
     sound: { brightness: 0.38, delay: 0.35, reverb: 0.5, reverbSeconds: 6 },

@@ -20,6 +20,7 @@ const KEY_DOWN = rise(0.003);
 export const organ: Voice = {
   releaseSeconds: 0.035,
   width: 0.4,
+  glide: { seconds: 0.06, isLegato: true },
   *render({ frames, hz, hzAt, topHz, velocity }, studio) {
     const samples = new Float32Array(frames);
     const table = yield* studio.wavetable(DRAWBARS, topHz);
