@@ -56,7 +56,8 @@ export function describeRowSound(compose: Compose, { rowCount = ROWS.length } = 
     });
 
     test('leaves the range under 120 Hz to Drums and Bass', () => {
-      const mayBeLow = ({ category }) => category === 'Drums' || category === 'Bass';
+      const mayBeLow = ({ category }: MeasuredClip): boolean =>
+        category === 'Drums' || category === 'Bass';
       expect(clipsThatFail((clip) => mayBeLow(clip) || clip.shareUnder120Hz < 0.02)).toEqual([]);
     });
   });
