@@ -1,7 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { countGraphemes } from 'unicode-segmenter/grapheme';
 
-import { countCharacters } from '@/src/project/inputs';
 import { RADIUS, TOUCH_TARGET } from '@/src/theme/sizes';
 import { themedStyles } from '@/src/theme/themedStyles';
 import { TYPE } from '@/src/theme/typography';
@@ -23,7 +23,7 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
 
 function CharacterCount({ text, limit }: { text: string; limit: number }): ReactNode {
   const styles = useStyles();
-  const count = countCharacters(text.trim());
+  const count = countGraphemes(text.trim());
   return (
     <Text variant="value" tone={count > limit ? 'danger' : 'secondary'} style={styles.count}>
       {`${count} / ${limit}`}

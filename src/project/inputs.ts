@@ -1,3 +1,4 @@
+import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { z } from 'zod';
 
 import { MAX_BPM, MIN_BPM } from '@/src/music/time';
@@ -8,19 +9,11 @@ import { MAX_NAME_CHARACTERS, MAX_PROMPT_CHARACTERS } from './limits';
 const MAX_SEED_DIGITS = 15;
 const BPM_DECIMALS = 2;
 
-/** What adds to the character before it: accents, skin tones, flag tags, and joined emoji. */
-const CONTINUATION = /\u200D[^\p{L}\s]|[\p{M}\u200D\u{1F3FB}-\u{1F3FF}\u{E0020}-\u{E007F}]/gu;
-const FLAG = /[\u{1F1E6}-\u{1F1FF}]{2}/gu;
 /** The longest emoji takes 15 UTF-16 units. Text past this many a character needs no counting. */
 const MAX_UNITS_PER_CHARACTER = 16;
 
-/** Counts what a reader sees as characters. Hermes has no `Intl.Segmenter` to do it. */
-export function countCharacters(text: string): number {
-  return Array.from(text.replace(CONTINUATION, '').replace(FLAG, 'F')).length;
-}
-
 function fitsIn(limit: number): (text: string) => boolean {
-  return (text) => text.length <= limit * MAX_UNITS_PER_CHARACTER && countCharacters(text) <= limit;
+  return (text) => text.length <= limit * MAX_UNITS_PER_CHARACTER && countGraphemes(text) <= limit;
 }
 
 /** Full-width digits, as Chinese and Japanese keyboards type them, become plain ones. */
