@@ -5,6 +5,7 @@ import { useHaptics } from '@/src/hooks/useHaptics';
 import { RADIUS, TOUCH_TARGET } from '@/src/theme/sizes';
 import { usePalette } from '@/src/theme/usePalette';
 
+import { LiveTouchable } from './LiveTouchable';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -22,6 +23,8 @@ interface PillProps {
   disabled?: boolean;
   /** For a surface that cannot grow with the system's text size. */
   fitted?: boolean;
+  /** For one that is pressed while another finger plays. */
+  live?: boolean;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -34,14 +37,16 @@ export function Pill({
   selectedColors,
   disabled,
   fitted,
+  live = false,
   accessibilityLabel = label,
   style,
 }: PillProps): ReactNode {
   const palette = usePalette();
   const haptics = useHaptics();
   const { fill, onFill } = selectedColors ?? { fill: palette.accentFill, onFill: palette.onAccent };
+  const Surface = live ? LiveTouchable : Touchable;
   return (
-    <Touchable
+    <Surface
       accessibilityRole={role}
       aria-label={accessibilityLabel}
       aria-checked={role === 'button' ? undefined : selected}
@@ -56,7 +61,7 @@ export function Pill({
       <Text variant="label" color={selected ? onFill : palette.text} fitted={fitted}>
         {label}
       </Text>
-    </Touchable>
+    </Surface>
   );
 }
 

@@ -21,13 +21,17 @@ export function Touchable({ style, disabled, ...props }: TouchableProps): ReactN
       accessibilityRole="button"
       delayLongPress={HOLD_MS}
       disabled={disabled}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [
+        style,
+        pressed && touchStyles.pressed,
+        disabled && touchStyles.disabled,
+      ]}
       {...props}
     />
   );
 }
 
-const styles = StyleSheet.create({
+export const touchStyles = StyleSheet.create({
   pressed: { opacity: OPACITY.pressed },
   disabled: { opacity: OPACITY.disabled },
 });

@@ -4,12 +4,8 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Services } from '@/src/core/services';
 import { FADE } from '@/src/theme/motion';
-import { HOLD_MS } from '@/src/theme/touch';
+import { HOLD_MS, LONGEST_REST_MS, ROLL_DISTANCE } from '@/src/theme/touch';
 
-/** A finger that strikes a small pad often rolls off its edge, and still means that pad. */
-const ROLL_DISTANCE = 32;
-/** On a key with no hold, a finger may rest until the bar comes round. */
-const LONGEST_REST_MS = 60_000;
 const LIT_OPACITY = 0.22;
 
 /** Times are read on the UI thread, so a busy JS thread cannot stretch or squeeze a double-tap. */

@@ -62,6 +62,7 @@ export function ColumnStrip({ col, width }: { col: number; width: number }): Rea
           selectedColors={{ fill: palette.text, onFill: palette.page }}
           onPress={() => change({ muted: !muted })}
           fitted
+          live
           style={styles.half}
         />
         <Pill
@@ -72,6 +73,7 @@ export function ColumnStrip({ col, width }: { col: number; width: number }): Rea
           selectedColors={{ fill: palette.highlight, onFill: palette.onHighlight }}
           onPress={() => change({ soloed: !soloed })}
           fitted
+          live
           style={styles.half}
         />
       </View>
@@ -83,6 +85,7 @@ export function ColumnStrip({ col, width }: { col: number; width: number }): Rea
         disabled={isTrigger}
         onPress={() => change({ sidechainOn: !sidechainOn })}
         fitted
+        live
         style={styles.sidechain}
       />
       <StripSlider

@@ -27,7 +27,7 @@ export function KeyAndTempoButton({ isStacked }: { isStacked: boolean }): ReactN
     >
       {isStacked ? (
         <View style={[styles.chip, styles.stacked]}>
-          <Text variant="label" fitted>
+          <Text variant="label" fitted adjustsFontSizeToFit>
             {tempo}
           </Text>
           <Text variant="label" tone="secondary" fitted>
@@ -38,7 +38,7 @@ export function KeyAndTempoButton({ isStacked }: { isStacked: boolean }): ReactN
         <>
           {[tempo, key].map((setting) => (
             <View key={setting} style={styles.chip}>
-              <Text variant="label" fitted>
+              <Text variant="label" fitted adjustsFontSizeToFit>
                 {setting}
               </Text>
             </View>

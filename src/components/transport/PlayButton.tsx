@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/src/components/Icon';
-import { Touchable } from '@/src/components/Touchable';
+import { LiveTouchable } from '@/src/components/LiveTouchable';
 import { useHaptics } from '@/src/hooks/useHaptics';
 import { usePlayback } from '@/src/hooks/usePlayback';
 import { useSession } from '@/src/hooks/useSession';
@@ -23,9 +23,9 @@ export function PlayButton({ playsSong }: { playsSong: boolean }): ReactNode {
   }
 
   return (
-    <Touchable aria-label={isRunning ? 'Stop' : 'Play'} onPress={toggle} style={styles.button}>
+    <LiveTouchable aria-label={isRunning ? 'Stop' : 'Play'} onPress={toggle} style={styles.button}>
       <Icon name={isRunning ? 'stop' : 'play'} size={34} color={text} />
-    </Touchable>
+    </LiveTouchable>
   );
 }
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
-import { Touchable } from '@/src/components/Touchable';
+import { LiveTouchable } from '@/src/components/LiveTouchable';
 import { useBlink } from '@/src/hooks/useBlink';
 import { useHaptics } from '@/src/hooks/useHaptics';
 import { usePlayback } from '@/src/hooks/usePlayback';
@@ -22,7 +22,7 @@ export function RecordButton(): ReactNode {
   const isOff = recording === 'off';
 
   return (
-    <Touchable
+    <LiveTouchable
       aria-label={LABELS[recording]}
       accessibilityHint="What you play on the grid is added to the end of the song"
       onPress={() => {
@@ -34,7 +34,7 @@ export function RecordButton(): ReactNode {
       <Animated.View style={[styles.disc, blinking]}>
         <View style={[styles.dot, !isOff && styles.square]} />
       </Animated.View>
-    </Touchable>
+    </LiveTouchable>
   );
 }
 
