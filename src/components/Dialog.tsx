@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
@@ -11,6 +11,9 @@ import { themedStyles } from '@/src/theme/themedStyles';
 import { Backdrop } from './Backdrop';
 import { Text } from './Text';
 
+/** Android reports the keyboard of the app's window, which a dialog's window cannot count on. */
+const SHARE_ABOVE_KEYBOARD = 0.5;
+
 interface LayerProps {
   onClose(): void;
   children: ReactNode;
@@ -19,8 +22,11 @@ interface LayerProps {
 interface DialogProps extends LayerProps {
   title: string;
   message?: string;
-  /** A `menu` is narrower, and its rows run to the edges under a quiet title. */
-  kind?: 'question' | 'menu';
+  /**
+   * A `menu` is narrower, and its rows run to the edges under a quiet title. A `form` stands above
+   * where the keyboard will be.
+   */
+  kind?: 'question' | 'menu' | 'form';
 }
 
 /**
@@ -48,11 +54,13 @@ export function Dialog({
   const { top, bottom } = useSafeAreaInsets();
   const fadingIn = useEntrance();
   const isMenu = kind === 'menu';
+  const { height } = useWindowDimensions();
+  const maxHeight = kind === 'form' ? height * SHARE_ABOVE_KEYBOARD : undefined;
   return (
     <TopLayer onClose={onClose}>
       <Animated.View style={[styles.layer, fadingIn]}>
         <Backdrop onClose={onClose}>
-          <View style={[styles.centre, { marginTop: top, marginBottom: bottom }]}>
+          <View style={[styles.centre, { marginTop: top, marginBottom: bottom, maxHeight }]}>
             <View role="dialog" aria-label={title} style={[styles.card, isMenu && styles.menuCard]}>
               <ScrollView
                 alwaysBounceVertical={false}

@@ -50,7 +50,7 @@ export function RenameDialog({ title, name, onRename, onClose }: RenameDialogPro
   if (isAsking) return <DiscardDialog onDiscard={onClose} onClose={() => setIsAsking(false)} />;
 
   return (
-    <Dialog title={title} onClose={isDirty ? () => setIsAsking(true) : onClose}>
+    <Dialog kind="form" title={title} onClose={isDirty ? () => setIsAsking(true) : onClose}>
       <FormTextField
         control={control}
         name="name"
