@@ -107,7 +107,7 @@ const useStyles = themedStyles((palette) => ({
     paddingVertical: 8,
   },
   titles: { flex: 1, gap: 2 },
-  content: { gap: 16, padding: GUTTER, paddingTop: 6 },
+  content: { flexGrow: 1, gap: 16, padding: GUTTER, paddingTop: 6 },
   footer: { gap: 10, padding: GUTTER, paddingTop: 6 },
   ruledOff: {
     paddingTop: 10,

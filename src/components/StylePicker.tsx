@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { STYLE_IDS, STYLE_LABELS, type StyleId } from '@/src/composer/styleNames';
+import { useIsWide } from '@/src/hooks/useIsWide';
 
 import { PillGroup } from './PillGroup';
 
@@ -13,16 +14,20 @@ interface StylePickerProps {
 }
 
 export function StylePicker({ label = 'Style', ...props }: StylePickerProps): ReactNode {
+  const isWide = useIsWide();
   return (
     <PillGroup
       label={label}
       options={STYLE_IDS}
       labelOf={(style) => STYLE_LABELS[style]}
-      pillStyle={styles.justified}
+      pillStyle={isWide ? styles.sixToALine : styles.justified}
       {...props}
     />
   );
 }
 
-/** Narrow enough for three lines on a small phone. */
-const styles = StyleSheet.create({ justified: { flexGrow: 1, paddingHorizontal: 9 } });
+const styles = StyleSheet.create({
+  sixToALine: { flexGrow: 1, minWidth: '15.5%', paddingHorizontal: 4 },
+  // Narrow enough for three lines on a small phone.
+  justified: { flexGrow: 1, paddingHorizontal: 9 },
+});

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { PadView } from '@/src/actions/padView';
+import { Icon } from '@/src/components/Icon';
 import { Text } from '@/src/components/Text';
 import { Waveform } from '@/src/components/Waveform';
 import { usePeaks } from '@/src/hooks/usePeaks';
@@ -10,7 +11,7 @@ import { playedBars, type LoadedClip } from '@/src/project/queries';
 import { withOpacity } from '@/src/theme/colors';
 import { usePalette } from '@/src/theme/usePalette';
 
-import { ClipMarks } from './ClipMarks';
+import { ClipMarks, MARK_SIZES } from './ClipMarks';
 import type { GridLayout } from './gridLayout';
 import { LoopProgress } from './LoopProgress';
 import { WaitingOutline } from './WaitingOutline';
@@ -74,6 +75,11 @@ export function ClipFace({
           />
         </View>
         {padSize === 'medium' && marks}
+        {padSize === 'small' && (
+          <View style={styles.foot}>
+            {view.hasMismatch && <Icon name="warning" size={MARK_SIZES.small} color={ink} />}
+          </View>
+        )}
       </View>
       {(isLit || view.isAuditioning) && (
         <LoopProgress clipId={clip.id} color={isLit ? palette.padProgress : fill} />
@@ -86,7 +92,8 @@ export function ClipFace({
 const styles = StyleSheet.create({
   large: { gap: 8, padding: 8, paddingTop: 7, paddingBottom: 10 },
   medium: { gap: 3, padding: 6 },
-  small: { gap: 1, paddingHorizontal: 4, paddingTop: 2, paddingBottom: '28%' },
+  small: { gap: 1, paddingHorizontal: 4, paddingTop: 2, paddingBottom: 4 },
+  foot: { minHeight: 5, alignItems: 'flex-end' },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   name: { flex: 1, lineHeight: NAME_LINE_HEIGHT },
   middle: { flex: 1, justifyContent: 'center' },

@@ -9,7 +9,7 @@ import { Text } from '@/src/components/Text';
 
 import type { PadSize } from './gridLayout';
 
-const MARK_SIZES: Record<PadSize, number> = { large: 11, medium: 11, small: 9 };
+export const MARK_SIZES: Record<PadSize, number> = { large: 11, medium: 11, small: 9 };
 
 interface ClipMarksProps {
   view: PadView;
@@ -29,7 +29,7 @@ export function ClipMarks({ view, bars, padSize, ink, quietInk }: ClipMarksProps
         <Spinner size={size} color={ink} />
       ) : (
         <View style={styles.badges}>
-          {hasMismatch && <Icon name="warning" size={size} color={ink} />}
+          {hasMismatch && padSize !== 'small' && <Icon name="warning" size={size} color={ink} />}
           {sourceBadge && (
             <Icon name="sparkles" size={size} color={sourceBadge === 'upgrade' ? ink : quietInk} />
           )}
@@ -37,7 +37,7 @@ export function ClipMarks({ view, bars, padSize, ink, quietInk }: ClipMarksProps
       )}
       {playback === 'stopped' ? (
         <Text variant={padSize === 'small' ? 'tiny' : 'small'} color={quietInk} fitted>
-          {padSize === 'medium' ? formatBars(bars) : formatBarCount(bars)}
+          {padSize === 'medium' && !hasMismatch ? formatBars(bars) : formatBarCount(bars)}
         </Text>
       ) : (
         <Icon name={playback === 'stopping' ? 'stop' : 'play'} size={size} color={ink} />

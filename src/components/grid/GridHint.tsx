@@ -30,12 +30,7 @@ export function GridHint(): ReactNode {
     <View style={[StyleSheet.absoluteFill, styles.centre]}>
       <View style={styles.capsule}>
         <Icon name="tap" size={20} />
-        <Text
-          variant={isWide ? 'button' : 'label'}
-          fitted
-          adjustsFontSizeToFit
-          style={styles.words}
-        >
+        <Text variant={isWide ? 'button' : 'label'} fitted numberOfLines={3} style={styles.words}>
           {hint}
         </Text>
       </View>
@@ -47,12 +42,14 @@ const useStyles = themedStyles((palette) => ({
   centre: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
   words: { flexShrink: 1 },
   capsule: {
-    maxWidth: '100%',
+    // Clear of the scene buttons.
+    maxWidth: '74%',
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
     paddingHorizontal: 14,
+    paddingVertical: 8,
     borderRadius: TOUCH_TARGET / 2,
     backgroundColor: palette.floating,
     boxShadow: SHADOW.floating,

@@ -12,6 +12,7 @@ import { CATEGORIES } from '@/src/music/categories';
 import { loadedClipsInRow } from '@/src/project/queries';
 import { usePalette } from '@/src/theme/usePalette';
 
+import { MARK_SIZES } from './ClipMarks';
 import { GridKey } from './GridKey';
 import type { GridLayout } from './gridLayout';
 import { sceneLabel, sceneView } from './sceneView';
@@ -79,15 +80,20 @@ export const SceneButton = memo(function SceneButton({ row, layout }: SceneButto
             <Text variant="strongLabel" fitted>
               {name}
             </Text>
-            <Text variant={padSize === 'large' ? 'value' : 'small'} tone="secondary" fitted>
+            <Text
+              variant={padSize === 'large' ? 'value' : 'small'}
+              tone="secondary"
+              fitted
+              adjustsFontSizeToFit
+            >
               {STYLE_LABELS[style]}
             </Text>
           </View>
         )}
       </View>
       {hasMismatch && (
-        <View style={styles.badge}>
-          <Icon name="warning" size={10} color={palette.secondaryText} />
+        <View style={[styles.badge, padSize === 'small' && styles.cornered]}>
+          <Icon name="warning" size={MARK_SIZES[padSize]} color={palette.secondaryText} />
         </View>
       )}
       {state === 'starting' && <WaitingOutline cornerRadius={cornerRadius} />}
@@ -102,4 +108,5 @@ const styles = StyleSheet.create({
   small: { gap: 3 },
   words: { flex: 1, gap: 2 },
   badge: { position: 'absolute', top: 5, right: 5 },
+  cornered: { top: 2, right: 2 },
 });

@@ -51,7 +51,7 @@ export function StatusFace({ content, col, padSize }: StatusFaceProps): ReactNod
         <Spinner size={MARK_SIZE} color={color} />
       )}
       {padSize !== 'small' && (
-        <Text variant="tag" color={color} fitted>
+        <Text variant="tag" color={color} fitted adjustsFontSizeToFit>
           {words}
         </Text>
       )}
