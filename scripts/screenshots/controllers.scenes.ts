@@ -1,21 +1,10 @@
 import { button } from '@/e2e/helpers/app';
+import { scriptMidi } from '@/e2e/helpers/midi';
 
 import type { WalkThrough } from './scene';
 
-/** Runs in the page, as Web MIDI with sockets that a scene can plug devices into. */
-const SCRIPTED_MIDI = `{
-  const access = { inputs: new Map(), outputs: new Map() };
-  navigator.requestMIDIAccess = async () => access;
-  window.plugIn = (name) => {
-    access.inputs.set(name, { name, state: 'connected' });
-    access.outputs.set(name, { name, state: 'connected', send() {} });
-    access.onstatechange();
-  };
-  window.sendMidi = (name, data) => access.inputs.get(name).onmidimessage({ data });
-}`;
-
 export const walkThrough: WalkThrough = async (page, capture) => {
-  await page.addInitScript(SCRIPTED_MIDI);
+  await scriptMidi(page);
   await page.goto('/controllers');
   await page.getByText('No controllers connected').waitFor();
   await capture('controllers-empty');

@@ -2,9 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { button, pad, skipSetup } from '@/e2e/helpers/app';
 
-import type { WalkThrough } from './scene';
-
-const LONGEST_NAME = 'A slow Sunday morning sketch with the window open, take five';
+import { LONGEST_NAME, type WalkThrough } from './scene';
 
 async function submitAs(page: Page, name: string): Promise<void> {
   await page.getByRole('textbox', { name: 'Name' }).fill(name);

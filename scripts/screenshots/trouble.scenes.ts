@@ -1,0 +1,56 @@
+import type { Page } from '@playwright/test';
+
+import { button, createProject, fillPads, hold, pad, skipSetup } from '@/e2e/helpers/app';
+import { scriptMidi } from '@/e2e/helpers/midi';
+import { damageFiles, fillTheDisk } from '@/e2e/helpers/storage';
+
+import { LONGEST_NAME, type Capture, type WalkThrough } from './scene';
+
+async function changeKey(page: Page): Promise<void> {
+  await button(page, /^Key and tempo/).click();
+  await page.getByRole('radio', { name: 'D', exact: true }).click();
+  await button(page, 'Apply').click();
+  await button(page, 'Done').click();
+}
+
+async function crowdTheEditor(page: Page, capture: Capture): Promise<void> {
+  await hold(pad(page, 0, 1));
+  await button(page, 'Edit clip').click();
+  await button(page, 'Rename').click();
+  await page.getByRole('textbox', { name: 'Name' }).fill(LONGEST_NAME);
+  await button(page, 'Save').click();
+  await capture('clip-editor-longest-name');
+
+  await fillTheDisk(page);
+  await page.getByRole('radio', { name: /^1\.5×/ }).click();
+  await button(page, 'Dismiss').waitFor();
+  await capture('notice-over-sheet');
+  await button(page, 'Close').click();
+}
+
+/** The most that a screen can be asked to hold, and what it shows when storage lets it down. */
+export const walkThrough: WalkThrough = async (page, capture) => {
+  await scriptMidi(page);
+  await skipSetup(page);
+  await createProject(page, { name: LONGEST_NAME, bpm: 173.25, choices: ['Drum & bass', '7/8'] });
+  await fillPads(page, 0, [1]);
+  await capture('grid-first-clip');
+
+  await fillPads(page, 0, [0, 2]);
+  await changeKey(page);
+  await crowdTheEditor(page, capture);
+
+  await page.evaluate("plugIn('APC40 mkII')");
+  await pad(page, 3, 7).click();
+  await button(page, /^Perc row 4, Failed/).waitFor();
+  await capture('grid-disk-full');
+  while (await button(page, 'Dismiss').isVisible()) await button(page, 'Dismiss').click();
+  await capture('grid-badges-and-apc40');
+
+  await page.goto('/');
+  await button(page, /^Actions for/).waitFor();
+  await damageFiles(page, 'manifest.json');
+  await page.reload();
+  await button(page, 'Actions for Unreadable project').waitFor();
+  await capture('projects-unreadable');
+};
