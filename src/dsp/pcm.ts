@@ -80,47 +80,60 @@ function* encodePcm24({ left, right }: StereoAudio): Work<Uint8Array> {
   return bytes;
 }
 
-/** Triangular noise of one 16-bit step each way, which turns rounding error into a steady hiss. */
-function* drawDither(): Work<Float32Array> {
-  const { next } = createRandom(0, 'dither');
-  const dither = new Float32Array(DITHER_SAMPLES);
+/**
+ * Triangular noise of one 16-bit step each way, which turns rounding error into a steady hiss. It
+ * includes the rounding offset, and starts again after its end so that no block has to wrap round.
+ */
+function* drawDither(seed: number): Work<Float64Array> {
+  const { next } = createRandom(seed, 'dither');
+  const blockSamples = PCM_BLOCK_FRAMES * CHANNELS;
+  const dither = new Float64Array(DITHER_SAMPLES + blockSamples);
   yield* inFrameBlocks(DITHER_SAMPLES, PCM_BLOCK_FRAMES / CHANNELS, (start, end) => {
     for (let index = start; index < end; index += 1) {
-      dither[index] = (next() - next()) / FULL_SCALE_16;
+      dither[index] = next() - next() + ROUNDING_OFFSET;
     }
   });
-  return dither;
+  return dither.copyWithin(DITHER_SAMPLES, 0, blockSamples);
 }
 
-function withDither(channel: Float32Array, dither: Float32Array, position: number): Float32Array {
+function writeDithered16(
+  channel: Float32Array,
+  dither: Float64Array,
+  samples: Int16Array,
+  firstIndex: number,
+): void {
   const frames = channel.length;
-  const dithered = new Float32Array(frames);
-  for (let frame = 0; frame < frames; frame += 1) {
-    dithered[frame] = channel[frame] + dither[(position + frame * CHANNELS) % DITHER_SAMPLES];
+  // A step short of full scale, so that the dither cannot carry a sample past it.
+  const top = 1 - 1 / FULL_SCALE_16;
+  const bottom = -top;
+  for (let frame = 0, index = firstIndex; frame < frames; frame += 1, index += CHANNELS) {
+    const sample = channel[frame];
+    samples[index] =
+      (sample > top ? top : sample < bottom ? bottom : sample) * FULL_SCALE_16 + dither[index];
   }
-  return dithered;
 }
 
-function createDitheredEncoder(): PcmEncoder {
-  let drawnDither: Float32Array | undefined;
+function createDitheredEncoder(seed: number): PcmEncoder {
+  let drawnDither: Float64Array | undefined;
   let position = 0;
 
   return function* encode({ left, right }) {
-    const dither = (drawnDither ??= yield* drawDither());
+    const dither = (drawnDither ??= yield* drawDither(seed));
     const samples = new Int16Array(left.length * CHANNELS);
     yield* inFrameBlocks(left.length, PCM_BLOCK_FRAMES, (start, end) => {
-      const block = {
-        left: withDither(left.subarray(start, end), dither, position),
-        right: withDither(right.subarray(start, end), dither, position + 1),
-      };
-      writePcm16(block, samples.subarray(start * CHANNELS), 0, end - start);
-      position = (position + (end - start) * CHANNELS) % DITHER_SAMPLES;
+      const block = samples.subarray(start * CHANNELS, end * CHANNELS);
+      writeDithered16(left.subarray(start, end), dither.subarray(position), block, 0);
+      writeDithered16(right.subarray(start, end), dither.subarray(position), block, 1);
+      position = (position + block.length) % DITHER_SAMPLES;
     });
     return new Uint8Array(samples.buffer);
   };
 }
 
-/** An encoder for one exported file. 16 bits are dithered; 24 need none. */
-export function createPcmEncoder(bitDepth: BitDepth): PcmEncoder {
-  return bitDepth === 16 ? createDitheredEncoder() : encodePcm24;
+/**
+ * An encoder for one exported file. 16 bits are dithered; 24 need none. Files that will be played
+ * together need different seeds: eight copies of one hiss are 9 dB louder than eight different ones.
+ */
+export function createPcmEncoder(bitDepth: BitDepth, ditherSeed = 0): PcmEncoder {
+  return bitDepth === 16 ? createDitheredEncoder(ditherSeed) : encodePcm24;
 }

@@ -191,6 +191,15 @@ describe('stems', () => {
     expect(onKickDb).toBeCloseTo(-6, 1);
   });
 
+  it('each have their own dither, so that its hiss does not pile up', async () => {
+    const rig = await soloSong(constant(0));
+    const melody = await rig.addClip({ row: 0, col: MELODY }, constant(0));
+    rig.setBlocks(buildBlock(rig.lead, 0, 1), buildBlock(melody, 0, 1));
+    const [first, second] = await rig.exportFiles({ mode: 'stems', bitDepth: 16 });
+    const sum = first.left.map((sample, frame) => sample + second.left[frame]);
+    expect(rmsDb(sum) - rmsDb(first.left)).toBeCloseTo(3, 0);
+  });
+
   describe('when one would clip', () => {
     let rig;
     let stems;

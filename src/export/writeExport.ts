@@ -83,7 +83,11 @@ async function writeFiles(
 
   for (const { name, stemOf } of plan.files) {
     const recipe: WavRecipe = stemOf
-      ? { mix: stemMix(document, stemOf, decibelsToGain(-loweredDb)), finishSamples: watchPeak }
+      ? {
+          mix: stemMix(document, stemOf, decibelsToGain(-loweredDb)),
+          ditherSeed: stemOf.colIndex,
+          finishSamples: watchPeak,
+        }
       : { mix: mixOf(document), finishSamples: softClipInPlace };
     await writeWav(rendering, recipe, async (bytes) => {
       await cache.append(`${folder}/${name}`, bytes);

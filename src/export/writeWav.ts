@@ -27,6 +27,7 @@ export interface Rendering {
 
 export interface WavRecipe {
   mix: Mix;
+  ditherSeed?: number;
   /** Sees each stretch of each channel last of all, at the file's sample rate, and may change it. */
   finishSamples(samples: Float32Array): void;
 }
@@ -48,14 +49,14 @@ async function loadVoices(voices: SongVoice[], loadLoop: LoadLoop): Promise<Load
 /** Renders one file a piece at a time, handing its bytes to `append` in order. */
 export async function writeWav(
   rendering: Rendering,
-  { mix, finishSamples }: WavRecipe,
+  { mix, ditherSeed, finishSamples }: WavRecipe,
   append: (bytes: Uint8Array) => Promise<void>,
 ): Promise<void> {
   const { plan, takes, timing, run } = rendering;
   const voices = rendering.voices.filter((voice) => isNeeded(voice, mix));
   const loadLoop = createLoopLoader(takes, timing, mix, run);
   const { sampleRateHz, bitDepth } = plan.choices;
-  const encode = createPcmEncoder(bitDepth);
+  const encode = createPcmEncoder(bitDepth, ditherSeed);
   const resampler =
     sampleRateHz === SAMPLE_RATE_HZ ? null : createStreamResampler(SAMPLE_RATE_HZ, sampleRateHz);
 
