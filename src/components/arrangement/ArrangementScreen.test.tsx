@@ -84,6 +84,13 @@ describe('the tray', () => {
     expect(shownBlocks()).toEqual(['Bass 5–8', 'Drums 1–2']);
   });
 
+  it('appends a scene on VoiceOver’s double tap', async () => {
+    await showSong();
+    fireEvent(screen.getByLabelText('Add Scene 1'), 'accessibilityTap');
+    await passMs(0);
+    expect(shownBlocks()).toEqual(['Drums 1–4', 'Bass 1–4']);
+  });
+
   it('says so when the song is full', async () => {
     const { messages } = await showSong((bass) => [buildBlock(bass, 1996, 4)]);
     await tapTrayCard('Add Scene 1');
@@ -176,6 +183,21 @@ it('plays the song from where the playhead was dragged to', async () => {
   await press('Play song from playhead');
   await passMs(540);
   expect(session.playback.songPosition()).toBeCloseTo(5.5, 1);
+});
+
+it('puts the playhead at the start of the bar that is tapped on the ruler', async () => {
+  const { session } = await showOneBlock();
+  await tapTimeline('ruler', 4.8);
+  expect(session.playback.songPosition()).toBe(4);
+});
+
+it('offers to finish a recording while the song is still empty', async () => {
+  const { session, drums } = await showSong();
+  act(() => session.playback.setRecording(true));
+  act(() => void session.playback.toggleClip(drums.id));
+  await passMs(500);
+  await press('Finish recording');
+  expect(shownBlocks()).toEqual(['Drums 1']);
 });
 
 it('scrolls to an undone edit that is out of sight', async () => {

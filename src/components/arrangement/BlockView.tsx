@@ -69,6 +69,7 @@ export const BlockView = memo(function BlockView(props: BlockViewProps): ReactNo
       aria-selected={isSelected}
       accessibilityActions={ACTIONS}
       onAccessibilityAction={act}
+      onAccessibilityTap={() => arranging.select(block.id)}
       style={[styles.block, place, { width, height, backgroundColor: hasDetail ? tint : band }]}
     >
       {hasDetail && (

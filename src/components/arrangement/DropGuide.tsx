@@ -13,6 +13,7 @@ import { LOOP_STRIP_HEIGHT, RULER_HEIGHT } from './timelineSize';
 import type { Viewport } from './useViewport';
 
 const MAX_FLAG_WIDTH = 96;
+const FLAG_HEIGHT = 22;
 
 /** Shows on the ruler which bars a drag will land on, since the finger covers the block. */
 export function DropGuide({ range, viewport }: { range: BarRange; viewport: Viewport }): ReactNode {
@@ -49,8 +50,8 @@ const useStyles = themedStyles((palette) => ({
   onRuler: { height: RULER_HEIGHT, backgroundColor: withOpacity(palette.accent, 0.14) },
   flag: {
     position: 'absolute',
-    top: LOOP_STRIP_HEIGHT + 4,
-    height: 20,
+    top: LOOP_STRIP_HEIGHT + (RULER_HEIGHT - FLAG_HEIGHT) / 2,
+    height: FLAG_HEIGHT,
     justifyContent: 'center',
     paddingHorizontal: 7,
     borderTopRightRadius: 6,

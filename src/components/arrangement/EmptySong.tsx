@@ -3,33 +3,54 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/src/components/EmptyState';
-import { useProject } from '@/src/hooks/useSession';
+import type { IconName } from '@/src/components/icons';
+import { usePlayback } from '@/src/hooks/usePlayback';
+import { useProject, useSession } from '@/src/hooks/useSession';
 import { loadedClips } from '@/src/project/queries';
 import { RADIUS } from '@/src/theme/sizes';
 import { themedStyles } from '@/src/theme/themedStyles';
 
 import { HEADER_HEIGHT, type TimelineSize } from './timelineSize';
 
-export function EmptySong({ size }: { size: TimelineSize }): ReactNode {
-  const styles = useStyles();
+function Invitation({ icon }: { icon?: IconName }): ReactNode {
   const router = useRouter();
   const projectId = useProject((document) => document.project.id);
   const hasClips = useProject((document) => loadedClips(document).length > 0);
   const openGrid = { label: 'Open the grid', run: () => router.navigate(`/project/${projectId}`) };
+  return (
+    <EmptyState
+      icon={icon}
+      title="Drag scenes here to build a song"
+      message={
+        hasClips
+          ? 'Or tap one to add it at the end. Record writes what you play on the grid.'
+          : 'Make a few clips first. Each row of the grid is a scene.'
+      }
+      action={hasClips ? undefined : openGrid}
+    />
+  );
+}
 
+function RecordingUnderWay({ icon }: { icon?: IconName }): ReactNode {
+  const { playback } = useSession();
+  return (
+    <EmptyState
+      icon={icon}
+      title="Recording the grid"
+      message="What you play appears here when you finish."
+      action={{ label: 'Finish recording', run: () => playback.setRecording(false) }}
+    />
+  );
+}
+
+export function EmptySong({ size }: { size: TimelineSize }): ReactNode {
+  const styles = useStyles();
+  const isRecording = usePlayback((state) => state.recording === 'on');
+  const icon = size.hiddenHeight > 0 ? undefined : 'arrange';
   return (
     <View style={[styles.overLanes, { left: size.labelsWidth }]}>
       <View style={styles.card}>
-        <EmptyState
-          icon={size.hiddenHeight > 0 ? undefined : 'arrange'}
-          title="Drag scenes here to build a song"
-          message={
-            hasClips
-              ? 'Or tap one to add it at the end. Record writes what you play on the grid.'
-              : 'Make a few clips first. Each row of the grid is a scene.'
-          }
-          action={hasClips ? undefined : openGrid}
-        />
+        {isRecording ? <RecordingUnderWay icon={icon} /> : <Invitation icon={icon} />}
       </View>
     </View>
   );

@@ -11,7 +11,7 @@ import { usePalette } from '@/src/theme/usePalette';
 
 import { describeBars } from './describeBars';
 import { NUDGE_ACTIONS, nudged } from './nudges';
-import { LOOP_STRIP_HEIGHT } from './timelineSize';
+import { LOOP_STRIP_HEIGHT, LOOP_STRIP_INSET } from './timelineSize';
 import type { Arranging } from './useArranging';
 import type { Viewport } from './useViewport';
 
@@ -61,13 +61,13 @@ export const LoopRegion = memo(function LoopRegion({
 const useStyles = themedStyles((palette) => ({
   region: {
     position: 'absolute',
-    top: 0,
+    top: LOOP_STRIP_INSET,
     bottom: 0,
     overflow: 'hidden',
     pointerEvents: 'box-none',
   },
   strip: {
-    height: LOOP_STRIP_HEIGHT,
+    height: LOOP_STRIP_HEIGHT - LOOP_STRIP_INSET,
     flexDirection: 'row',
     alignItems: 'center',
     borderTopLeftRadius: 6,

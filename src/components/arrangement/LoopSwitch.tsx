@@ -6,6 +6,7 @@ import { useProject, useSession } from '@/src/hooks/useSession';
 import { overlaps, rangeOf, type BarRange } from '@/src/project/song/blocks';
 import { usePalette } from '@/src/theme/usePalette';
 
+import { LOOP_STRIP_INSET } from './timelineSize';
 import type { Viewport } from './useViewport';
 
 const DEFAULT_LOOP_BARS = 4;
@@ -55,5 +56,5 @@ export const LoopSwitch = memo(function LoopSwitch({
 });
 
 const styles = StyleSheet.create({
-  corner: { position: 'absolute', top: 6, paddingHorizontal: 0 },
+  corner: { position: 'absolute', top: LOOP_STRIP_INSET, paddingHorizontal: 0 },
 });

@@ -5,12 +5,13 @@ import { Text } from '@/src/components/Text';
 import { withOpacity } from '@/src/theme/colors';
 import { themedStyles } from '@/src/theme/themedStyles';
 
-import { HEADER_HEIGHT, LOOP_STRIP_HEIGHT } from './timelineSize';
+import { HEADER_HEIGHT } from './timelineSize';
 import type { DrawnBars } from './useDrawnBars';
 
 const MIN_NUMBER_SPACING = 56;
 const MIN_LINE_SPACING = 14;
-const TICK_HEIGHT = 5;
+const TICK_HEIGHT = 10;
+const NUMBERED_TICK_HEIGHT = 32;
 const PHRASE_BARS = 4;
 
 function barsPerStep(minSpacing: number, barWidth: number): number {
@@ -51,7 +52,7 @@ const useStyles = themedStyles((palette) => ({
   ruler: { position: 'absolute', inset: 0 },
   numbered: {
     position: 'absolute',
-    top: LOOP_STRIP_HEIGHT + 7,
+    top: HEADER_HEIGHT - NUMBERED_TICK_HEIGHT,
     bottom: 0,
     width: MIN_NUMBER_SPACING,
     paddingLeft: 5,

@@ -16,7 +16,7 @@ import { Playhead } from './Playhead';
 import { previewBlocks } from './previewBlocks';
 import { Ruler } from './Ruler';
 import { SelectionFrame } from './SelectionFrame';
-import { LOOP_STRIP_HEIGHT } from './timelineSize';
+import { LOOP_STRIP_HEIGHT, LOOP_STRIP_INSET } from './timelineSize';
 import type { Arranging } from './useArranging';
 import type { Drag, Drop } from './useDrag';
 import { useDrawnBars } from './useDrawnBars';
@@ -118,7 +118,8 @@ export function Timeline({
 const useStyles = themedStyles((palette) => ({
   surface: { flex: 1, overflow: 'hidden' },
   loopStrip: {
-    height: LOOP_STRIP_HEIGHT,
+    height: LOOP_STRIP_HEIGHT - LOOP_STRIP_INSET,
+    marginTop: LOOP_STRIP_INSET,
     alignItems: 'center',
     justifyContent: 'center',
     borderTopLeftRadius: 6,

@@ -85,8 +85,9 @@ export function TrayCard({ item, ...links }: TrayLinks & { item: TrayItem }): Re
         accessible
         accessibilityRole="button"
         aria-label={item.label}
-        accessibilityActions={[{ name: 'activate' }]}
+        accessibilityActions={[{ name: 'activate', label: 'Add to the song' }]}
         onAccessibilityAction={append}
+        onAccessibilityTap={append}
         style={dimmed}
       >
         <TrayCardFace item={item} />

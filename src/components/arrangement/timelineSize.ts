@@ -1,8 +1,11 @@
 import { clamp } from '@/src/music/numbers';
 import { GRID_COLUMNS } from '@/src/project/limits';
+import { TOUCH_TARGET } from '@/src/theme/sizes';
 
-export const LOOP_STRIP_HEIGHT = 24;
-export const RULER_HEIGHT = 28;
+export const LOOP_STRIP_HEIGHT = TOUCH_TARGET;
+/** The top of the strip takes touches but is left blank, so that it does not look heavy. */
+export const LOOP_STRIP_INSET = 14;
+export const RULER_HEIGHT = TOUCH_TARGET;
 export const HEADER_HEIGHT = LOOP_STRIP_HEIGHT + RULER_HEIGHT;
 export const BLOCK_INSET = 3;
 export const HANDLE_WIDTH = 11;

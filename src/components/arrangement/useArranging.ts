@@ -93,7 +93,7 @@ function createArranging(
     } else if (row === 'loopStrip' && isInLoop) {
       song.toggleLoop();
     } else {
-      playback.seek(Math.min(bar, MAX_SONG_BARS - 1));
+      playback.seek(Math.min(tappedBar.startBar, MAX_SONG_BARS - 1));
     }
   }
 
