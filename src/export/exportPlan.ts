@@ -13,6 +13,9 @@ const MAX_WAV_BYTES = 2 ** 32 - 1;
 const SPARE_BYTES = 5_000_000;
 const BYTES_PER_MEGABYTE = 1_000_000;
 
+export const SAMPLE_RATES_HZ = [44_100, 48_000];
+export const BIT_DEPTHS = [16, 24] as const;
+
 /** What the Export sheet asks for. */
 export interface ExportChoices extends WavFormat {
   mode: ExportJob['mode'];
@@ -25,6 +28,14 @@ export const DEFAULT_EXPORT_CHOICES: ExportChoices = {
   sampleRateHz: SAMPLE_RATE_HZ,
   bitDepth: 24,
 };
+
+/** The mode and format of the project's last export. A loop region has to be asked for each time. */
+export function openingChoices({ exportJob }: ProjectDocument): ExportChoices {
+  const sampleRateHz = SAMPLE_RATES_HZ.find((rate) => rate === exportJob?.sampleRate);
+  const bitDepth = BIT_DEPTHS.find((depth) => depth === exportJob?.bitDepth);
+  if (!exportJob || !sampleRateHz || !bitDepth) return DEFAULT_EXPORT_CHOICES;
+  return { mode: exportJob.mode, range: 'song', sampleRateHz, bitDepth };
+}
 
 export interface PlannedFile {
   name: string;

@@ -45,8 +45,15 @@ function Finished({ shareProblem }: { shareProblem?: string }): ReactNode {
 }
 
 function Ready({ state, plan }: { state: ExportState; plan: ExportPlan }): ReactNode {
-  const { exporter } = useSession();
+  const { exporter, playback } = useSession();
   const obstacle = findObstacle(plan, useRoomBytes());
+
+  function start(): void {
+    // Stop is behind the sheet, which cannot be closed without losing the export.
+    playback.stop();
+    void exporter.start(plan.choices);
+  }
+
   return (
     <>
       {state.status === 'cancelled' && <Note message="Export cancelled. No files were kept." />}
@@ -55,7 +62,7 @@ function Ready({ state, plan }: { state: ExportState; plan: ExportPlan }): React
         kind="primary"
         label={plan.choices.mode === 'mix' ? 'Export mixdown' : 'Export stems'}
         disabled={obstacle !== undefined}
-        onPress={() => exporter.start(plan.choices)}
+        onPress={start}
       />
     </>
   );

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PillGroup } from '@/src/components/PillGroup';
-import type { ExportChoices } from '@/src/export/exportPlan';
+import { BIT_DEPTHS, SAMPLE_RATES_HZ, type ExportChoices } from '@/src/export/exportPlan';
 import { useProject } from '@/src/hooks/useSession';
 
 import { formatBitDepth, formatSampleRate } from './describePlan';
@@ -15,8 +15,6 @@ const MODES = {
   },
 };
 const RANGE_LABELS = { song: 'Whole arrangement', loop: 'Loop region' };
-const SAMPLE_RATES_HZ = [44_100, 48_000];
-const BIT_DEPTHS = [16, 24] as const;
 
 interface ExportOptionsProps {
   choices: ExportChoices;

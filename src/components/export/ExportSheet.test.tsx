@@ -12,7 +12,7 @@ async function openSheet(prepare = () => {}) {
     pace.isSlow && new Promise((resolve) => setTimeout(resolve, 100));
   const app = await openTestSession({ services: { yieldToScreen } });
   app.session.song.placeClips([await app.fill(0, 0), await app.fill(0, 7)], 0);
-  prepare(app);
+  await prepare(app);
   await renderApp(app, `/project/${app.projectId}`);
   act(() => router.push('/export'));
   await passMs(0);
@@ -32,6 +32,26 @@ describe('before exporting, the sheet', () => {
     await openSheet(({ session }) => session.song.undo());
     await press('Open the arrangement');
     expect(screen.getByText('Drag scenes here to build a song')).toBeOnTheScreen();
+  });
+
+  it('finishes a recording that is still running, so that the jam is exported', async () => {
+    const app = await openTestSession();
+    app.session.playback.setRecording(true);
+    app.session.playback.toggleClip((await app.fill(0, 0)).id);
+    await renderApp(app, `/project/${app.projectId}/arrange`);
+    await passMs(1000);
+    act(() => router.push('/export'));
+    await passMs(0);
+    expect(screen.getByText(/^1 WAV file · 2.0 s/)).toBeOnTheScreen();
+  });
+
+  it('opens with the mode and format of the last export', async () => {
+    await openSheet(({ session }) =>
+      session.exporter
+        .start({ mode: 'stems', range: 'song', sampleRateHz: 48_000, bitDepth: 16 })
+        .then(session.exporter.dismiss),
+    );
+    expect(screen.getByText('2 WAV files · 4.0 s · 1.5 MB')).toBeOnTheScreen();
   });
 
   it('says that a muted column is left out of the mixdown', async () => {
@@ -79,6 +99,12 @@ describe('a running export', () => {
     await passMs(1000);
     expect([fakes.cache.paths(), fakes.share.sheets]).toEqual([[], []]);
   });
+});
+
+it('stops the music when an export starts', async () => {
+  const { session } = await openSheet(({ session: { playback } }) => playback.playSong());
+  await press('Export mixdown');
+  expect(session.playback.store.getState().isRunning).toBe(false);
 });
 
 it('offers the share sheet again once an export has finished', async () => {

@@ -7,7 +7,7 @@ import { EmptyState } from '@/src/components/EmptyState';
 import { formatBpm, joinDetails } from '@/src/components/format';
 import { Sheet } from '@/src/components/Sheet';
 import {
-  DEFAULT_EXPORT_CHOICES,
+  openingChoices,
   planExport,
   type ExportChoices,
   type ExportPlan,
@@ -39,13 +39,17 @@ function NothingToExport({ projectId }: { projectId: string }): ReactNode {
 }
 
 export function ExportSheet(): ReactNode {
-  const { project, exporter } = useSession();
+  const { project, exporter, playback } = useSession();
   const goBack = useGoBack();
   const document = useStore(project);
   const state = useStore(exporter.store);
-  const [choices, setChoices] = useState(DEFAULT_EXPORT_CHOICES);
+  const [choices, setChoices] = useState(() => openingChoices(document));
   const [planToStop, setPlanToStop] = useState<ExportPlan | null>(null);
   const nextPlan = useMemo(() => planExport(document, choices), [document, choices]);
+  // A jam reaches the song only when its recording ends, and it is what the user has come to export.
+  useEffect(() => {
+    if (playback.store.getState().recording === 'on') playback.setRecording(false);
+  }, [playback]);
   // An export does not outlive its sheet, or a share sheet would spring up in the middle of a set.
   useEffect(() => exporter.dismiss, [exporter]);
 
