@@ -106,6 +106,11 @@ describe('a prompt', () => {
     expect(stepsOf('kick', { prompt: 'not four on the floor' })).not.toContain(4);
   });
 
+  test('that says "rolling" brings no trap hat rolls into techno', () => {
+    const hats = stepsOf('closedHat', { style: 'techno', prompt: 'rolling' });
+    expect(hats.filter((step) => !Number.isInteger(step))).toEqual([]);
+  });
+
   test('can refuse rolls', () => {
     const hats = stepsOf('closedHat', { style: 'trap', prompt: 'no rolls' });
     expect(hats.filter((step) => !Number.isInteger(step))).toEqual([]);

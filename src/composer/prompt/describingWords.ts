@@ -111,6 +111,7 @@ const MOOD_WORDS: readonly Term[] = [
 
 const DENSITY_WORDS: readonly Term[] = [
   { words: ['busy', 'busier', 'dense', 'complex', 'full', 'fast'], dials: { density: 1 } },
+  { words: ['rolling', 'roller'], columns: ['Drums', 'Perc'], dials: { density: 0.7 } },
   { words: ['frantic', 'wild', 'hectic'], dials: { density: 1.5, syncopation: 0.5 } },
   { words: ['sparse', 'sparser', 'simple', 'simpler', 'basic', 'slow'], dials: { density: -1 } },
   { words: ['minimal', 'stripped', 'bare'], dials: { density: -1.4 } },
