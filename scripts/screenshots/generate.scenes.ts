@@ -1,16 +1,12 @@
 import type { Page } from '@playwright/test';
 
 import { button, createProject, fillPads, hold, pad, skipSetup } from '@/e2e/helpers/app';
+import { fillTheDisk } from '@/e2e/helpers/storage';
 
 import type { Capture } from './scene';
 
 /** Long enough for the playhead to be well into the clip. */
 const LISTEN_MS = 2000;
-
-/** Runs in the page. */
-const FILL_THE_DISK = `IDBObjectStore.prototype.put = () => {
-  throw new DOMException('No room', 'QuotaExceededError');
-}; undefined`;
 
 async function generateBass(page: Page, capture: Capture): Promise<void> {
   await hold(pad(page, 0, 1));
@@ -54,7 +50,7 @@ export async function walkThrough(page: Page, capture: Capture): Promise<void> {
   await button(page, 'Undo').click();
   await button(page, 'Close').click();
 
-  await page.evaluate(FILL_THE_DISK);
+  await fillTheDisk(page);
   await pad(page, 2, 6).click();
   await button(page, /^Vocal row 3, Failed/).waitFor();
   await hold(pad(page, 2, 6));
