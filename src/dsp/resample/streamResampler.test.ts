@@ -60,6 +60,12 @@ it('ends at exactly the length that resampledFrames gives', () => {
   );
 });
 
+it('keeps all of a sound that lies between long silences', () => {
+  const hit = hitLoop(32_000, [15_360], 200);
+
+  expect(largestDifference(convert(hit), convert(hit, [15_000, 1000, 16_000]))).toBeLessThan(1e-6);
+});
+
 it('gives the same samples however the audio is cut into blocks', () => {
   const noise = hitLoop(4000, [0], 4000);
   fc.assert(
