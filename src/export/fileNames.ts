@@ -1,3 +1,5 @@
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
+
 import { CATEGORIES, type Category } from '@/src/music/categories';
 
 const MAX_FILE_NAME_BYTES = 200;
@@ -6,8 +8,6 @@ const FALLBACK_NAME = 'Untitled';
 /** What some file system refuses: these signs, control characters and halves of a character. */
 const FORBIDDEN = /[/\\:*?"<>|\p{Cc}\p{Cs}]/gu;
 const OUTER_DOTS_AND_SPACES = /^[.\s]+|[.\s]+$/g;
-/** A flag, or a character with its accents, skin tone and joined emoji. Hermes has no Segmenter. */
-const WHOLE_CHARACTER = /\p{RI}{2}|[^](?:\p{M}|\p{Emoji_Modifier}|\u200d[^])*/gu;
 
 function endingOf(category?: Category): string {
   return category ? `_${category}.wav` : '.wav';
@@ -20,7 +20,7 @@ const MAX_TITLE_BYTES =
 function cutToFit(title: string): string {
   const encoder = new TextEncoder();
   let kept = '';
-  for (const character of title.match(WHOLE_CHARACTER) ?? []) {
+  for (const character of splitGraphemes(title)) {
     if (encoder.encode(kept + character).length > MAX_TITLE_BYTES) break;
     kept += character;
   }
