@@ -14,7 +14,7 @@ test('with the released model ready, Bass is a 4-bar model clip that plays in ti
 
   for (const pad of ['pad-0-0', 'pad-0-1']) {
     await tapKey(pad);
-    await passTimeOnScreenUntil(() => keyLabel(pad).includes('Loaded'));
+    await passTimeOnScreenUntil(() => keyLabel(pad).includes('Loaded'), 2);
     await passMs(300);
     await tapKey(pad);
   }
@@ -27,6 +27,6 @@ test('with the released model ready, Bass is a 4-bar model clip that plays in ti
   });
   const [drums, bass] = app.fakes.audio.sounding();
   expect(bass.audio.left).toHaveLength(4 * BAR_FRAMES);
-  const frameInBar = (voice) => voice.offsetAt(app.fakes.audio.currentFrame()) % BAR_FRAMES;
-  expect(frameInBar(bass)).toBe(frameInBar(drums));
+  const loopStartFrame = (voice) => voice.startFrame - voice.offsetFrames;
+  expect(loopStartFrame(bass)).toBe(loopStartFrame(drums));
 });
