@@ -1,4 +1,4 @@
-import { expect, test } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 
 import { rmsDb } from '@/test/measure/level';
@@ -54,4 +54,52 @@ test('holding a scene at the edge scrolls the timeline on', async ({ page }) => 
   await page.mouse.move(edge.x, edge.y, { steps: 8 });
 
   await expect(timeline.getByText(/^bars ([5-9]\d|\d{3,})–/)).toBeVisible();
+});
+
+test.describe('with two hands', () => {
+  test.use({ hasTouch: true });
+
+  async function touchScreen(page: Page) {
+    const browser = await page.context().newCDPSession(page);
+    return (
+      type: 'touchStart' | 'touchMove' | 'touchEnd',
+      ...fingers: { x: number; y: number }[]
+    ) =>
+      browser.send('Input.dispatchTouchEvent', {
+        type,
+        touchPoints: fingers.map((finger, id) => ({ id, ...finger })),
+      });
+  }
+
+  test('a thumb on the tray leaves the block under the other hand where it is', async ({
+    page,
+  }) => {
+    const touch = await touchScreen(page);
+    await button(page, 'Add Scene 1').click();
+    const finger = await pointOn(block(page, 'Bass', '1–4'));
+    const thumb = await pointOn(button(page, 'Add Scene 1'), 0.9);
+
+    await touch('touchStart', finger);
+    await page.getByTestId('timeline').getByText('bars 1–4').waitFor();
+    await touch('touchStart', finger, thumb);
+    for (const lift of [10, 20, 30])
+      await touch('touchMove', finger, { ...thumb, y: thumb.y - lift });
+    await touch('touchEnd');
+
+    await page
+      .getByTestId('timeline')
+      .getByText(/^bars /)
+      .waitFor({ state: 'hidden' });
+    await expect(block(page, 'Bass', '1–4')).toBeVisible();
+  });
+
+  test('switching the tray lets go of the card that is being carried', async ({ page }) => {
+    const timeline = page.getByTestId('timeline');
+    await carry(page, await pointOn(button(page, 'Add Scene 1')), await pointOn(timeline, 0.3));
+    await timeline.getByText(/^bars /).waitFor();
+
+    await page.getByRole('radio', { name: 'Clips' }).tap();
+
+    await expect(page.getByText('Drag scenes here to build a song')).toBeVisible();
+  });
 });

@@ -8,9 +8,10 @@ import { useProject } from '@/src/hooks/useSession';
 import { loadedClips } from '@/src/project/queries';
 import { GUTTER } from '@/src/theme/sizes';
 
-import { TrayCard, type TrayLinks } from './TrayCard';
+import { TrayCard } from './TrayCard';
 import { CARD_HEIGHT } from './TrayCardFace';
 import { TRAY_KINDS, trayItems, type TrayKind } from './trayItems';
+import type { TrayLinks } from './useCarry';
 
 /** The scenes and clips that a song is built from. */
 export const Tray = memo(function Tray(links: TrayLinks): ReactNode {

@@ -15,9 +15,10 @@ function subjectOf(columns: Column[]): string {
 function mixdownNotes({ columns, project }: ProjectDocument, used: Column[]): (string | false)[] {
   const soloed = columns.filter((column) => column.soloed);
   const muted = used.filter((column) => column.muted);
-  const isSoloHeard = used.some((column) => !column.muted && !isAudible(column, columns));
+  const soloLeavesSomeOut = used.some((column) => !column.muted && !isAudible(column, columns));
   return [
-    isSoloHeard && `${subjectOf(soloed)} soloed, so the mixdown leaves the other columns out.`,
+    soloLeavesSomeOut &&
+      `${subjectOf(soloed)} soloed, so the mixdown leaves the other columns out.`,
     muted.length > 0 && `${subjectOf(muted)} muted and will not be in the mixdown.`,
     project.masterGainDb <= FADER_DB.min &&
       'The master fader is all the way down, so the mixdown will be silent.',
