@@ -40,12 +40,12 @@ function savePianoRolls(rows: SideBySide<ComposedRow[]>): void {
 }
 
 async function main(corpus: string, bundle: string): Promise<void> {
-  const network = await createNodeInference().load(readFileSync(bundle));
   console.log('Reading the corpus, which takes a few minutes.');
   const splits = readSplits(corpus);
   console.log(
     `${splits.leakedPieces.length} held-out pieces share lines with training and are left out.`,
   );
+  const network = await createNodeInference().load(readFileSync(bundle));
   printTable('Loss on held-out pieces, in nats a step', await compareWithBaseline(network, splits));
   printTable("Loss with another piece's row", await measureListening(network, splits));
 

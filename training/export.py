@@ -1,8 +1,11 @@
 """Exports a checkpoint as the bundle: an ONNX graph that writes one frame of several parts."""
 
 import argparse
+import json
+from hashlib import sha256
 from pathlib import Path
 
+import onnx
 import torch
 from torch import Tensor, nn
 
@@ -14,7 +17,7 @@ LEAST_RELATIVE_CHANCE = 0.02
 
 
 def draw(logits: Tensor, bias: Tensor, temperature: Tensor, chance: Tensor) -> Tensor:
-    """The value on which `chance`, from 0 up to 1, falls. The graph has no randomness of its own."""
+    """The value on which `chance`, from 0 up to 1, falls. The app supplies all randomness."""
     scores = logits / temperature + bias
     weights = (scores - scores.amax(-1, keepdim=True)).exp()
     running = (weights * (weights >= LEAST_RELATIVE_CHANCE)).cumsum(-1)
@@ -23,7 +26,7 @@ def draw(logits: Tensor, bias: Tensor, temperature: Tensor, chance: Tensor) -> T
 
 
 class FrameWriter(nn.Module):
-    """A lane depends on the ones drawn before it, so drawing in the graph keeps a frame to one run."""
+    """A lane depends on those drawn before it. Drawing in the graph keeps a frame to one run."""
 
     def __init__(self, network: NoteNetwork) -> None:
         super().__init__()
@@ -46,7 +49,9 @@ class FrameWriter(nn.Module):
         drawn: list[Tensor] = []
 
         def draw_event(lane: int, logits: Tensor) -> Tensor:
-            drawn.append(draw(logits, biases[0][:, lane], temperatures[0], field_chances[0][:, lane]))
+            drawn.append(
+                draw(logits, biases[0][:, lane], temperatures[0], field_chances[0][:, lane])
+            )
             return drawn[lane]
 
         logits = network.score(head, pointed, draw_event)
@@ -79,6 +84,13 @@ def export(checkpoint: Path, bundle: Path) -> None:
         opset_version=OPSET,
         dynamo=False,
     )
+    # A test looks for this, to catch an encoding that has changed since training.
+    layout = json.dumps(saved["layout"], separators=(",", ":"))
+    graph = onnx.load(bundle)
+    onnx.helper.set_model_props(graph, {"layout": sha256(layout.encode()).hexdigest()})
+    onnx.save(graph, bundle)
+    contents = bundle.read_bytes()
+    print(f"sizeBytes: {len(contents):_}, checksum: '{sha256(contents).hexdigest()}'")
 
 
 if __name__ == "__main__":

@@ -10,6 +10,7 @@ import {
   VELOCITY_COUNT,
 } from '@/src/model/encoding/frame';
 import { MEMORY_FEATURES } from '@/src/model/encoding/memoryFeatures';
+import { playsChords } from '@/src/model/encoding/pitchedFrames';
 import { SETTING_FEATURES } from '@/src/model/encoding/settingFeatures';
 import { CATEGORIES, isPitched } from '@/src/music/categories';
 import { DEGREES_PER_SCALE } from '@/src/music/key';
@@ -63,7 +64,14 @@ function listPointers(): Pointer[] {
       ),
     ),
   );
-  return [...repeats, ...intervals, ...overRoot, ...unisons];
+  const inChord = CATEGORIES.filter(playsChords).flatMap((category) =>
+    countTo(PITCH_COUNT).map((rung) =>
+      point(`row.${category}.chord`, (bits) =>
+        bits & (1 << (rung % DEGREES_PER_SCALE)) ? FIRST_PITCH + rung : NO_CHOICE,
+      ),
+    ),
+  );
+  return [...repeats, ...intervals, ...overRoot, ...unisons, ...inChord];
 }
 
 function hide(prefix: string, share: number): Dropout {
@@ -76,10 +84,10 @@ function listDropouts(): Dropout[] {
   return [
     hide('style', 0.15),
     hide('origin', 0.2),
-    hide('control.', 0.35),
+    hide('control.', 0.5),
     ...controls.map(({ name }) => hide(name, 0.1)),
-    hide('row.', 0.08),
-    ...CATEGORIES.map((category) => hide(`row.${category}`, 0.2)),
+    hide('row.', 0.05),
+    ...CATEGORIES.map((category) => hide(`row.${category}`, 0.1)),
   ];
 }
 

@@ -40,12 +40,14 @@ def starts(sizes: list[int]) -> Tensor:
 
 
 class NoteNetwork(nn.Module):
-    """Scores a frame's lanes in turn, each knowing those before, then its velocities and touches."""
+    """Scores a frame's lanes in turn, each knowing those before, then velocities and touches."""
 
     def __init__(self, layout: Layout) -> None:
         super().__init__()
         self.lanes, self.events = layout["lanes"], layout["events"]
-        self.widths = [self.lanes * n for n in (self.events, layout["velocities"], layout["touches"])]
+        self.widths = [
+            self.lanes * n for n in (self.events, layout["velocities"], layout["touches"])
+        ]
         pointers = layout["pointers"]
         self.feature_starts = starts(layout["featureCodes"])
         self.pointer_features = torch.tensor([pointer["feature"] for pointer in pointers])
@@ -64,7 +66,9 @@ class NoteNetwork(nn.Module):
         self.to_head = nn.Linear(STATE_WIDTH, HEAD_WIDTH)
         self.to_pointers = nn.Linear(STATE_WIDTH, len(pointers))
         self.embed_events = nn.Embedding(self.lanes * self.events, HEAD_WIDTH)
-        self.to_events = nn.ModuleList(nn.Linear(HEAD_WIDTH, self.events) for _ in range(self.lanes))
+        self.to_events = nn.ModuleList(
+            nn.Linear(HEAD_WIDTH, self.events) for _ in range(self.lanes)
+        )
         self.to_expression = nn.Linear(HEAD_WIDTH, sum(self.widths[1:]))
         nn.init.normal_(self.embed_features.weight, std=0.05)
         nn.init.normal_(self.embed_events.weight, std=0.3)
@@ -98,7 +102,9 @@ class NoteNetwork(nn.Module):
         expression = self.to_expression(head.relu()) + expression_pointers
         velocities, touches = (
             logits.reshape(-1, self.lanes, width // self.lanes)
-            for logits, width in zip(expression.split(self.widths[1:], 1), self.widths[1:], strict=True)
+            for logits, width in zip(
+                expression.split(self.widths[1:], 1), self.widths[1:], strict=True
+            )
         )
         return [torch.stack(events, 1), velocities, touches]
 

@@ -13,10 +13,10 @@ from network import Layout, NoteNetwork
 
 IGNORED = 255
 BATCH_STEPS = 3072
-PEAK_LEARNING_RATE = 3e-3
+PEAK_LEARNING_RATE = 1.5e-3
 WEIGHT_DECAY = 0.1
 WARM_UP_SHARE = 0.02
-COOL_DOWN_SHARE = 0.6
+COOL_DOWN_SHARE = 0.8
 # Events matter most: a wrong velocity or touch is a smaller fault than a wrong note.
 FIELD_WEIGHTS = torch.tensor([1.0, 0.3, 0.3])
 REPORT_SECONDS = 240

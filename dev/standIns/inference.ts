@@ -1,15 +1,15 @@
-import type * as OnnxWeb from 'onnxruntime-web';
+import type { Env } from 'onnxruntime-common';
 
 import type { Inference } from '@/src/model/inference';
-import { createOnnxInference } from '@/src/model/onnxInference';
+import { createOnnxInference, type OnnxRuntime } from '@/src/model/onnxInference';
 
 const RUNTIME_URL = '/onnx/ort.wasm.min.js';
 
 /** The global that the runtime's script defines. */
-declare const ort: typeof OnnxWeb;
+declare const ort: OnnxRuntime & { env: Env };
 
 /** Metro cannot bundle onnxruntime-web, so it comes in by a script tag. */
-async function loadRuntime(): Promise<typeof OnnxWeb> {
+async function loadRuntime(): Promise<OnnxRuntime> {
   await new Promise((resolve, reject) => {
     const script = document.createElement('script');
     script.src = RUNTIME_URL;

@@ -16,8 +16,8 @@ export interface Brief {
   /** How many of the clip's steps a frame lasts: half of one in double time. */
   stepsPerFrame: number;
   /**
-   * What the style's tables make of the plan. The network never sees these notes: they are only
-   * measured, which turns the style and any prompt into controls.
+   * What the style's tables make of the plan. The network is never shown these notes. They are
+   * measured, which turns the style and any prompt into its controls and limits.
    */
   sketch: Part;
   setting: Setting & { controls: Controls };

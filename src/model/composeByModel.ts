@@ -1,55 +1,52 @@
 import type { ClipContext, Composition } from '@/src/composer/clipContext';
 import { finishClip } from '@/src/composer/plan/finishClip';
 import { planClip } from '@/src/composer/plan/planClip';
-import type { Category } from '@/src/music/categories';
 import type { Note } from '@/src/music/note';
 import { createRandom } from '@/src/music/random';
 import { throwIfCancelled, type YieldToScreen } from '@/src/work/work';
 
 import { scaleNotes, writeBrief, type Brief } from './brief';
+import { completeChords } from './completeChords';
 import { isDrumCategory } from './encoding/drumFrames';
 import type { Frame } from './encoding/frame';
 import { decodePart } from './encoding/part';
-import type { Origin, Setting } from './encoding/setting';
-import { createFrameWriter, type Temperatures } from './frameWriter';
+import { playsChords } from './encoding/pitchedFrames';
+import type { Setting } from './encoding/setting';
+import { createFrameWriter } from './frameWriter';
 import type { Network } from './inference';
 import { judge } from './judge';
 import { limitDrums } from './limits/drumLimits';
 import { limitPitched } from './limits/pitchedLimits';
+import { MANNERS, settingFor } from './manners';
 import { bestOf } from './statistics';
 
-const CANDIDATES = 6;
 const SLICE_MS = 6;
 
-/** Whose habits each column leans on, and how freely it is drawn. No people in the corpus play FX. */
-const MANNERS: Record<Category, { origin?: Origin; temperatures: Temperatures }> = {
-  Drums: { origin: 'drummer', temperatures: [0.9, 0.8, 0.8] },
-  Bass: { origin: 'band', temperatures: [0.95, 0.7, 0.7] },
-  Lead: { origin: 'band', temperatures: [0.9, 0.7, 0.7] },
-  Melody: { origin: 'band', temperatures: [0.85, 0.7, 0.7] },
-  Pad: { temperatures: [0.9, 0.5, 0.5] },
-  FX: { origin: 'rules', temperatures: [1.1, 0.7, 0.5] },
-  Vocal: { origin: 'song', temperatures: [0.9, 0.7, 0.7] },
-  Perc: { temperatures: [1, 0.8, 0.8] },
-};
-
+/** Awaited between short stretches of work. */
 type Pause = () => Promise<void>;
+
+/** Gives the screen a turn when a slice is used up, and stops a job that has been cancelled. */
+function createPause(yieldToScreen: YieldToScreen, signal: AbortSignal | undefined): Pause {
+  let sliceEndMs = 0;
+  return async () => {
+    if (performance.now() >= sliceEndMs) {
+      await yieldToScreen();
+      sliceEndMs = performance.now() + SLICE_MS;
+    }
+    throwIfCancelled(signal);
+  };
+}
 
 async function writeCandidates(network: Network, brief: Brief, pause: Pause): Promise<Frame[][]> {
   const { category } = brief.setting;
-  const { origin, temperatures } = MANNERS[category];
-  const settings = new Array<Setting>(CANDIDATES).fill({ ...brief.setting, origin });
+  const { temperatures, candidates } = MANNERS[category];
+  const settings = new Array<Setting>(candidates).fill(settingFor(brief));
   const random = createRandom(brief.plan.seed, `${category} model`);
   const writer = createFrameWriter(network, settings, temperatures, random);
   const limit = isDrumCategory(category) ? limitDrums(brief) : limitPitched(brief);
-
-  let sliceEndMs = 0;
   for (let step = 0; step < brief.sketch.frames.length; step += 1) {
-    if (performance.now() >= sliceEndMs) {
-      await pause();
-      sliceEndMs = performance.now() + SLICE_MS;
-    }
-    await writer.writeStep(limit(writer.drafts));
+    await pause();
+    await writer.writeStep(writer.drafts.map(limit));
   }
   return writer.drafts.map(({ frames }) => frames);
 }
@@ -84,16 +81,14 @@ export async function composeByModel(
   yieldToScreen: YieldToScreen,
   signal?: AbortSignal,
 ): Promise<Composition> {
-  async function pause(): Promise<void> {
-    await yieldToScreen();
-    throwIfCancelled(signal);
-  }
-
-  const brief = writeBrief(planClip(context, seed));
+  const pause = createPause(yieldToScreen, signal);
+  const plan = planClip(context, seed);
+  await pause();
+  const brief = writeBrief(plan);
   await pause();
   const candidates = await writeCandidates(network, brief, pause);
   await pause();
   const best = bestOf(candidates, (frames) => judge(brief, frames));
   await pause();
-  return finish(brief, best);
+  return finish(brief, playsChords(context.category) ? completeChords(brief, best) : best);
 }

@@ -1,9 +1,9 @@
-import { chordAtBar, chordDegrees } from '@/src/music/chords';
-
 import type { Brief } from './brief';
-import { listOnsets, measureControls, type Controls } from './encoding/controls';
-import { HOLD, LANES, TOP_LANE, type Frame } from './encoding/frame';
-import { degreeOfEvent } from './encoding/pitchLadder';
+import { measureControls, type Controls } from './encoding/controls';
+import { LANES, type Frame } from './encoding/frame';
+import { playsChords, playsHooks } from './encoding/pitchedFrames';
+import { countDegrees } from './encoding/pitchLadder';
+import { hearEnding } from './ending';
 import { average, total } from './statistics';
 
 /** The miss in each control that costs a candidate one point. */
@@ -18,7 +18,8 @@ const TOLERANCES = {
 const AMOUNTS = Object.keys(TOLERANCES) as (keyof typeof TOLERANCES)[];
 const DENSITY_TOLERANCE = 0.3;
 const ECHO_TOLERANCE = 0.25;
-const RESOLUTION_POINTS = { onTriad: 1.5, onRootOrTonic: 0.4, held: 0.4 };
+const COLOUR_TOLERANCES = { chords: 0.4, line: 1 };
+const RESOLUTION_POINTS = { onTriad: 1.5, atHome: 0.4, held: 0.4 };
 
 function missedDensity(wanted: Controls, written: Controls): number {
   const misses = LANES.map((lane) => Math.abs(written.density[lane] - wanted.density[lane]));
@@ -39,18 +40,21 @@ function missedEchoes(wanted: Controls, written: Controls): number {
   return average(misses) / ECHO_TOLERANCE;
 }
 
-/** A hook resolves by ending on a held note of its last chord's triad, best of all at home. */
-function scoreResolution({ plan, setting }: Brief, frames: Frame[]): number {
-  const last = listOnsets({ category: setting.category, frames }).at(-1);
-  if (!last) return 0;
-  const { degree: root } = chordAtBar(setting.chords, Math.floor(last.step / plan.barSteps));
-  const degree = degreeOfEvent(last.event);
-  return (
-    RESOLUTION_POINTS.onTriad *
-      Number(chordDegrees({ degree: root, shape: 'triad' }).includes(degree)) +
-    RESOLUTION_POINTS.onRootOrTonic * Number(degree === root || degree === 0) +
-    RESOLUTION_POINTS.held * Number(frames[last.step + 1]?.[TOP_LANE] === HOLD)
-  );
+/** How many fewer different notes its bars have than the style's do: a thin chord, a dull hook. */
+function missedColour({ plan: { barSteps }, setting, sketch }: Brief, frames: Frame[]): number {
+  const misses = Array.from({ length: setting.bars }, (_, bar) => {
+    const [wanted, written] = [sketch.frames, frames].map((all) =>
+      countDegrees(all.slice(bar * barSteps, (bar + 1) * barSteps)),
+    );
+    return Math.max(0, wanted - written);
+  });
+  return average(misses) / COLOUR_TOLERANCES[playsChords(setting.category) ? 'chords' : 'line'];
+}
+
+function scoreResolution({ setting }: Brief, frames: Frame[]): number {
+  const { isOnTriad, isAtHome, isHeld } = hearEnding(setting, frames);
+  const { onTriad, atHome, held } = RESOLUTION_POINTS;
+  return onTriad * Number(isOnTriad) + atHome * Number(isAtHome) + held * Number(isHeld);
 }
 
 /** How well a candidate answers its brief. Higher is better. */
@@ -58,9 +62,12 @@ export function judge(brief: Brief, frames: Frame[]): number {
   const { category, meter, chords, controls: wanted } = brief.setting;
   const written = measureControls({ ...brief.sketch, frames }, meter, chords);
   const misses = AMOUNTS.map((name) => Math.abs(written[name] - wanted[name]) / TOLERANCES[name]);
-  const isHook = category === 'Lead' || category === 'Vocal';
-  const resolution = isHook ? scoreResolution(brief, frames) : 0;
+  const resolution = playsHooks(category) ? scoreResolution(brief, frames) : 0;
   return (
-    resolution - total(misses) - missedDensity(wanted, written) - missedEchoes(wanted, written)
+    resolution -
+    total(misses) -
+    missedDensity(wanted, written) -
+    missedEchoes(wanted, written) -
+    missedColour(brief, frames)
   );
 }

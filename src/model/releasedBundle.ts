@@ -8,7 +8,7 @@ export interface BundleRelease {
 
 /** The file in training/released. It only works with the encoding that it was trained on. */
 export const RELEASED_BUNDLE: BundleRelease = {
-  version: '0.1.0',
-  sizeBytes: 6_597_132,
-  checksum: 'cb576facb6e7780a9974a754a06615358c32b69fca820901a4cd9382f6578d0e',
+  version: '1.0.0',
+  sizeBytes: 7_191_512,
+  checksum: 'e55ed47510e9224df63eb639984b972b475bdaa3c50e0317ced64c83c51e2839',
 };

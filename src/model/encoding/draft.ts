@@ -1,6 +1,7 @@
 import { chordAtBar, type Progression } from '@/src/music/chords';
 import { stepsPerBar } from '@/src/music/meter';
 
+import type { Feature } from './feature';
 import { isOnset, LANES, type Frame } from './frame';
 import type { Setting } from './setting';
 
@@ -8,13 +9,19 @@ import type { Setting } from './setting';
 export interface Draft {
   barSteps: number;
   chords: Progression;
+  row: Setting['row'];
   frames: Frame[];
   /** For each lane, the steps on which it has been struck. */
   onsetSteps: number[][];
 }
 
-export function startDraft({ meter, chords }: Setting): Draft {
-  return { barSteps: stepsPerBar(meter), chords, frames: [], onsetSteps: LANES.map(() => []) };
+/** A feature of a draft. If it is a value of a frame's `field`, the network can pick it outright. */
+export interface Memory extends Feature<Draft> {
+  field?: number;
+}
+
+export function startDraft({ meter, chords, row }: Setting): Draft {
+  return { barSteps: stepsPerBar(meter), chords, row, frames: [], onsetSteps: LANES.map(() => []) };
 }
 
 export function extendDraft(draft: Draft, frame: Frame): void {

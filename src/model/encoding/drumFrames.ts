@@ -57,16 +57,13 @@ export function isDrumCategory(category: string): category is DrumCategory {
 }
 
 /** Where a piece goes in a frame, or null if the category has no such piece. */
-export function placePiece(
-  pitch: number,
-  category: DrumCategory,
-): { lane: number; event: number } | null {
+function placePiece(pitch: number, category: DrumCategory): { lane: number; event: number } | null {
   const { firstEvent, lanes } = DRUM_LANES[category];
   const lane = lanes.findIndex((pieces) => pieces.includes(pitch));
   return lane < 0 ? null : { lane, event: firstEvent + lanes[lane].indexOf(pitch) };
 }
 
-export function encodeTiming(lateSteps: number): number {
+function encodeTiming(lateSteps: number): number {
   return clamp(ON_TIME + Math.round(lateSteps / STEPS_PER_TIMING), 0, LATEST);
 }
 

@@ -6,7 +6,7 @@ export interface Feature<Source> {
 }
 
 /** The network's code for a feature with no value. A value's code is one more than the value. */
-export const UNKNOWN = 0;
+const UNKNOWN = 0;
 
 export function readFeatures<Source>(
   features: readonly Feature<Source>[],

@@ -17,7 +17,7 @@ export const REST = 0;
 export const HOLD = 1;
 export const FIRST_PITCH = 2;
 export const PITCH_COUNT = 28;
-export const PIECES_PER_LANE = 4;
+const PIECES_PER_LANE = 4;
 export const FIRST_KIT_PIECE = FIRST_PITCH + PITCH_COUNT;
 export const FIRST_PERCUSSION_PIECE = FIRST_KIT_PIECE + PIECES_PER_LANE;
 export const EVENT_COUNT = FIRST_PERCUSSION_PIECE + PIECES_PER_LANE;
@@ -55,6 +55,13 @@ export function isOnset(event: number): boolean {
 
 export function isPitch(event: number): boolean {
   return event >= FIRST_PITCH && event < FIRST_KIT_PIECE;
+}
+
+/** The frame that struck what a looping part is playing at a step, or a silent one in a rest. */
+export function soundingFrame(frames: readonly Frame[], step: number): Frame {
+  let struckAt = step % frames.length;
+  while (frames[struckAt][TOP_LANE] === HOLD) struckAt -= 1;
+  return frames[struckAt];
 }
 
 export function encodeVelocity(velocity: number): number {

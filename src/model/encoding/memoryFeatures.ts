@@ -1,8 +1,8 @@
 import { DEGREES_PER_SCALE } from '@/src/music/key';
 import { wrap } from '@/src/music/numbers';
 
-import { rootAt, type Draft } from './draft';
-import { graded, readFeatures, type Feature } from './feature';
+import { rootAt, type Draft, type Memory } from './draft';
+import { graded, readFeatures } from './feature';
 import { ECHO_LAGS_BARS } from './form';
 import {
   FIELD_SIZES,
@@ -13,11 +13,7 @@ import {
   TOUCH_FIELD,
   VELOCITY_FIELD,
 } from './frame';
-
-/** A feature whose value is a value of a frame's `field`. The network can choose to repeat it. */
-export interface Memory extends Feature<Draft> {
-  field?: number;
-}
+import { INTERPLAY_FEATURES } from './interplayFeatures';
 
 /** The lengths of figures that come round within a bar. */
 const FIGURE_STEPS = [2, 3, 4, 6, 8];
@@ -99,6 +95,7 @@ export const MEMORY_FEATURES: Memory[] = [
     const step = onsetSteps[TOP_LANE].at(-1);
     return step === undefined ? undefined : frames.length - step;
   }),
+  ...INTERPLAY_FEATURES,
 ];
 
 export function readMemory(draft: Draft): number[] {

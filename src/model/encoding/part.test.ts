@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { KIT_PIECES, PERCUSSION_PIECES } from '@/src/music/drumPieces';
 import { KEY_MODES, KEY_ROOTS, scalePitchClasses } from '@/src/music/key';

@@ -7,7 +7,7 @@ import {
 import type { Note } from '@/src/music/note';
 import { clamp, wrap } from '@/src/music/numbers';
 
-import { FIRST_PITCH, PITCH_COUNT } from './frame';
+import { FIRST_PITCH, isPitch, LANES, PITCH_COUNT, TOP_LANE, type Frame } from './frame';
 
 /**
  * The MIDI pitches that a part's pitch events stand for: four octaves of the key's scale, upward
@@ -53,4 +53,14 @@ export function encodePitch(pitch: number, ladder: PitchLadder): number {
 /** The scale degree (0 to 6) of a pitch event. */
 export function degreeOfEvent(event: number): number {
   return (event - FIRST_PITCH) % DEGREES_PER_SCALE;
+}
+
+/** The pitches that a frame strikes. The lower lanes count only under a top note. */
+export function pitchEventsOf(frame: Frame): number[] {
+  return isPitch(frame[TOP_LANE]) ? frame.slice(0, LANES.length).filter(isPitch) : [];
+}
+
+/** How many different scale degrees these frames strike. */
+export function countDegrees(frames: readonly Frame[]): number {
+  return new Set(frames.flatMap(pitchEventsOf).map(degreeOfEvent)).size;
 }

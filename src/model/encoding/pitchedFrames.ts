@@ -17,7 +17,7 @@ import {
   VELOCITY_FIELD,
   type Frame,
 } from './frame';
-import { encodePitch, type PitchLadder } from './pitchLadder';
+import { encodePitch, pitchEventsOf, type PitchLadder } from './pitchLadder';
 
 /** A note that runs no further than this into a step is not held through it. */
 const OVERHANG_STEPS = 0.25;
@@ -28,6 +28,10 @@ const CLIP_STEPS = 0.35;
 
 export function playsChords(category: Category): boolean {
   return category === 'Melody' || category === 'Pad';
+}
+
+export function playsHooks(category: Category): boolean {
+  return category === 'Lead' || category === 'Vocal';
 }
 
 function heldSteps({ lengthSteps }: Note): number {
@@ -83,7 +87,7 @@ export function decodePitched(frames: readonly Frame[], ladder: PitchLadder): No
     if (!isOnset(frame[TOP_LANE])) return [];
     let held = 1;
     while (frames[step + held]?.[TOP_LANE] === HOLD) held += 1;
-    const events = new Set(frame.slice(0, LANES.length).filter(isOnset));
+    const events = new Set(pitchEventsOf(frame));
     return [...events].map((event) => ({
       step,
       lengthSteps: frame[TOUCH_FIELD] === CLIPPED ? held - CLIP_STEPS : held,

@@ -9,8 +9,9 @@ import { EFFECT_VOICES } from '@/src/synth/score';
 import { CONTROL_FEATURES } from './controlFeatures';
 import { CLAP_LANE, HAT_LANE, KICK_LANE, SNARE_LANE } from './drumFrames';
 import { flags, oneOf, readFeatures, type Feature } from './feature';
-import { HOLD, isOnset, LANES, REST, TOP_LANE, type Frame } from './frame';
-import { degreeOfEvent } from './pitchLadder';
+import { isOnset, LANES, REST, soundingFrame, TOP_LANE, type Frame } from './frame';
+import { playsChords } from './pitchedFrames';
+import { degreeOfEvent, pitchEventsOf } from './pitchLadder';
 import { ORIGINS, type Moment, type Setting } from './setting';
 
 export const MOST_BAR_STEPS = Math.max(...METERS.map(stepsPerBar));
@@ -49,13 +50,20 @@ function rowFrame({ setting, step }: Moment, category: Category, ahead: number):
   return frames?.[(step + ahead) % frames.length];
 }
 
-/** The degree of the note that another part's top line is playing or holding. */
-function soundingDegree(moment: Moment, category: Category): number | undefined {
-  const frames = moment.setting.row[category];
-  if (!frames) return undefined;
-  let step = moment.step % frames.length;
-  while (frames[step][TOP_LANE] === HOLD) step -= 1;
-  return frames[step][TOP_LANE] === REST ? undefined : degreeOfEvent(frames[step][TOP_LANE]);
+/** The scale degrees that another part is playing or holding, from its top note down. */
+function soundingDegrees({ setting, step }: Moment, category: Category): number[] | undefined {
+  const frames = setting.row[category];
+  return frames && pitchEventsOf(soundingFrame(frames, step)).map(degreeOfEvent);
+}
+
+/** A bit for each degree of the chord that another part is playing. */
+function hearChord(category: Category): Feature<Moment> {
+  return {
+    name: `row.${category}.chord`,
+    size: 2 ** DEGREES_PER_SCALE,
+    read: (moment) =>
+      soundingDegrees(moment, category)?.reduce((bits, degree) => bits | (1 << degree), 0),
+  };
 }
 
 function hearPitchedPart(category: Category): Feature<Moment>[] {
@@ -63,7 +71,7 @@ function hearPitchedPart(category: Category): Feature<Moment>[] {
     {
       name: `row.${category}.degree`,
       size: DEGREES_PER_SCALE,
-      read: (moment) => soundingDegree(moment, category),
+      read: (moment) => soundingDegrees(moment, category)?.[0],
     },
     flags(`row.${category}.rhythm`, 3, (moment) => {
       const now = rowFrame(moment, category, 0)?.[TOP_LANE];
@@ -84,6 +92,7 @@ function hearKit(ahead: number): Feature<Moment> {
 
 const ROW_FEATURES: Feature<Moment>[] = [
   ...CATEGORIES.filter(isPitched).flatMap(hearPitchedPart),
+  ...CATEGORIES.filter(playsChords).map(hearChord),
   hearKit(0),
   hearKit(1),
   flags('row.Perc', 1, (moment) => {

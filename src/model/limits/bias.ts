@@ -4,11 +4,11 @@ import { CHOICE_COUNT, FIELD_SIZES, FIELD_STARTS } from '@/src/model/encoding/fr
 /** What is added to the network's score for each value of each field of a frame. */
 export type Bias = Float32Array;
 
-/** Gives the bias for the next frame of each of a clip's candidates. */
-export type Limits = (drafts: readonly Draft[]) => Bias[];
+/** Gives the bias for a draft's next frame. */
+export type Limits = (draft: Draft) => Bias;
 
 /** Far enough under any score that the value is never drawn. */
-export const NEVER = -1e4;
+const NEVER = -1e4;
 /** Drawn only when every other value is ruled out. */
 export const LAST_RESORT = -100;
 

@@ -1,4 +1,3 @@
-import { STYLES } from '@/src/composer/styles/styles';
 import { scaleNotes, type Brief } from '@/src/model/brief';
 import {
   CLAP_LANE,
@@ -19,6 +18,7 @@ import {
   VELOCITY_FIELD,
   type Frame,
 } from '@/src/model/encoding/frame';
+import { isPlayedByHand } from '@/src/model/manners';
 
 import { allowBetween, allowOnly, createBias, type Bias, type Limits } from './bias';
 
@@ -30,9 +30,10 @@ const PLAYED_TIMINGS = [-3, -2, -1, 0, 1, 2, 3].map((offset) => ON_TIME + offset
 const FILL_STEPS = 3;
 
 /** What holds on every step: the pieces that the style and prompt call for, and the style's feel. */
-function limitKit({ plan, sketch, setting }: Brief): Bias {
+function limitKit(brief: Brief): Bias {
+  const { sketch, setting } = brief;
   const bias = createBias();
-  const timings = STYLES[plan.context.style].loosenessSteps > 0 ? PLAYED_TIMINGS : [ON_TIME];
+  const timings = isPlayedByHand(brief) ? PLAYED_TIMINGS : [ON_TIME];
   for (const lane of LANES) {
     const canRoll = lane === HAT_LANE && setting.controls.ornaments > 0;
     const isKick = lane === KICK_LANE && setting.category === 'Drums';
@@ -45,6 +46,24 @@ function limitKit({ plan, sketch, setting }: Brief): Bias {
     );
   }
   return bias;
+}
+
+/**
+ * For each step, the pieces that must have come in by it, so that none that the style or prompt
+ * calls for is left out. A piece that only turns up in the closing fill is optional.
+ */
+function listEntries(sketch: Frame[]): { lane: number; event: number }[][] {
+  const entries = sketch.map((): { lane: number; event: number }[] => []);
+  const opening = sketch.findIndex((frame) => LANES.some((lane) => isOnset(frame[lane])));
+  for (const lane of LANES) {
+    const events = sketch.map((frame) => frame[lane]);
+    for (const event of new Set(events.filter(isOnset))) {
+      const step = events.indexOf(event);
+      if (step === opening || step < sketch.length - FILL_STEPS)
+        entries[step].push({ lane, event });
+    }
+  }
+  return entries;
 }
 
 function hasBackbeat(frame: Frame): boolean {
@@ -60,9 +79,10 @@ export function limitDrums(brief: Brief): Limits {
   const defining = encodeDrums(scaleNotes(plan.definingHits, 1 / stepsPerFrame), 'Drums', steps);
   const keepsBackbeat = defining.some(hasBackbeat);
   const everywhere = limitKit(brief);
+  const entries = listEntries(sketch.frames);
 
-  return (drafts) => {
-    const step = drafts[0].frames.length;
+  return (draft) => {
+    const step = draft.frames.length;
     const frame = defining[step];
     const bias = everywhere.slice();
     if (hasBackbeat(frame)) {
@@ -71,11 +91,14 @@ export function limitDrums(brief: Brief): Limits {
       allowBetween(bias, VELOCITY_FIELD + SNARE_LANE, QUIETEST, LOUDEST_GHOST);
       allowBetween(bias, VELOCITY_FIELD + CLAP_LANE, QUIETEST, LOUDEST_GHOST);
     }
+    for (const { lane, event } of entries[step]) {
+      if (!draft.frames.some((played) => played[lane] === event)) allowOnly(bias, lane, [event]);
+    }
     for (const lane of LANES.filter((struck) => isOnset(frame[struck]))) {
       const velocity = frame[VELOCITY_FIELD + lane];
       allowOnly(bias, lane, [frame[lane]]);
       allowBetween(bias, VELOCITY_FIELD + lane, velocity, Math.min(LOUDEST, velocity + 1));
     }
-    return drafts.map(() => bias);
+    return bias;
   };
 }

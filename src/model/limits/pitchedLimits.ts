@@ -1,6 +1,6 @@
-import { isOnBeat } from '@/src/composer/rhythm/grid';
+import { barAt, isOnBeat } from '@/src/composer/rhythm/grid';
 import type { Brief } from '@/src/model/brief';
-import { listOnsets } from '@/src/model/encoding/controls';
+import type { Controls } from '@/src/model/encoding/controls';
 import type { Draft } from '@/src/model/encoding/draft';
 import {
   CLIPPED,
@@ -16,8 +16,10 @@ import {
   VELOCITY_FIELD,
 } from '@/src/model/encoding/frame';
 import { decodePart } from '@/src/model/encoding/part';
+import { playsHooks } from '@/src/model/encoding/pitchedFrames';
+import { pitchEventsOf } from '@/src/model/encoding/pitchLadder';
 
-import { listBarEvents } from './barEvents';
+import { listBarEvents, type BarEvents } from './barEvents';
 import {
   allowBetween,
   allowOnly,
@@ -27,6 +29,7 @@ import {
   type Bias,
   type Limits,
 } from './bias';
+import { nudgeHook } from './hookNudges';
 import { listDemands } from './phrasing';
 
 const QUIETEST = encodeVelocity(0.45);
@@ -38,76 +41,76 @@ const LENGTH_ALLOWANCE = 1.5;
 const MOST_SIGNAL_PITCHES = 3;
 
 /** The lanes under the top one hold chord tones, for as many voices as the part has. */
-function limitVoices({ setting: { controls } }: Brief, chord: number[]): Bias {
+function limitVoices({ density, ornaments }: Controls, chord: number[]): Bias {
   const bias = createBias();
-  for (const lane of LANES)
-    allowOnly(bias, lane, controls.density[lane] > 0 ? [REST, ...chord] : [REST]);
+  for (const lane of LANES) allowOnly(bias, lane, density[lane] > 0 ? [REST, ...chord] : [REST]);
   allowBetween(bias, VELOCITY_FIELD, QUIETEST, LOUDEST);
-  allowOnly(
-    bias,
-    TOUCH_FIELD,
-    controls.ornaments > 0 ? [ON_TIME, CLIPPED, GLIDE] : [ON_TIME, CLIPPED],
-  );
+  allowOnly(bias, TOUCH_FIELD, ornaments > 0 ? [ON_TIME, CLIPPED, GLIDE] : [ON_TIME, CLIPPED]);
   return bias;
 }
 
-function pitchesUsed({ frames, onsetSteps }: Draft): number[] {
-  return [...new Set(onsetSteps[TOP_LANE].map((step) => frames[step][TOP_LANE]))];
+function listStrikable(
+  draft: Draft,
+  { chord, passing, opening }: BarEvents,
+  isBeat: boolean,
+): number[] {
+  const barStart = draft.frames.length - (draft.frames.length % draft.barSteps);
+  const opensBar = (draft.onsetSteps[TOP_LANE].at(-1) ?? -1) < barStart;
+  return (opensBar ? opening : passing).filter((event) => !isBeat || chord.includes(event));
+}
+
+function canHold(
+  { frames, onsetSteps }: Draft,
+  chord: number[],
+  isBeat: boolean,
+  longestSteps: number,
+): boolean {
+  const struckAt = onsetSteps[TOP_LANE].at(-1);
+  if (struckAt === undefined || frames[frames.length - 1][TOP_LANE] === REST) return false;
+  const heldSteps = frames.length + 1 - struckAt;
+  if (heldSteps > longestSteps) return false;
+  const isPassing = !isBeat && heldSteps <= LONGEST_PASSING_STEPS;
+  return isPassing || pitchEventsOf(frames[struckAt]).every((event) => chord.includes(event));
+}
+
+function pitchesBeyondSignal({ frames, onsetSteps }: Draft, strikable: number[]): number[] {
+  const used = new Set(onsetSteps[TOP_LANE].map((step) => frames[step][TOP_LANE]));
+  return used.size < MOST_SIGNAL_PITCHES ? [] : strikable.filter((event) => !used.has(event));
 }
 
 /** Holds a part to its register, to chord tones on beats and long notes, and to its phrasing. */
 export function limitPitched(brief: Brief): Limits {
-  const { plan, sketch, setting, stepsPerFrame } = brief;
+  const { plan, sketch, stepsPerFrame } = brief;
+  const { category, controls } = brief.setting;
   const demands = listDemands(brief);
-  const bars = listBarEvents(brief).map((events) => ({
-    ...events,
-    voices: limitVoices(brief, events.chord),
-  }));
-  const onsets = listOnsets(sketch);
+  const bars = listBarEvents(brief);
+  const voices = bars.map(({ chord }) => limitVoices(controls, chord));
+  const notes = decodePart(sketch);
   const longestSteps =
-    LENGTH_ALLOWANCE *
-    Math.max(...decodePart(sketch).map(({ lengthSteps }) => Math.ceil(lengthSteps)));
-  const isSignal =
-    plan.context.chords.length === 1 &&
-    new Set(onsets.map(({ event }) => event)).size <= MOST_SIGNAL_PITCHES;
+    LENGTH_ALLOWANCE * Math.ceil(Math.max(...notes.map((note) => note.lengthSteps)));
+  const pitchCount = new Set(notes.map(({ pitch }) => pitch)).size;
+  const isSignal = plan.context.chords.length === 1 && pitchCount <= MOST_SIGNAL_PITCHES;
 
-  return (drafts) => {
-    const step = drafts[0].frames.length;
-    const barStart = step - (step % plan.barSteps);
-    const { chord, passing, opening, voices } = bars[barStart / plan.barSteps];
+  return (draft) => {
+    const step = draft.frames.length;
+    const bar = barAt(step, plan);
     const isBeat = isOnBeat(step * stepsPerFrame, plan);
+    const strikable = listStrikable(draft, bars[bar], isBeat);
+    const held = canHold(draft, bars[bar].chord, isBeat, longestSteps) ? [HOLD] : [];
+    // A part comes in no later than the style's own would, so no clip is ever silent.
+    const isOverdue = step === notes[0].step && draft.onsetSteps[TOP_LANE].length === 0;
+    const allowed = {
+      strike: strikable,
+      rest: [REST],
+      wait: [REST, ...held],
+      free: [REST, ...held, ...strikable],
+    }[isOverdue ? 'strike' : demands[step]];
 
-    function listStrikable(draft: Draft): number[] {
-      const opensBar = (draft.onsetSteps[TOP_LANE].at(-1) ?? -1) < barStart;
-      return (opensBar ? opening : passing).filter((event) => !isBeat || chord.includes(event));
-    }
-
-    function canHold({ frames, onsetSteps }: Draft): boolean {
-      const struckAt = onsetSteps[TOP_LANE].at(-1);
-      if (struckAt === undefined || frames[step - 1][TOP_LANE] === REST) return false;
-      if (step + 1 - struckAt > longestSteps) return false;
-      const isPassing = !isBeat && step - struckAt < LONGEST_PASSING_STEPS;
-      const held = frames[struckAt];
-      return isPassing || LANES.every((lane) => !isOnset(held[lane]) || chord.includes(held[lane]));
-    }
-
-    return drafts.map((draft) => {
-      const bias = voices.slice();
-      const strikable = listStrikable(draft);
-      const avoid = (events: number[]): void => nudge(bias, TOP_LANE, events, LAST_RESORT);
-      allowOnly(bias, TOP_LANE, canHold(draft) ? [REST, HOLD, ...strikable] : [REST, ...strikable]);
-
-      const isOverdue = step === onsets[0].step && draft.onsetSteps[TOP_LANE].length === 0;
-      const demand = isOverdue ? 'strike' : demands[step];
-      if (demand === 'strike') allowOnly(bias, TOP_LANE, strikable);
-      if (demand === 'rest') allowOnly(bias, TOP_LANE, [REST]);
-      if (demand === 'wait') avoid(strikable);
-      if (setting.controls.sustain === 1) avoid([REST]);
-
-      const used = isSignal ? pitchesUsed(draft) : [];
-      if (used.length >= MOST_SIGNAL_PITCHES)
-        avoid(strikable.filter((event) => !used.includes(event)));
-      return bias;
-    });
+    const bias = voices[bar].slice();
+    allowOnly(bias, TOP_LANE, allowed);
+    if (controls.sustain === 1) nudge(bias, TOP_LANE, [REST], LAST_RESORT);
+    if (isSignal) nudge(bias, TOP_LANE, pitchesBeyondSignal(draft, strikable), LAST_RESORT);
+    if (playsHooks(category)) nudgeHook(bias, draft, controls, strikable);
+    return bias;
   };
 }
