@@ -55,12 +55,12 @@ export function Dialog({
   const fadingIn = useEntrance();
   const isMenu = kind === 'menu';
   const { height } = useWindowDimensions();
-  const maxHeight = kind === 'form' ? height * SHARE_ABOVE_KEYBOARD : undefined;
+  const raised = kind === 'form' && [styles.raised, { maxHeight: height * SHARE_ABOVE_KEYBOARD }];
   return (
     <TopLayer onClose={onClose}>
       <Animated.View style={[styles.layer, fadingIn]}>
         <Backdrop onClose={onClose}>
-          <View style={[styles.centre, { marginTop: top, marginBottom: bottom, maxHeight }]}>
+          <View style={[styles.centre, { marginTop: top, marginBottom: bottom }, raised]}>
             <View role="dialog" aria-label={title} style={[styles.card, isMenu && styles.menuCard]}>
               <ScrollView
                 alwaysBounceVertical={false}
@@ -100,6 +100,7 @@ const useStyles = themedStyles((palette) => ({
     padding: GUTTER,
     pointerEvents: 'box-none',
   },
+  raised: { justifyContent: 'flex-end' },
   card: {
     flexShrink: 1,
     width: '100%',

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { GUTTER, TOUCH_TARGET } from '@/src/theme/sizes';
+import { LARGE_FONT_SCALE } from '@/src/theme/typography';
 import { usePalette } from '@/src/theme/usePalette';
 
 import { Icon } from './Icon';
@@ -37,10 +38,11 @@ export function ListRow({
   children,
 }: ListRowProps): ReactNode {
   const palette = usePalette();
+  const isStacked = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
   const line = (
-    <View style={styles.line}>
+    <View style={[styles.line, isStacked && styles.stackedLine]}>
       {icon && <Icon name={icon} color={tone === 'danger' ? palette.dangerText : palette.accent} />}
-      <View style={styles.words}>
+      <View style={[styles.words, isStacked && styles.stackedWords]}>
         <Text tone={tone}>{title}</Text>
         {detail !== undefined && (
           <Text variant="caption" tone="secondary">
@@ -49,7 +51,7 @@ export function ListRow({
         )}
       </View>
       {value !== undefined && (
-        <Text tone="secondary" style={styles.value}>
+        <Text tone="secondary" style={[styles.value, !isStacked && styles.endOfLine]}>
           {value}
         </Text>
       )}
@@ -75,6 +77,9 @@ const styles = StyleSheet.create({
     paddingVertical: 11,
   },
   words: { flex: 1, gap: 2 },
-  value: { maxWidth: '55%', textAlign: 'right', fontVariant: ['tabular-nums'] },
+  stackedLine: { flexWrap: 'wrap' },
+  stackedWords: { minWidth: '75%' },
+  endOfLine: { maxWidth: '55%', textAlign: 'right' },
+  value: { fontVariant: ['tabular-nums'] },
   below: { gap: 10, paddingHorizontal: GUTTER, paddingBottom: 14 },
 });

@@ -58,7 +58,13 @@ export function Pill({
       }}
       style={[styles.pill, { backgroundColor: selected ? fill : palette.pill }, style]}
     >
-      <Text variant="label" color={selected ? onFill : palette.text} fitted={fitted}>
+      <Text
+        variant="label"
+        color={selected ? onFill : palette.text}
+        fitted={fitted}
+        adjustsFontSizeToFit={fitted}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Surface>
@@ -75,4 +81,5 @@ const styles = StyleSheet.create({
     paddingVertical: 4,
     borderRadius: RADIUS.control,
   },
+  label: { textAlign: 'center' },
 });

@@ -15,7 +15,7 @@ import { SheetFrame } from './SheetFrame';
 import { Text } from './Text';
 
 /** A phone's sheet has Close where notices appear, so they go under its header. */
-const PHONE_HEADER_HEIGHT = 76;
+const PHONE_HEADER_HEIGHT = 84;
 
 interface SheetProps {
   title: string;

@@ -1,7 +1,12 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { FITTED_FONT_SCALE, TYPE, type TextVariant } from '@/src/theme/typography';
+import {
+  FITTED_FONT_SCALE,
+  LARGE_FONT_SCALE,
+  TYPE,
+  type TextVariant,
+} from '@/src/theme/typography';
 import { usePalette } from '@/src/theme/usePalette';
 
 const TONES = {
@@ -11,6 +16,12 @@ const TONES = {
   danger: 'dangerText',
   success: 'successText',
 } as const;
+
+/** Any larger, and one word of these would not fit across a phone. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  largeTitle: LARGE_FONT_SCALE,
+  sidebarTitle: LARGE_FONT_SCALE,
+};
 
 export type TextTone = keyof typeof TONES;
 
@@ -35,7 +46,7 @@ export function Text({
   return (
     <NativeText
       numberOfLines={fitted ? 1 : undefined}
-      maxFontSizeMultiplier={fitted ? FITTED_FONT_SCALE : undefined}
+      maxFontSizeMultiplier={fitted ? FITTED_FONT_SCALE : MAX_FONT_SCALES[variant]}
       style={[TYPE[variant], { color: color ?? palette[TONES[tone]] }, style]}
       {...props}
     />

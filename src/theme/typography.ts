@@ -2,6 +2,8 @@ import { StyleSheet } from 'react-native';
 
 /** How far text may grow inside a surface that cannot scroll, such as the grid or a top bar. */
 export const FITTED_FONT_SCALE = 1.25;
+/** Large titles and notices grow no further than this, and from it on list rows stack. */
+export const LARGE_FONT_SCALE = 1.5;
 
 export const TYPE = StyleSheet.create({
   counter: { fontSize: 36, fontWeight: '300', fontVariant: ['tabular-nums'] },

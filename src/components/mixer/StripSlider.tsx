@@ -15,10 +15,10 @@ export function StripSlider({ caption, ...slider }: StripSliderProps): ReactNode
   return (
     <View>
       <View aria-hidden style={[styles.words, slider.disabled && styles.disabled]}>
-        <Text variant="value" tone="secondary" fitted>
+        <Text variant="value" tone="secondary" fitted adjustsFontSizeToFit style={styles.word}>
           {caption}
         </Text>
-        <Text variant="value" fitted>
+        <Text variant="value" fitted adjustsFontSizeToFit style={styles.word}>
           {slider.format(slider.value)}
         </Text>
       </View>
@@ -30,5 +30,6 @@ export function StripSlider({ caption, ...slider }: StripSliderProps): ReactNode
 const styles = StyleSheet.create({
   // The words lie within the slider's touch area, which is taller than what it draws.
   words: { flexDirection: 'row', justifyContent: 'space-between', marginBottom: -8 },
+  word: { flexShrink: 1 },
   disabled: { opacity: OPACITY.disabled },
 });

@@ -10,6 +10,7 @@ import { useEntrance } from '@/src/hooks/useEntrance';
 import type { Notice } from '@/src/notices/notices';
 import { RADIUS, SHADOW, TOUCH_TARGET } from '@/src/theme/sizes';
 import { themedStyles } from '@/src/theme/themedStyles';
+import { LARGE_FONT_SCALE } from '@/src/theme/typography';
 import { usePalette } from '@/src/theme/usePalette';
 
 export function NoticeBanner({ notice }: { notice: Notice }): ReactNode {
@@ -27,7 +28,7 @@ export function NoticeBanner({ notice }: { notice: Notice }): ReactNode {
         size={18}
         color={isProblem ? palette.danger : palette.accent}
       />
-      <Text variant="caption" style={styles.message}>
+      <Text variant="caption" maxFontSizeMultiplier={LARGE_FONT_SCALE} style={styles.message}>
         {message}
       </Text>
       {action && (
