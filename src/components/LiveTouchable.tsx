@@ -43,7 +43,7 @@ export function LiveTouchable({
     .onFinalize(() => setIsPressed(false));
 
   return (
-    <GestureDetector gesture={tap}>
+    <GestureDetector gesture={tap} touchAction="manipulation">
       <View
         accessible
         accessibilityRole="button"

@@ -4,6 +4,7 @@ import Animated from 'react-native-reanimated';
 
 import { LiveTouchable } from '@/src/components/LiveTouchable';
 import { useBlink } from '@/src/hooks/useBlink';
+import { useCore } from '@/src/hooks/useCore';
 import { useHaptics } from '@/src/hooks/useHaptics';
 import { usePlayback } from '@/src/hooks/usePlayback';
 import { useSession } from '@/src/hooks/useSession';
@@ -16,19 +17,26 @@ const LABELS = { off: 'Record', armed: 'Cancel recording', on: 'Finish recording
 export function RecordButton(): ReactNode {
   const styles = useStyles();
   const { playback } = useSession();
+  const { notices } = useCore();
   const haptics = useHaptics();
   const recording = usePlayback((state) => state.recording);
   const blinking = useBlink(recording === 'armed');
   const isOff = recording === 'off';
 
+  function toggle(): void {
+    haptics('medium');
+    playback.setRecording(isOff);
+    const isGridSilent = Object.keys(playback.store.getState().clips).length === 0;
+    if (isOff && isGridSilent) {
+      notices.show({ tone: 'info', message: 'Launch a clip or a scene to start recording.' });
+    }
+  }
+
   return (
     <LiveTouchable
       aria-label={LABELS[recording]}
       accessibilityHint="What you play on the grid is added to the end of the song"
-      onPress={() => {
-        haptics('medium');
-        playback.setRecording(isOff);
-      }}
+      onPress={toggle}
       style={[styles.button, !isOff && styles.ringed]}
     >
       <Animated.View style={[styles.disc, blinking]}>

@@ -38,6 +38,12 @@ test('Stop silences the clips and puts the counter back', async () => {
   expect(screen.getByRole('timer')).toHaveAccessibleName('Bar 1, beat 1');
 });
 
+test('Record on a silent grid says what starts the recording', async () => {
+  const { messages } = await showTransport();
+  await press('Record');
+  expect(messages()).toEqual(['Launch a clip or a scene to start recording.']);
+});
+
 test('on the Arrange tab, Play plays what Record took', async () => {
   const { session } = await showTransport();
   await recordOneBar();
