@@ -19,12 +19,8 @@ async function crowdTheEditor(page: Page, capture: Capture): Promise<void> {
   await button(page, 'Rename').click();
   await page.getByRole('textbox', { name: 'Name' }).fill(LONGEST_NAME);
   await button(page, 'Save').click();
-  await capture('clip-editor-longest-name');
-
-  await fillTheDisk(page);
   await page.getByRole('radio', { name: /^1\.5×/ }).click();
-  await button(page, 'Dismiss').waitFor();
-  await capture('notice-over-sheet');
+  await capture('clip-editor-longest-name');
   await button(page, 'Close').click();
 }
 
@@ -41,11 +37,14 @@ export const walkThrough: WalkThrough = async (page, capture) => {
   await crowdTheEditor(page, capture);
 
   await page.evaluate("plugIn('APC40 mkII')");
+  await capture('grid-badges-and-apc40');
+
+  await fillTheDisk(page);
   await pad(page, 3, 7).click();
   await button(page, /^Perc row 4, Failed/).waitFor();
   await capture('grid-disk-full');
-  while (await button(page, 'Dismiss').isVisible()) await button(page, 'Dismiss').click();
-  await capture('grid-badges-and-apc40');
+  await hold(page.getByTestId('scene-7'));
+  await capture('notice-over-sheet');
 
   await page.goto('/');
   await button(page, /^Actions for/).waitFor();
