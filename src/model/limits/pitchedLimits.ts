@@ -7,7 +7,6 @@ import {
   encodeVelocity,
   GLIDE,
   HOLD,
-  isOnset,
   LANES,
   ON_TIME,
   REST,
