@@ -28,6 +28,10 @@ registerRootComponent(
     share: createBrowserShare(cache),
     isInForeground: watchForeground(),
     yieldToScreen,
+    setSystemAppearance(appearance) {
+      document.documentElement.style.colorScheme =
+        appearance === 'system' ? 'light dark' : appearance;
+    },
     // A desk has mains power, nothing to buzz, and a screen that stays on.
     isBatteryLow: createStore(() => false),
     haptics: () => undefined,

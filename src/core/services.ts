@@ -4,6 +4,7 @@ import type { BundleNetwork } from '@/src/download/bundleNetwork';
 import type { ShareSheet } from '@/src/export/shareSheet';
 import type { Inference } from '@/src/model/inference';
 import type { FileStore } from '@/src/storage/fileStore';
+import type { Preferences } from '@/src/storage/settings';
 import type { ReadonlyStore } from '@/src/work/stores';
 import type { YieldToScreen } from '@/src/work/work';
 
@@ -30,4 +31,6 @@ export interface Services {
   yieldToScreen: YieldToScreen;
   haptics(kind: HapticKind): void;
   keepAwake(isNeeded: boolean): void;
+  /** For what the system draws, such as the share sheet. */
+  setSystemAppearance(appearance: Preferences['appearance']): void;
 }

@@ -26,6 +26,7 @@ export async function startCore(
   const { documents, isInForeground, yieldToScreen } = services;
   const notices = createNotices();
   const settings = createSettings(documents, notices);
+  settings.store.subscribe(({ appearance }) => services.setSystemAppearance(appearance));
   const library = createLibrary({ files: documents, notices, yieldToScreen });
   const downloader = createDownloader({
     release: RELEASED_BUNDLE,

@@ -1,4 +1,5 @@
 import { Paths } from 'expo-file-system';
+import { Appearance } from 'react-native';
 
 import { findAudioBufferSize } from '@/modules/audio-buffer-size';
 import type { Services } from '@/src/core/services';
@@ -31,5 +32,7 @@ export function createDeviceServices(): Services {
     yieldToScreen,
     haptics: playHaptic,
     keepAwake,
+    setSystemAppearance: (appearance) =>
+      Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
   };
 }

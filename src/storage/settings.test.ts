@@ -40,3 +40,11 @@ test('a setting that cannot be saved is reported', async () => {
 
   expect(messages()).toEqual([expect.stringContaining('out of storage')]);
 });
+
+test('the saved appearance reaches the system at launch', async () => {
+  const setSystemAppearance = jest.fn();
+
+  await startTestCore({ services: { setSystemAppearance }, preferences: { appearance: 'dark' } });
+
+  expect(setSystemAppearance).toHaveBeenLastCalledWith('dark');
+});

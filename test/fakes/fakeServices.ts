@@ -39,6 +39,7 @@ export function createFakeServices(): FakeServices {
     yieldToScreen: () => Promise.resolve(),
     haptics: (kind) => playedHaptics.push(kind),
     keepAwake: (isNeeded) => isKeptAwake.setState(isNeeded),
+    setSystemAppearance: () => undefined,
     isKeptAwake,
     playedHaptics,
   };
