@@ -10,8 +10,6 @@ const SILENT = 0.0001;
 test.use({ hasTouch: true });
 
 test.beforeEach(async ({ page }) => {
-  // Saving a source file would otherwise reload the page half way through.
-  await page.routeWebSocket(/.*/, () => undefined);
   await listenToOutput(page);
   await skipSetup(page);
   await createProject(page);

@@ -6,6 +6,9 @@ jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('./fakes/fakeReanimated').createReanimatedAdditions(),
 }));
 
+// Each time a native module is asked for, jest-expo reads every file on the stack. Jest allows 100.
+Error.stackTraceLimit = 6;
+
 // The router's test renderer turns fake timers on, so what a test starts before that needs them too.
 beforeEach(() => {
   jest.useFakeTimers();
