@@ -15,6 +15,9 @@ export const PCM_BLOCK_FRAMES = 8192;
 
 const BITS_PER_BYTE = 8;
 const FULL_SCALE_16 = 2 ** 15 - 1;
+const STEP_16 = 1 / FULL_SCALE_16;
+const HALF_WORD_BITS = 16;
+const LOW_HALF = 0xffff;
 const FULL_SCALE_24 = 2 ** 23 - 1;
 /**
  * Storing an integer drops the fraction and the bits that do not fit. Adding this first makes that
@@ -28,32 +31,33 @@ export function bytesPerFrame(bitDepth: BitDepth): number {
   return (CHANNELS * bitDepth) / BITS_PER_BYTE;
 }
 
+/** A frame is one 32-bit word, left in its low half: without a JIT, each array access is costly. */
 export function writePcm16(
   { left, right }: StereoAudio,
-  samples: Int16Array,
+  words: Int32Array,
   startFrame: number,
   endFrame: number,
 ): void {
-  let index = startFrame * CHANNELS;
   for (let frame = startFrame; frame < endFrame; frame += 1) {
     const first = left[frame];
     const second = right[frame];
-    samples[index++] = (first > 1 ? 1 : first < -1 ? -1 : first) * FULL_SCALE_16 + ROUNDING_OFFSET;
-    samples[index++] =
-      (second > 1 ? 1 : second < -1 ? -1 : second) * FULL_SCALE_16 + ROUNDING_OFFSET;
+    const low = (first > 1 ? 1 : first < -1 ? -1 : first) * FULL_SCALE_16 + ROUNDING_OFFSET;
+    const high = (second > 1 ? 1 : second < -1 ? -1 : second) * FULL_SCALE_16 + ROUNDING_OFFSET;
+    words[frame] = (low & LOW_HALF) | (high << HALF_WORD_BITS);
   }
 }
 
 export function readPcm16(
-  samples: Int16Array,
+  words: Int32Array,
   { left, right }: StereoAudio,
   startFrame: number,
   endFrame: number,
 ): void {
-  let index = startFrame * CHANNELS;
   for (let frame = startFrame; frame < endFrame; frame += 1) {
-    left[frame] = samples[index++] / FULL_SCALE_16;
-    right[frame] = samples[index++] / FULL_SCALE_16;
+    const word = words[frame];
+    // Shifting the low half up and back again gives it its sign.
+    left[frame] = ((word << HALF_WORD_BITS) >> HALF_WORD_BITS) * STEP_16;
+    right[frame] = (word >> HALF_WORD_BITS) * STEP_16;
   }
 }
 

@@ -72,9 +72,9 @@ export function* encodeClipWav(audio: StereoAudio): Work<Uint8Array<ArrayBuffer>
   const frames = audio.left.length;
   const bytes = new Uint8Array(clipWavBytes(frames));
   bytes.set(wavHeader(frames, CLIP_FORMAT));
-  const samples = new Int16Array(bytes.buffer, WAV_HEADER_BYTES);
+  const words = new Int32Array(bytes.buffer, WAV_HEADER_BYTES);
   yield* inFrameBlocks(frames, PCM_BLOCK_FRAMES, (start, end) =>
-    writePcm16(audio, samples, start, end),
+    writePcm16(audio, words, start, end),
   );
   return bytes;
 }
@@ -89,13 +89,14 @@ export function* decodeClipWav(bytes: Uint8Array): Work<StereoAudio> {
   const frames = (bytes.length - WAV_HEADER_BYTES) / bytesPerFrame(CLIP_FORMAT.bitDepth);
   if (!isWholeClipWav(bytes, frames)) throw new ExplainedError('The clip’s audio file is damaged.');
 
-  // An Int16Array can only start at an even byte.
-  const aligned = bytes.byteOffset % 2 === 0 ? bytes : new Uint8Array(bytes);
+  // A typed array can only start at a multiple of its element's size.
+  const aligned =
+    bytes.byteOffset % Int32Array.BYTES_PER_ELEMENT === 0 ? bytes : new Uint8Array(bytes);
   const firstSampleByte = aligned.byteOffset + WAV_HEADER_BYTES;
-  const samples = new Int16Array(aligned.buffer, firstSampleByte, frames * CHANNELS);
+  const words = new Int32Array(aligned.buffer, firstSampleByte, frames);
   const audio = createSilence(frames);
   yield* inFrameBlocks(frames, PCM_BLOCK_FRAMES, (start, end) =>
-    readPcm16(samples, audio, start, end),
+    readPcm16(words, audio, start, end),
   );
   return audio;
 }
