@@ -1,6 +1,4 @@
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { readFileSync } from 'node:fs';
 
 import { createStore } from 'zustand/vanilla';
 
@@ -20,7 +18,7 @@ import type { YieldToScreen } from '@/src/work/work';
 import { FakeAudioEngine } from '@/test/fakes/fakeAudioEngine';
 import { RELEASED_BUNDLE_PATH } from '@/training/releasedBundlePath';
 
-import { createNodeFileStore } from './nodeFileStore';
+import { withTemporaryFiles } from './nodeFileStore';
 import { createNodeInference } from './nodeInference';
 
 export interface NodeSession extends Session {
@@ -45,16 +43,11 @@ function createEngine(source: Clip['source'], yieldToScreen: YieldToScreen): Eng
   });
 }
 
-/**
- * Runs a job on the app's own session, on real files in a temporary folder, with no sound output
- * and no pre-generation. It fails if the model was asked for and the preview engine had to step in.
- */
-export async function withNodeSession<Result>(
+async function runInSession<Result>(
+  files: FileStore,
   { document, source, yieldToScreen = () => Promise.resolve() }: NodeSessionOptions,
   job: (session: NodeSession) => Promise<Result>,
 ): Promise<Result> {
-  const folder = mkdtempSync(join(tmpdir(), 'padbloom-'));
-  const files = createNodeFileStore(folder);
   const notices = createNotices();
   const settings = createSettings(files, notices);
   await settings.change({ pregenerationOn: false });
@@ -87,8 +80,18 @@ export async function withNodeSession<Result>(
   } finally {
     end();
     await opened.autosave.stop();
-    rmSync(folder, { recursive: true });
   }
+}
+
+/**
+ * Runs a job on the app's own session, on real files in a temporary folder, with no sound output
+ * and no pre-generation. It fails if the model was asked for and the preview engine had to step in.
+ */
+export function withNodeSession<Result>(
+  options: NodeSessionOptions,
+  job: (session: NodeSession) => Promise<Result>,
+): Promise<Result> {
+  return withTemporaryFiles((files) => runInSession(files, options, job));
 }
 
 /** Does what the Generate sheet does with one variation. */

@@ -3,7 +3,7 @@ import { isPitch, LANES, TOP_LANE, type Frame } from '@/src/model/encoding/frame
 import type { Part } from '@/src/model/encoding/part';
 import { degreeOfEvent } from '@/src/model/encoding/pitchLadder';
 import type { Setting } from '@/src/model/encoding/setting';
-import { share } from '@/src/model/statistics';
+import { share } from '@/src/music/statistics';
 
 /** A part to learn, with all that the network is told about it. */
 export interface Example {

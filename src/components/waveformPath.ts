@@ -1,3 +1,5 @@
+import { average } from '@/src/music/statistics';
+
 export const WAVEFORM_BAR_WIDTH = 2;
 const BAR_GAP = 1;
 const BAR_PITCH = WAVEFORM_BAR_WIDTH + BAR_GAP;
@@ -7,7 +9,7 @@ const SILENT_LENGTH = 0.1;
 /** Half the tallest and half the mean: hits stand out, yet a busy clip is not one solid block. */
 function levelOf(peaks: readonly number[]): number {
   if (peaks.length === 0) return 0;
-  const mean = peaks.reduce((sum, peak) => sum + peak, 0) / peaks.length;
+  const mean = average(peaks);
   return (Math.max(...peaks) + mean) / 2;
 }
 

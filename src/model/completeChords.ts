@@ -1,8 +1,9 @@
+import { bestOf } from '@/src/music/statistics';
+
 import type { Brief } from './brief';
 import { LANES, REST, type Frame } from './encoding/frame';
 import { countDegrees, degreeOfEvent, pitchEventsOf } from './encoding/pitchLadder';
 import { listBarEvents } from './limits/barEvents';
-import { bestOf } from './statistics';
 
 /** In scale degrees: a third from its neighbours is as clear as a voice needs to be. */
 const CLEAR_GAP = 2;

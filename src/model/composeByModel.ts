@@ -3,6 +3,7 @@ import { finishClip } from '@/src/composer/plan/finishClip';
 import { planClip } from '@/src/composer/plan/planClip';
 import type { Note } from '@/src/music/note';
 import { createRandom } from '@/src/music/random';
+import { bestOf } from '@/src/music/statistics';
 import { throwIfCancelled, type YieldToScreen } from '@/src/work/work';
 
 import { scaleNotes, writeBrief, type Brief } from './brief';
@@ -18,7 +19,6 @@ import { judge } from './judge';
 import { limitDrums } from './limits/drumLimits';
 import { limitPitched } from './limits/pitchedLimits';
 import { MANNERS, settingFor } from './manners';
-import { bestOf } from './statistics';
 
 const SLICE_MS = 6;
 

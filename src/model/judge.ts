@@ -1,10 +1,11 @@
+import { average, total } from '@/src/music/statistics';
+
 import type { Brief } from './brief';
 import { measureControls, type Controls } from './encoding/controls';
 import { LANES, type Frame } from './encoding/frame';
 import { playsChords, playsHooks } from './encoding/pitchedFrames';
 import { countDegrees } from './encoding/pitchLadder';
 import { hearEnding } from './ending';
-import { average, total } from './statistics';
 
 /** The miss in each control that costs a candidate one point. */
 const TOLERANCES = {

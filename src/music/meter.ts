@@ -1,3 +1,5 @@
+import { total } from './statistics';
+
 export const METERS = ['3/4', '4/4', '6/8', '7/8'] as const;
 export type Meter = (typeof METERS)[number];
 
@@ -12,16 +14,12 @@ const BEAT_LENGTHS_STEPS: Record<Meter, readonly number[]> = {
   '7/8': [4, 4, 6],
 };
 
-function sum(values: readonly number[]): number {
-  return values.reduce((total, value) => total + value, 0);
-}
-
 export function stepsPerBar(meter: Meter): number {
-  return sum(BEAT_LENGTHS_STEPS[meter]);
+  return total(BEAT_LENGTHS_STEPS[meter]);
 }
 
 /** The steps of a bar on which a felt beat starts: 7/8 gives [0, 4, 8]. */
 export function beatStartSteps(meter: Meter): number[] {
   const lengths = BEAT_LENGTHS_STEPS[meter];
-  return lengths.map((_, beat) => sum(lengths.slice(0, beat)));
+  return lengths.map((_, beat) => total(lengths.slice(0, beat)));
 }

@@ -1,4 +1,3 @@
-import { average } from '@/src/model/statistics';
 import {
   KIT_PIECES,
   PERCUSSION_PIECES,
@@ -6,6 +5,7 @@ import {
   type PercussionPiece,
 } from '@/src/music/drumPieces';
 import type { Note } from '@/src/music/note';
+import { average } from '@/src/music/statistics';
 
 import type { Track } from './midi';
 

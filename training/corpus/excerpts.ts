@@ -1,11 +1,11 @@
 import { listOnsets } from '@/src/model/encoding/controls';
 import { encodePart, type Part } from '@/src/model/encoding/part';
-import { share } from '@/src/model/statistics';
 import type { ClipBars } from '@/src/music/categories';
 import { scalePitchClasses, SEMITONES_PER_OCTAVE, type Key } from '@/src/music/key';
 import { stepsPerBar } from '@/src/music/meter';
 import type { Note } from '@/src/music/note';
 import { createRandom } from '@/src/music/random';
+import { share } from '@/src/music/statistics';
 
 import { examplesOfRow, type Example } from '../example';
 import { isolateFeel, keepLoudestHits, readHits } from './drums';

@@ -1,4 +1,3 @@
-import { bestOf, total } from '@/src/model/statistics';
 import { chordDegrees, type Chord, type ChordShape } from '@/src/music/chords';
 import {
   DEGREES_PER_SCALE,
@@ -9,6 +8,7 @@ import {
   type Key,
 } from '@/src/music/key';
 import type { Note } from '@/src/music/note';
+import { bestOf, total } from '@/src/music/statistics';
 
 /** How strongly time spent on each scale degree speaks for a key: the tonic triad most. */
 const DEGREE_EVIDENCE = [1.5, 1, 1.15, 1, 1.25, 0.95, 0.95];

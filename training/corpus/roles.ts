@@ -1,6 +1,6 @@
-import { average } from '@/src/model/statistics';
 import type { Category } from '@/src/music/categories';
 import type { Note } from '@/src/music/note';
+import { average } from '@/src/music/statistics';
 
 import type { Track } from './midi';
 

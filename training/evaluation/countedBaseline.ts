@@ -1,7 +1,7 @@
 import { isDrumCategory } from '@/src/model/encoding/drumFrames';
 import { EVENT_COUNT, FIRST_PITCH, isOnset, LANES, REST } from '@/src/model/encoding/frame';
-import { bestOf, total } from '@/src/model/statistics';
 import { stepsPerBar } from '@/src/music/meter';
+import { bestOf, total } from '@/src/music/statistics';
 import type { Example } from '@/training/example';
 
 /** One thing to predict, and what is known beforehand with the most telling clue first. */

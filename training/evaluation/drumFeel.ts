@@ -10,7 +10,7 @@ import {
   VELOCITY_FIELD,
   type Frame,
 } from '@/src/model/encoding/frame';
-import { average } from '@/src/model/statistics';
+import { average } from '@/src/music/statistics';
 import type { ComposedRow } from '@/test/composing/composeRow';
 import type { Example } from '@/training/example';
 

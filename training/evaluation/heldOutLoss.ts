@@ -2,9 +2,9 @@ import type { Setting } from '@/src/model/encoding/setting';
 import { createFrameWriter } from '@/src/model/frameWriter';
 import type { Network } from '@/src/model/inference';
 import { allowOnly, createBias } from '@/src/model/limits/bias';
-import { total } from '@/src/model/statistics';
 import { METERS } from '@/src/music/meter';
 import { createRandom } from '@/src/music/random';
+import { total } from '@/src/music/statistics';
 import type { Example } from '@/training/example';
 
 /** The network's loss on the events of examples of one length, in nats, summed. */

@@ -2,8 +2,8 @@ import { measureForm } from '@/src/model/encoding/form';
 import { TOP_LANE, type Frame } from '@/src/model/encoding/frame';
 import type { Setting } from '@/src/model/encoding/setting';
 import { hearEnding } from '@/src/model/ending';
-import { average, share } from '@/src/model/statistics';
 import { stepsPerBar } from '@/src/music/meter';
+import { average, share } from '@/src/music/statistics';
 import type { ComposedRow } from '@/test/composing/composeRow';
 
 import { encodeClip, type SideBySide } from './clips';

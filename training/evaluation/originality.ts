@@ -1,4 +1,4 @@
-import { share } from '@/src/model/statistics';
+import { share } from '@/src/music/statistics';
 import type { ComposedRow } from '@/test/composing/composeRow';
 
 import { encodeClip, type SideBySide } from './clips';

@@ -1,7 +1,7 @@
 import { ORIGINS } from '@/src/model/encoding/setting';
 import type { Network } from '@/src/model/inference';
-import { total } from '@/src/model/statistics';
 import type { Category } from '@/src/music/categories';
+import { total } from '@/src/music/statistics';
 import type { Example } from '@/training/example';
 
 import { countBaseline } from './countedBaseline';

@@ -1,4 +1,4 @@
-import { share } from '@/src/model/statistics';
+import { share } from '@/src/music/statistics';
 import { cutExamples } from '@/training/corpus/excerpts';
 import { isByPeople, readCorpus, type Split } from '@/training/corpus/sources';
 import type { Example } from '@/training/example';

@@ -1,6 +1,6 @@
 import type { StyleId } from '@/src/composer/styleNames';
-import { average } from '@/src/model/statistics';
 import { CATEGORIES, type Category } from '@/src/music/categories';
+import { average } from '@/src/music/statistics';
 import { buildContext } from '@/test/buildContext';
 import type { Compose } from '@/test/composing/composeRow';
 import { atUsualTempo, inTurn, seedsUpTo } from '@/test/composing/sampleRows';

@@ -1,14 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
+import { ClipPlayhead } from '@/src/components/ClipPlayhead';
 import { Icon } from '@/src/components/Icon';
 import { Text } from '@/src/components/Text';
 import { Touchable } from '@/src/components/Touchable';
 import { Waveform } from '@/src/components/Waveform';
-import { useEveryFrame } from '@/src/hooks/useEveryFrame';
 import { usePeaks } from '@/src/hooks/usePeaks';
-import { useSession } from '@/src/hooks/useSession';
 import type { LoadedClip } from '@/src/project/queries';
 import { RADIUS } from '@/src/theme/sizes';
 import { themedStyles } from '@/src/theme/themedStyles';
@@ -23,17 +21,6 @@ interface VariationRowProps {
   isHeard: boolean;
   onChoose(): void;
   onToggleAudition(): void;
-}
-
-function Playhead({ clipId }: { clipId: string }): ReactNode {
-  const styles = useStyles();
-  const { playback } = useSession();
-  const progress = useSharedValue(0);
-  useEveryFrame(() => progress.set(playback.clipProgress(clipId) ?? 0));
-  const moved = useAnimatedStyle(() => ({
-    transform: [{ translateX: `${progress.get() * 100}%` }],
-  }));
-  return <Animated.View style={[styles.playhead, moved]} />;
 }
 
 export function VariationRow({
@@ -74,7 +61,7 @@ export function VariationRow({
         </View>
         <View style={styles.picture}>
           <Waveform peaks={peaks} color={fill} style={styles.waveform} />
-          {isHeard && <Playhead clipId={clip.id} />}
+          {isHeard && <ClipPlayhead clipId={clip.id} color={palette.text} />}
         </View>
         <View style={[styles.check, isChosen && { borderColor: fill, backgroundColor: fill }]}>
           {isChosen && <Icon name="check" size={14} color={onFill} />}
@@ -98,13 +85,6 @@ const useStyles = themedStyles((palette) => ({
   words: { width: 104, gap: 2 },
   picture: { flex: 1, overflow: 'hidden', paddingVertical: 3 },
   waveform: { height: 32 },
-  playhead: {
-    position: 'absolute',
-    inset: 0,
-    borderLeftWidth: 2,
-    borderColor: palette.text,
-    pointerEvents: 'none',
-  },
   check: {
     width: CHECK_SIZE,
     height: CHECK_SIZE,

@@ -20,14 +20,12 @@ export function ModelSettings(): ReactNode {
   const [isAsking, setIsAsking] = useState(false);
 
   function deleteModel(): void {
-    downloader
-      .deleteModel()
-      .catch((error: unknown) =>
-        notices.show({
-          tone: 'problem',
-          message: `The model could not be deleted. ${explain(error)}`,
-        }),
-      );
+    downloader.deleteModel().catch((error: unknown) =>
+      notices.show({
+        tone: 'problem',
+        message: `The model could not be deleted. ${explain(error)}`,
+      }),
+    );
   }
 
   const maker = source === 'model' ? 'The model' : 'The built-in preview engine';

@@ -1,7 +1,7 @@
-import { cheapest } from '@/src/composer/cheapest';
 import type { ClipContext } from '@/src/composer/clipContext';
 import { chordPitchClasses } from '@/src/music/chords';
 import { scalePitchClasses } from '@/src/music/key';
+import { cheapest } from '@/src/music/statistics';
 
 import { pitchClassOf, pitchesIn, type Register } from './registers';
 

@@ -1,4 +1,4 @@
-import { cheapest, nearest } from '@/src/composer/cheapest';
+import { cheapest, nearest } from '@/src/music/statistics';
 
 import { isSameChord, type BarHarmony } from './barHarmony';
 import { pitchClassOf } from './registers';

@@ -2,6 +2,7 @@ import type { ClipPlan } from '@/src/composer/plan/clipPlan';
 import { isOnBeat } from '@/src/composer/rhythm/grid';
 import type { Category } from '@/src/music/categories';
 import type { Note } from '@/src/music/note';
+import { share } from '@/src/music/statistics';
 
 /** What a listener would notice first about a part. Lengths and rates count felt sixteenths. */
 interface Traits {
@@ -48,10 +49,6 @@ const DESCRIPTIONS: readonly [name: string, fits: (traits: Traits) => boolean][]
   ['* line', () => true],
 ];
 
-function shareOf<Item>(items: readonly Item[], isCounted: (item: Item) => boolean): number {
-  return items.filter(isCounted).length / items.length;
-}
-
 function measure(plan: ClipPlan, notes: Note[]): Traits {
   const { stepScale, loopSteps, passSteps } = plan;
   const onsets = [...new Set(notes.map(({ step }) => step))];
@@ -64,9 +61,9 @@ function measure(plan: ClipPlan, notes: Note[]): Traits {
     isChordal: notes.length >= onsets.length * 1.5,
     meanLength: totalSteps / notes.length / stepScale,
     onsetsPerStep: (onsets.length * stepScale) / loopSteps,
-    offbeatShare: shareOf(onsets, (step) => !isOnBeat(step, plan)),
-    sixteenthShare: shareOf(onsets, (step) => (step / stepScale) % 2 === 1),
-    glideShare: shareOf(notes, ({ glide }) => glide === true),
+    offbeatShare: share(onsets, (step) => !isOnBeat(step, plan)),
+    sixteenthShare: share(onsets, (step) => (step / stepScale) % 2 === 1),
+    glideShare: share(notes, ({ glide }) => glide === true),
     riseSemitones: opening[opening.length - 1] - opening[0],
   };
 }

@@ -1,4 +1,3 @@
-import { nearest } from '@/src/composer/cheapest';
 import { BASS_FIGURES, type BassFigure } from '@/src/composer/figures/bassFigures';
 import type { BarHarmony } from '@/src/composer/harmony/barHarmony';
 import { pitchClassOf } from '@/src/composer/harmony/registers';
@@ -10,6 +9,7 @@ import { STYLES } from '@/src/composer/styles/styles';
 import { SEMITONES_PER_OCTAVE } from '@/src/music/key';
 import type { Note } from '@/src/music/note';
 import { createRandom } from '@/src/music/random';
+import { nearest } from '@/src/music/statistics';
 
 import { writeBassRhythm } from './bassRhythm';
 import { chooseFigure } from './chooseFigure';

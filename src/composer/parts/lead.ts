@@ -1,9 +1,9 @@
-import { cheapest } from '@/src/composer/cheapest';
 import { LEAD_FIGURES, type HookFigure } from '@/src/composer/figures/hookFigures';
 import type { ClipPlan } from '@/src/composer/plan/clipPlan';
 import { endOf, inTimeOrder } from '@/src/composer/rhythm/hits';
 import { STYLES } from '@/src/composer/styles/styles';
 import type { Note } from '@/src/music/note';
+import { cheapest } from '@/src/music/statistics';
 
 import { chooseFigure } from './chooseFigure';
 import { developMotif } from './hookForm';

@@ -1,4 +1,3 @@
-import { cheapest, nearest } from '@/src/composer/cheapest';
 import type { HookFigure } from '@/src/composer/figures/hookFigures';
 import { pitchClassOf, pitchesIn } from '@/src/composer/harmony/registers';
 import type { ClipPlan } from '@/src/composer/plan/clipPlan';
@@ -10,6 +9,7 @@ import { scalePitchClasses, type KeyMode } from '@/src/music/key';
 import type { Note } from '@/src/music/note';
 import { clamp } from '@/src/music/numbers';
 import { createRandom } from '@/src/music/random';
+import { cheapest, nearest } from '@/src/music/statistics';
 
 import { harmonyAt, needsChordTone } from './phrasing';
 

@@ -1,5 +1,6 @@
 /** Where in a segment its splices go. */
 import { clamp } from '@/src/music/numbers';
+import { cheapest } from '@/src/music/statistics';
 
 import type { Outline } from './outline';
 import type { Segment } from './segment';
@@ -25,14 +26,6 @@ const SHIFTS = [0, 0.5, -0.5, 1, -1, 1.5, -1.5];
 /** Moving by one jump must avoid a step in level of this share of the segment's level. */
 const COST_PER_SHIFT = 0.2;
 const PIECES_OF_A_SKIP = 6;
-
-export function cheapest<Choice>(
-  choices: readonly Choice[],
-  cost: (choice: Choice) => number,
-): Choice {
-  const costs = choices.map(cost);
-  return choices[costs.indexOf(Math.min(...costs))];
-}
 
 /** The last place at which one splice could take all that is left and end inside the segment. */
 export function lastChanceFrame(segment: Segment, { leftToSkipFrames }: Progress): number {

@@ -1,7 +1,7 @@
 import { chordAtBar, chordDegrees, type Progression } from '@/src/music/chords';
 import { beatStartSteps, STEPS_PER_QUARTER, stepsPerBar, type Meter } from '@/src/music/meter';
+import { average, share, spread } from '@/src/music/statistics';
 
-import { average, share, spread } from '../statistics';
 import { isDrumCategory } from './drumFrames';
 import { countOnsets, measureForm, type BarForm } from './form';
 import {

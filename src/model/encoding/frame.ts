@@ -1,3 +1,5 @@
+import { total } from '@/src/music/statistics';
+
 /**
  * One sixteenth of a part, as the network reads and writes it: an event, a velocity and a touch for
  * each of five lanes. A drum lane holds a few pieces. Pitched lanes are a chord's notes from the top
@@ -40,9 +42,7 @@ export const FIELD_SIZES = [EVENT_COUNT, VELOCITY_COUNT, TOUCH_COUNT].flatMap((s
 );
 
 /** Where each field's values start when all are laid end to end, as the network scores them. */
-export const FIELD_STARTS = FIELD_SIZES.map((_, field) =>
-  FIELD_SIZES.slice(0, field).reduce((total, size) => total + size, 0),
-);
+export const FIELD_STARTS = FIELD_SIZES.map((_, field) => total(FIELD_SIZES.slice(0, field)));
 export const CHOICE_COUNT = LANES.length * (EVENT_COUNT + VELOCITY_COUNT + TOUCH_COUNT);
 
 export function createSilentFrame(): Frame {

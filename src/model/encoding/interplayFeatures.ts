@@ -1,8 +1,8 @@
 import type { Category } from '@/src/music/categories';
 import { DEGREES_PER_SCALE } from '@/src/music/key';
 import { wrap } from '@/src/music/numbers';
+import { share } from '@/src/music/statistics';
 
-import { share } from '../statistics';
 import type { Draft, Memory } from './draft';
 import { graded } from './feature';
 import { EVENT_COUNT, isOnset, isPitch, soundingFrame, TOP_LANE } from './frame';

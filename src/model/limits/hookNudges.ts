@@ -2,7 +2,7 @@ import type { Controls } from '@/src/model/encoding/controls';
 import type { Draft } from '@/src/model/encoding/draft';
 import { ECHO_LAGS_BARS } from '@/src/model/encoding/form';
 import { isOnset, TOP_LANE } from '@/src/model/encoding/frame';
-import { bestOf } from '@/src/model/statistics';
+import { bestOf } from '@/src/music/statistics';
 
 import { nudge, type Bias } from './bias';
 

@@ -23,3 +23,12 @@ export function bestOf<Item>(items: readonly Item[], score: (item: Item) => numb
   const scores = items.map(score);
   return items[scores.indexOf(Math.max(...scores))];
 }
+
+/** The first item with the lowest cost. */
+export function cheapest<Item>(items: readonly Item[], costOf: (item: Item) => number): Item {
+  return bestOf(items, (item) => -costOf(item));
+}
+
+export function nearest(values: readonly number[], target: number): number {
+  return cheapest(values, (value) => Math.abs(value - target));
+}
