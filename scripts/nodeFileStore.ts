@@ -14,7 +14,7 @@ function sizeOf(location: string): number | null {
 }
 
 /** Real files for scripts. The calls block, as the phone's do, so timings include them. */
-export function createNodeFileStore(root: string): FileStore {
+function createNodeFileStore(root: string): FileStore {
   const locate = (path: string): string => join(root, path);
 
   function prepare(path: string): string {
