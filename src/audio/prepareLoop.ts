@@ -23,6 +23,7 @@ export function* prepareLoop(
   timing: Timing,
 ): Work<ClipLoop> {
   const details = takes.details.getState()[clip.audioPath] ?? { notes: [] };
-  const audio = yield* bakeClip(yield* decodeClipWav(wav), clip, details, timing);
+  const original = takes.samplesInHand(clip.audioPath) ?? (yield* decodeClipWav(wav));
+  const audio = yield* bakeClip(original, clip, details, timing);
   return { audio, trigger: clip.col === DRUMS_COL ? yield* duckEnvelope(audio) : null };
 }

@@ -13,9 +13,9 @@ type Compose = (
   signal?: AbortSignal,
 ) => Composition | Promise<Composition>;
 
-function* renderAndEncode(score: Score): Work<Pick<GeneratedTake, 'wav' | 'peaks'>> {
-  const audio = yield* renderScore(score);
-  return { peaks: yield* measurePeaks(audio), wav: yield* encodeClipWav(audio) };
+function* renderAndEncode(score: Score): Work<Pick<GeneratedTake, 'wav' | 'samples' | 'peaks'>> {
+  const samples = yield* renderScore(score);
+  return { samples, peaks: yield* measurePeaks(samples), wav: yield* encodeClipWav(samples) };
 }
 
 /** Composes, renders and encodes. The preview and model engines differ only in how they compose. */
@@ -32,8 +32,8 @@ export function createComposingEngine(
       await yieldToScreen();
       const { category, bars, bpm, meter, swing } = context;
       const score: Score = { category, bars, bpm, meter, swing, notes, sound, seed };
-      const { wav, peaks } = await runInSlices(renderAndEncode(score), yieldToScreen, signal);
-      return { name, source, notes, swing, peaks, wav };
+      const rendered = await runInSlices(renderAndEncode(score), yieldToScreen, signal);
+      return { name, source, notes, swing, ...rendered };
     },
   };
 }

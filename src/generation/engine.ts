@@ -1,4 +1,5 @@
 import type { ClipContext } from '@/src/composer/clipContext';
+import type { StereoAudio } from '@/src/dsp/stereoAudio';
 import type { Clip } from '@/src/project/records';
 import type { TakeDetails } from '@/src/storage/takes';
 
@@ -7,6 +8,8 @@ export interface GeneratedTake extends TakeDetails {
   source: Clip['source'];
   /** The loop as a 48 kHz, 16-bit stereo WAV file. */
   wav: Uint8Array;
+  /** What the file was encoded from, where the engine has it. */
+  samples?: StereoAudio;
 }
 
 /** Makes a clip on the device. The same context and seed give the same clip. */

@@ -30,9 +30,9 @@ export function createTakeMaker(
     const { prompt, style, bars, seed } = request;
     const context = buildClipContext(project.getState(), takes.details.getState(), request);
     const { key, bpm } = context;
-    const { name, source, wav, ...details } = await engine.generate(context, seed, signal);
+    const { name, source, wav, samples, ...details } = await engine.generate(context, seed, signal);
     throwIfCancelled(signal);
-    const { audioPath, release } = await takes.save(wav, details);
+    const { audioPath, release } = await takes.save(wav, details, samples);
     const madeIn = { keyRoot: key.root, keyMode: key.mode, bpm };
     return {
       fields: { audioPath, name, source, madeIn, prompt, style, bars, seed },

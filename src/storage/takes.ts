@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
+import type { StereoAudio } from '@/src/dsp/stereoAudio';
 import type { Note } from '@/src/music/note';
 import { newId } from '@/src/project/identifiers';
 import type { ReadonlyStore } from '@/src/work/stores';
@@ -48,7 +49,9 @@ export type DetailsByAudioPath = Partial<Record<string, TakeDetails>>;
 export interface Takes {
   details: ReadonlyStore<DetailsByAudioPath>;
   /** Writes a new take. Release it once a clip names it, or when it is not wanted after all. */
-  save(wav: Uint8Array, details: TakeDetails): Promise<HeldTake>;
+  save(wav: Uint8Array, details: TakeDetails, samples?: StereoAudio): Promise<HeldTake>;
+  /** The newest take is nearly always played at once, so its samples are kept and not decoded. */
+  samplesInHand(audioPath: string): StereoAudio | undefined;
   hold(audioPath: string): HeldTake;
   readWav(audioPath: string): Promise<Uint8Array<ArrayBuffer>>;
   /** Never fails: a file that cannot be removed now is tried again at the next call. */
@@ -78,6 +81,7 @@ export function createTakes({
 }: TakesOptions): Takes {
   const details = createStore(() => options.details);
   const holds = new Set<HeldTake>();
+  let newest: { audioPath: string; samples?: StereoAudio } | undefined;
 
   function isInUse(audioPath: string): boolean {
     return isNamedByClip(audioPath) || [...holds].some((held) => held.audioPath === audioPath);
@@ -107,7 +111,11 @@ export function createTakes({
     return held;
   }
 
-  async function save(wav: Uint8Array, takeDetails: TakeDetails): Promise<HeldTake> {
+  async function save(
+    wav: Uint8Array,
+    takeDetails: TakeDetails,
+    samples?: StereoAudio,
+  ): Promise<HeldTake> {
     const held = hold(`${TAKES_FOLDER}/${newId()}.wav`);
     try {
       await files.write(`${projectFolder}/${held.audioPath}`, wav);
@@ -120,6 +128,7 @@ export function createTakes({
       throw error;
     }
     details.setState({ [held.audioPath]: takeDetails });
+    newest = { audioPath: held.audioPath, samples };
     return held;
   }
 
@@ -128,6 +137,7 @@ export function createTakes({
     save,
     hold,
     removeUnused,
+    samplesInHand: (audioPath) => (audioPath === newest?.audioPath ? newest.samples : undefined),
     readWav: (audioPath) => files.readBytes(`${projectFolder}/${audioPath}`),
   };
 }
