@@ -46,14 +46,21 @@ function addStride(
   toPosition: number,
   gain: number,
 ): void {
-  const frames = target.length;
-  const speed = (toPosition - fromPosition) / frames;
-  let position = fromPosition;
-  for (let frame = 0; frame < frames; frame++) {
-    const index = position | 0;
-    const before = source[index];
-    target[frame] += (before + (source[index + 1] - before) * (position - index)) * gain;
-    position += speed;
+  const speed = (toPosition - fromPosition) / target.length;
+  const drift = speed - 1;
+  for (let frame = 0; frame < target.length;) {
+    const position = fromPosition + frame * speed;
+    const fraction = position % 1;
+    const room = drift < 0 ? fraction : 1 - fraction;
+    const end = Math.min(target.length, frame + 1 + Math.floor(room / Math.abs(drift)));
+    // Until the read head drifts past a sample, each frame needs only one new one.
+    let index = position | 0;
+    let before = source[index] * gain;
+    for (let share = fraction; frame < end; frame++, share += drift) {
+      const after = source[++index] * gain;
+      target[frame] += before + (after - before) * share;
+      before = after;
+    }
   }
 }
 
