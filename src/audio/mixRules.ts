@@ -28,14 +28,6 @@ export interface Mix {
   masterGain: number;
 }
 
-/** How much of each input channel reaches each output channel. */
-interface PanGains {
-  leftToLeft: number;
-  rightToLeft: number;
-  leftToRight: number;
-  rightToRight: number;
-}
-
 export function isAudible(column: Column, columns: readonly Column[]): boolean {
   return !column.muted && (column.soloed || !columns.some(({ soloed }) => soloed));
 }
@@ -62,13 +54,9 @@ export function mixOf({ columns, project }: Pick<ProjectDocument, 'columns' | 'p
 }
 
 /** Web Audio's law for a stereo input: the far channel moves across at equal power. */
-export function panGains(pan: number): PanGains {
+export function farChannelShares(pan: number): { kept: number; moved: number } {
   const angle = (Math.abs(pan) * Math.PI) / 2;
-  const kept = Math.cos(angle);
-  const moved = Math.sin(angle);
-  return pan < 0
-    ? { leftToLeft: 1, rightToLeft: moved, leftToRight: 0, rightToRight: kept }
-    : { leftToLeft: kept, rightToLeft: 0, leftToRight: moved, rightToRight: 1 };
+  return { kept: Math.cos(angle), moved: Math.sin(angle) };
 }
 
 /** Bends whatever passes the knee toward a ceiling just under full scale. */
