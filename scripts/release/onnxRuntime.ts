@@ -28,6 +28,10 @@ export function checkOnnxRuntime(): Claims {
     'ONNX Runtime is linked for android': isLinked('android'),
     'ONNX Runtime is linked for ios': isLinked('ios'),
     'It does not use VersionNumber, which Gradle 9 lacks': !gradle.includes('VersionNumber'),
+    'It is built for 16 KB memory pages, as Google Play requires': gradle.includes(
+      'ANDROID_SUPPORT_FLEXIBLE_PAGE_SIZES=ON',
+    ),
+    'It puts no test library in the app': !/org\.mockito|junit:junit/.test(gradle),
     // Unpinned, both take the newest native library, and those from 1.29 on carry telemetry.
     [`Its Android library is pinned to ${version}`]: gradle.includes(
       `onnxruntime-android:${version}@aar`,
