@@ -60,9 +60,9 @@ describe('regenerating a clip', () => {
   });
 
   test('auditions the new take', async () => {
-    const { playback, old } = await startRegenerating();
+    const { playback, clipOn } = await startRegenerating();
     await wait(JOB_MS);
-    expect(playback.audition.mock.calls).toEqual([[old.id]]);
+    expect(await Promise.all(playback.audition.mock.calls.flat())).toEqual([clipOn(BASS)]);
   });
 
   test('keeps the old take through a failure, and says so', async () => {

@@ -53,15 +53,44 @@ test('a pad is prepared in silence while another row plays', async () => {
   expect(fakes.audio.sounding().map(({ col }) => col)).toEqual([7]);
 });
 
-test('a tap on a loaded pad launches it, and can be undone', async () => {
+test('a pad stays silent if a call or lost headphones come while it generates', async () => {
+  const { session, fakes, engine } = await openTestSession();
+  engine.delayMs = 1000;
+  tapPad(session, DRUMS);
+  await wait(A_MOMENT_MS);
+  fakes.audio.interrupt();
+  await wait(engine.delayMs);
+
+  expect(padView(session, DRUMS).content).toBe('loaded');
+  expect(fakes.audio.sounding()).toHaveLength(0);
+});
+
+test('a pad that is tapped after a call is heard', async () => {
+  const { session, fakes } = await openTestSession();
+  fakes.audio.interrupt();
+  tapPad(session, DRUMS);
+  await wait(A_MOMENT_MS);
+
+  expect(fakes.audio.sounding()).toHaveLength(1);
+});
+
+test('a tap on a loaded pad launches it', async () => {
+  const { session, fill } = await openTestSession();
+  await fill(0, 0);
+  tapPad(session, DRUMS);
+  await wait(A_MOMENT_MS);
+
+  expect(padView(session, DRUMS).playback).toBe('playing');
+});
+
+test('a tap on a loaded pad can be undone after it has taken effect', async () => {
   const { session, fill } = await openTestSession();
   await fill(0, 0);
   const undo = tapPad(session, DRUMS);
   await wait(A_MOMENT_MS);
-  expect(padView(session, DRUMS).playback).toBe('playing');
-
   undo();
   await wait(A_MOMENT_MS);
+
   expect(padView(session, DRUMS).playback).toBe('stopped');
 });
 

@@ -3,11 +3,6 @@ import type { Session } from '@/src/session/session';
 
 export type UndoTap = () => void;
 
-async function fillAndAudition({ generation, playback }: Session, pad: Pad): Promise<void> {
-  const clip = await generation.fillPad(pad);
-  if (clip) playback.audition(clip.id);
-}
-
 /**
  * A tap by finger or MIDI note. Only a loaded pad has a double-tap, so only a tap on one returns a
  * way to undo it.
@@ -16,6 +11,6 @@ export function tapPad(session: Session, pad: Pad): UndoTap | null {
   session.generation.noteUse(pad);
   const clip = clipAt(session.project.getState(), pad);
   if (isLoaded(clip)) return session.playback.toggleClip(clip.id);
-  void fillAndAudition(session, pad);
+  void session.playback.audition(session.generation.fillPad(pad));
   return null;
 }

@@ -8,7 +8,7 @@ describe('the audition of a fresh clip', () => {
   it('plays it once from its top', async () => {
     const { playback, addClip, playUntil, render } = createOfflineRig();
     const clip = await addClip({ row: 0, col: 2 }, ramp(0.4));
-    playback.audition(clip.id);
+    playback.audition(clip);
     await playUntil(3);
 
     expect(levelsAt(await render(), 0.5, 1.5, 2.5)).toEqual([0.1, 0.3, 0]);
@@ -16,7 +16,7 @@ describe('the audition of a fresh clip', () => {
 
   it('shows its progress', async () => {
     const { playback, lead1, playUntil } = await twoScenes();
-    playback.audition(lead1.id);
+    playback.audition(lead1);
     await playUntil(0.5);
 
     expect(playback.clipProgress(lead1.id)).toBe(0.25);
@@ -24,7 +24,7 @@ describe('the audition of a fresh clip', () => {
 
   it('leaves its pad and the transport stopped', async () => {
     const { playback, lead1, stateOf, playUntil } = await twoScenes();
-    playback.audition(lead1.id);
+    playback.audition(lead1);
     await playUntil(0.5);
 
     expect([stateOf(lead1), playback.store.getState().isRunning]).toEqual(['stopped', false]);
@@ -32,7 +32,7 @@ describe('the audition of a fresh clip', () => {
 
   it('is listed until it is over', async () => {
     const { playback, lead1, playUntil } = await twoScenes();
-    playback.audition(lead1.id);
+    playback.audition(lead1);
 
     await playUntil(1.9);
     expect(playback.store.getState().auditionClipIds).toEqual([lead1.id]);
@@ -46,7 +46,7 @@ describe('the audition of a fresh clip', () => {
     playback.launchScene(0);
     await playUntil(2.9);
     const twoBars = await addClip({ row: 0, col: 3, bars: 2 }, ramp(0.4));
-    playback.audition(twoBars.id);
+    playback.audition(twoBars);
     await playUntil(7.1);
 
     expect(levelsAt(await render(), 3, 6.9, 7)).toEqual([0.3, 0.29, 0]);
@@ -56,9 +56,9 @@ describe('the audition of a fresh clip', () => {
     const { playback, addClip, playUntil, render } = createOfflineRig();
     const first = await addClip({ row: 0, col: 2 }, constant(0.01));
     const second = await addClip({ row: 0, col: 3 }, ramp(0.4));
-    playback.audition(first.id);
+    playback.audition(first);
     await playUntil(0.7);
-    playback.audition(second.id);
+    playback.audition(second);
     await playUntil(1.1);
 
     expect(levelsAt(await render(), 1)).toEqual([0.21]);
@@ -66,9 +66,9 @@ describe('the audition of a fresh clip', () => {
 
   it('takes over from an audition in another row', async () => {
     const { playback, lead1, vocal2, playUntil, render } = await twoScenes();
-    playback.audition(lead1.id);
+    playback.audition(lead1);
     await playUntil(0.5);
-    playback.audition(vocal2.id);
+    playback.audition(vocal2);
     await playUntil(0.7);
 
     expect(levelsAt(await render(), 0.4, 0.6)).toEqual([0.01, 0.2]);
@@ -81,7 +81,7 @@ describe('the audition of a fresh clip', () => {
     const rig = await twoScenes();
     rig.playback.toggleClip(rig.lead1.id);
     await rig.playUntil(0.2);
-    rig.playback.audition(rig[name].id);
+    rig.playback.audition(rig[name]);
     await rig.playUntil(0.5);
 
     expect(levelsAt(await rig.render(), 0.4)).toEqual([0.01]);
@@ -91,7 +91,7 @@ describe('the audition of a fresh clip', () => {
     const { playback, melody1, playUntil, render } = await twoScenes();
     playback.play();
     await playUntil(1);
-    playback.audition(melody1.id);
+    playback.audition(melody1);
     await playUntil(1.5);
     playback.launchScene(1);
     await playUntil(2.1);
@@ -99,11 +99,25 @@ describe('the audition of a fresh clip', () => {
     expect(levelsAt(await render(), 1.99, 2.01)).toEqual([0.02, 0.3]);
   });
 
+  it.each([
+    ['its column’s stop', (playback) => playback.stopColumn(2), 0.02],
+    ['Stop all', (playback) => playback.stopAll(), 0],
+  ])('is ended at once by %s', async (_, stop, levelLeft) => {
+    const { playback, lead1, melody1, playUntil, render } = await twoScenes();
+    playback.audition(lead1);
+    playback.audition(melody1);
+    await playUntil(0.5);
+    stop(playback);
+    await playUntil(0.7);
+
+    expect(levelsAt(await render(), 0.5, 0.6)).toEqual([0.03, levelLeft]);
+  });
+
   it('runs on into the clip’s own launch with no break', async () => {
     const { playback, lead2, vocal2, playUntil, render } = await twoScenes();
     playback.toggleClip(lead2.id);
     await playUntil(1);
-    playback.audition(vocal2.id);
+    playback.audition(vocal2);
     await playUntil(1.5);
     playback.toggleClip(vocal2.id);
     await playUntil(3.5);

@@ -15,7 +15,7 @@ import type { YieldToScreen } from '@/src/work/work';
 
 import type { Material } from './barPlan';
 import { createDeck, type Passage } from './deck';
-import { auditionVariation, carryOn, stop, type Intent } from './intents';
+import { audition, auditionVariation, carryOn, stop, type Intent } from './intents';
 import { likelyClips } from './likelyClips';
 import { createSoundLoader } from './loadSound';
 import {
@@ -52,6 +52,7 @@ interface Conductor {
   store: ReadonlyStore<PlaybackState>;
   transport(): Transport;
   perform(intent: Intent): void;
+  audition(fresh: LoadedClip | Promise<LoadedClip | null>): Promise<void>;
   preload(clips: readonly LoadedClip[]): void;
   clipProgress(clipId: string): number | null;
   dispose(): void;
@@ -68,6 +69,7 @@ export function createConductor(options: ConductorOptions): Conductor {
   const { audio, project, takes, notices, yieldToScreen, onRecorded } = options;
   let performance = NOTHING_PLAYED;
   let timer: ReturnType<typeof setTimeout> | undefined;
+  let cutOffCount = 0;
   let isResuming = false;
   let isDisposed = false;
 
@@ -102,6 +104,7 @@ export function createConductor(options: ConductorOptions): Conductor {
 
   /** For when the clock has stopped or is no longer ours, and no fade could finish. */
   function cutOff(): void {
+    cutOffCount += 1;
     decks.forEach((deck) => deck.releaseAll());
     perform(stop);
   }
@@ -179,6 +182,11 @@ export function createConductor(options: ConductorOptions): Conductor {
     store,
     perform,
     transport: () => performance.transport,
+    async audition(fresh) {
+      const countWhenAsked = cutOffCount;
+      const clip = await fresh;
+      if (clip && cutOffCount === countWhenAsked) perform(audition(clip.id));
+    },
     preload: (clips) => cache.preload(clips, timingOf(project.getState().project)),
     clipProgress(clipId) {
       const frame = audio.currentFrame();

@@ -138,7 +138,7 @@ describe('the output', () => {
 
   it('is given back a while after the last sound', async () => {
     const { playback, lead1, playUntil, web } = await twoScenes();
-    playback.audition(lead1.id);
+    playback.audition(lead1);
     await playUntil(60);
 
     expect(web.state).toBe('suspended');

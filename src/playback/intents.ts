@@ -69,13 +69,20 @@ export function launchScene(row: number): Intent {
   };
 }
 
+/** An audition did not wait for the bar to start, and does not wait for it to stop. */
 export function stopColumn(col: number): Intent {
-  return (performance, material) =>
-    request(performance, (asked) => launcher.stopColumn(asked, col), material);
+  return (performance, material) => {
+    const auditions = performance.auditions.filter(({ clip }) => clip.col !== col);
+    return request(
+      { ...performance, auditions },
+      (asked) => launcher.stopColumn(asked, col),
+      material,
+    );
+  };
 }
 
 export const stopAll: Intent = (performance, material) =>
-  request(performance, launcher.stopAll, material);
+  request({ ...performance, auditions: [] }, launcher.stopAll, material);
 
 export function audition(clipId: string): Intent {
   return (performance, { document }) => {

@@ -1,12 +1,13 @@
+import { DRUMS_COL } from '@/src/audio/mixRules';
 import { buildClip, buildProject } from '@/test/builders';
 
 import { SILENT, toggleClip } from './launcher';
 import { likelyClips } from './likelyClips';
 
 /** One eight-bar clip in every row. */
-function fullColumn(bpm) {
+function fullColumn(bpm, col = 4) {
   const document = buildProject({ bpm });
-  const clips = document.scenes.map((_, row) => buildClip(document, { row, col: 4, bars: 8 }));
+  const clips = document.scenes.map((_, row) => buildClip(document, { row, col, bars: 8 }));
   return { ...document, clips };
 }
 
@@ -23,6 +24,10 @@ describe('the clips likely to be launched next', () => {
 
   it('stop at 96 MB, which is five clips of 48 seconds', () => {
     expect(likelyRows(fullColumn(40), 0)).toEqual([1, 2, 3, 4, 5]);
+  });
+
+  it('count the duck envelopes of drums, which would overfill the cache and reload for ever', () => {
+    expect(likelyRows(fullColumn(40, DRUMS_COL), 0)).toEqual([1, 2, 3]);
   });
 
   it('are none while the grid is silent', () => {

@@ -1,4 +1,6 @@
 import { bakedFrames } from '@/src/audio/bakeClip';
+import { DRUMS_COL } from '@/src/audio/mixRules';
+import type { Timing } from '@/src/music/time';
 import { loadedClips, timingOf, type LoadedClip } from '@/src/project/queries';
 import type { ProjectDocument } from '@/src/project/records';
 
@@ -8,7 +10,12 @@ import { CACHE_BUDGET_BYTES } from './soundCache';
 
 /** The rest of the cache is for what is being touched and what has just been played. */
 const LIKELY_BUDGET_BYTES = 0.75 * CACHE_BUDGET_BYTES;
-const BYTES_PER_STEREO_FRAME = 2 * Float32Array.BYTES_PER_ELEMENT;
+
+/** In the Drums column a sound has its duck envelope as a third channel. */
+function soundBytes(clip: LoadedClip, timing: Timing): number {
+  const channels = clip.col === DRUMS_COL ? 3 : 2;
+  return channels * bakedFrames(clip, timing) * Float32Array.BYTES_PER_ELEMENT;
+}
 
 /**
  * The clips that a performer is likely to launch next: those in the rows nearest to the playing
@@ -28,7 +35,7 @@ export function likelyClips(launcher: Launcher, document: ProjectDocument): Load
   const likely: LoadedClip[] = [];
   let bytes = 0;
   for (const clip of nearestFirst) {
-    bytes += bakedFrames(clip, timing) * BYTES_PER_STEREO_FRAME;
+    bytes += soundBytes(clip, timing);
     if (bytes > LIKELY_BUDGET_BYTES) break;
     likely.push(clip);
   }

@@ -30,8 +30,11 @@ export interface Playback {
   /** Gets clips ready on touch-down, so that they can start on release. */
   preload(clips: readonly LoadedClip[]): void;
 
-  /** Plays a fresh clip once, unless its column, another row or the song is playing. */
-  audition(clipId: string): void;
+  /**
+   * Plays a fresh clip once, as soon as it is made. It stays silent if its column, another row or
+   * the song is playing by then, or if a call or lost headphones have come in between.
+   */
+  audition(fresh: LoadedClip | Promise<LoadedClip | null>): Promise<void>;
   /** Loops a clip that need not be in the project, in place of its column's clip. Null ends it. */
   auditionVariation(variation: LoadedClip | null): void;
 
@@ -81,6 +84,7 @@ export function createPlayback(options: ConductorOptions): Playback {
   return {
     store: conductor.store,
     meters: audio.meters,
+    audition: conductor.audition,
     preload: conductor.preload,
     clipProgress: conductor.clipProgress,
 
@@ -94,7 +98,6 @@ export function createPlayback(options: ConductorOptions): Playback {
     launchScene: (row) => perform(intents.launchScene(row)),
     stopColumn: (col) => perform(intents.stopColumn(col)),
     stopAll: () => perform(intents.stopAll),
-    audition: (clipId) => perform(intents.audition(clipId)),
     auditionVariation: (variation) => perform(intents.auditionVariation(variation)),
     playSong: () => perform(intents.playSong),
     seek: (bar) => perform(intents.seek(bar)),
