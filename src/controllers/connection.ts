@@ -37,8 +37,9 @@ export interface Connection {
   setChannel(channel: number): void;
   setTesting(isTesting: boolean): void;
   /**
-   * Puts it in the app's mode and repaints it, or gives it its own mode back. One that could not be
-   * opened is tried again, since the user may have left to close the app that had it.
+   * Puts it in the app's mode and repaints it, or gives it its own mode back. It is not opened
+   * until the app is in charge, since it may have been plugged in for another app, and one that
+   * could not be opened is tried again.
    */
   refreshMode(): void;
   repaintSoon(): void;
@@ -69,6 +70,7 @@ export function connect(
     lastPressed: null,
   }));
   let painter: Painter | undefined;
+  let needsOpening = true;
 
   function onGrid(control: Control): Control {
     return 'row' in control
@@ -92,15 +94,17 @@ export function connect(
 
   function refreshMode(): void {
     if (!isAppInCharge()) painter?.handBack();
-    else if (status.getState().problem === 'cannotOpen') openDevice();
+    else if (needsOpening) openDevice();
     else painter?.takeOver();
   }
 
   function openDevice(): void {
+    needsOpening = false;
     status.setState({ problem: null });
-    (profile ? openController(profile) : openKeyboard()).catch(() =>
-      status.setState({ problem: 'cannotOpen' }),
-    );
+    (profile ? openController(profile) : openKeyboard()).catch(() => {
+      needsOpening = true;
+      status.setState({ problem: 'cannotOpen' });
+    });
   }
 
   async function openController(known: Profile): Promise<void> {
@@ -145,7 +149,7 @@ export function connect(
   }
 
   status.subscribe(() => painter?.repaintSoon());
-  openDevice();
+  refreshMode();
 
   return {
     status,

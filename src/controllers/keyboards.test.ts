@@ -1,4 +1,5 @@
 import { openTestSession } from '@/test/openTestSession';
+import { filledPads, replay } from '@/test/playback/replayMidi';
 import { restartOn } from '@/test/restart';
 
 const KEYBOARD = { plugIn: 'keys', name: 'Keystation' };
@@ -9,44 +10,34 @@ beforeEach(async () => {
   app = await openTestSession();
 });
 
-async function replay(...events) {
-  for (const event of events) {
-    app.fakes.midi.replay(event);
-    await jest.advanceTimersByTimeAsync(200);
-  }
-}
-
-const filledPads = () =>
-  app.session.project.getState().clips.map(({ row, col }) => `${row},${col}`);
-
 describe('a keyboard', () => {
   test('taps the corners with notes 36 and 99', async () => {
-    await replay(KEYBOARD, { from: 'keys', hex: '90 24 40 9F 63 40' });
+    await replay(app, KEYBOARD, { from: 'keys', hex: '90 24 40 9F 63 40' });
 
-    expect(filledPads()).toEqual(['0,0', '7,7']);
+    expect(filledPads(app)).toEqual(['0,0', '7,7']);
   });
 
   test('ignores notes 35 and 100, and releases', async () => {
-    await replay(KEYBOARD, { from: 'keys', hex: '90 23 40 90 64 40 80 24 40 90 24 00' });
+    await replay(app, KEYBOARD, { from: 'keys', hex: '90 23 40 90 64 40 80 24 40 90 24 00' });
 
-    expect(filledPads()).toEqual([]);
+    expect(filledPads(app)).toEqual([]);
   });
 
   test('with a channel filter hears only that channel', async () => {
-    await replay(KEYBOARD);
+    await replay(app, KEYBOARD);
     await app.core.controllers.setChannel('Keystation', 3);
 
-    await replay({ from: 'keys', hex: '90 24 40 92 25 40' });
+    await replay(app, { from: 'keys', hex: '90 24 40 92 25 40' });
 
-    expect(filledPads()).toEqual(['0,1']);
+    expect(filledPads(app)).toEqual(['0,1']);
   });
 
   test('keeps its own filter after a restart, under a new system id', async () => {
-    await replay(KEYBOARD);
+    await replay(app, KEYBOARD);
     await app.core.controllers.setChannel('Keystation', 3);
 
     app = await restartOn(app.fakes.documents);
-    await replay({ ...KEYBOARD, plugIn: 'new id' }, { plugIn: 'other', name: 'MiniLab' });
+    await replay(app, { ...KEYBOARD, plugIn: 'new id' }, { plugIn: 'other', name: 'MiniLab' });
 
     const { devices } = app.core.controllers.store.getState();
     expect(devices.map(({ channel }) => channel)).toEqual([3, 0]);
