@@ -5,6 +5,7 @@ import { startBundleServer, type BundleServer } from '@/dev/bundleServer/bundleS
 import { createDownloader, type Downloader } from '@/src/download/downloader';
 import type { ModelBundle } from '@/src/download/modelBundle';
 import { createRandom } from '@/src/music/random';
+import { createNotices, type Notices } from '@/src/notices/notices';
 
 import { createFakeBundleNetwork, type FakeBundleNetwork } from './fakes/fakeBundleNetwork';
 import { MemoryFileStore } from './fakes/memoryFileStore';
@@ -27,6 +28,7 @@ export interface DownloadRig {
   documents: MemoryFileStore;
   network: FakeBundleNetwork;
   isInForeground: StoreApi<boolean>;
+  notices: Notices;
   downloader: Downloader;
   bundle(): ModelBundle;
   /** Starts the download and lets time pass until it stops. */
@@ -47,15 +49,18 @@ export async function startDownloadRig(): Promise<DownloadRig> {
   jest.useFakeTimers({ doNotFake: ['nextTick'] });
 
   const documents = new MemoryFileStore();
-  const network = createFakeBundleNetwork(server.urls);
-  const isInForeground = createStore<boolean>(() => true);
+  const needs = {
+    release,
+    network: createFakeBundleNetwork(server.urls),
+    isInForeground: createStore<boolean>(() => true),
+    notices: createNotices(),
+  };
 
   const rig: DownloadRig = {
+    ...needs,
     server,
     documents,
-    network,
-    isInForeground,
-    downloader: createDownloader({ release, documents, network, isInForeground }),
+    downloader: createDownloader({ ...needs, documents }),
     bundle: () => rig.downloader.store.getState().bundle,
     async download() {
       let hasStopped = false;
@@ -65,12 +70,7 @@ export async function startDownloadRig(): Promise<DownloadRig> {
     async restartApp() {
       rig.documents = rig.documents.afterRestart();
       rig.downloader.pause();
-      rig.downloader = createDownloader({
-        release,
-        documents: rig.documents,
-        network,
-        isInForeground,
-      });
+      rig.downloader = createDownloader({ ...needs, documents: rig.documents });
       await rig.downloader.load();
     },
   };

@@ -33,6 +33,7 @@ export async function startCore(
     network: services.bundleNetwork,
     documents,
     isInForeground,
+    notices,
   });
   const engine = createEngineChooser({
     preview,

@@ -13,6 +13,8 @@ const RECORD_PATH = `${MODEL_FOLDER}/bundle.json`;
 export interface BundleFiles {
   readyPath: string;
   load(): Promise<ModelBundle>;
+  /** Clears away what other releases left, and says whether a whole model was among it. */
+  removeOtherReleases(): Promise<boolean>;
   saveRecord(bundle: ModelBundle): Promise<void>;
   partialBytes(): Promise<number>;
   append(bytes: Uint8Array): Promise<void>;
@@ -43,17 +45,17 @@ export function createBundleFiles(
     return saved.data?.checksum === release.checksum ? saved.data : absentBundle(release);
   }
 
-  async function removeOtherReleases(): Promise<void> {
-    for (const name of await files.list(MODEL_FOLDER)) {
-      const path = `${MODEL_FOLDER}/${name}`;
-      if (![RECORD_PATH, readyPath, partialPath].includes(path)) await files.remove(path);
-    }
+  async function removeOtherReleases(): Promise<boolean> {
+    const others = (await files.list(MODEL_FOLDER))
+      .map((name) => `${MODEL_FOLDER}/${name}`)
+      .filter((path) => ![RECORD_PATH, readyPath, partialPath].includes(path));
+    for (const path of others) await files.remove(path);
+    return others.some((path) => path.endsWith('.onnx'));
   }
 
   /** The files say how far the download got. The record adds only what the user last asked for. */
   async function load(): Promise<ModelBundle> {
     const record = await readRecord();
-    await removeOtherReleases();
     if ((await files.sizeBytes(readyPath)) === release.sizeBytes) {
       return { ...record, status: 'ready', downloadedBytes: release.sizeBytes };
     }
@@ -62,9 +64,9 @@ export function createBundleFiles(
     if (record.status === 'downloading' || record.status === 'verifying') {
       return { ...record, status: 'downloading', downloadedBytes };
     }
-    return downloadedBytes > 0
-      ? { ...record, status: 'paused', downloadedBytes }
-      : absentBundle(release);
+    if (downloadedBytes === 0) return absentBundle(release);
+    const source = record.status === 'failed' ? 'primary' : record.source;
+    return { ...record, source, status: 'paused', downloadedBytes };
   }
 
   async function verify(): Promise<boolean> {
@@ -76,6 +78,7 @@ export function createBundleFiles(
   return {
     readyPath,
     load,
+    removeOtherReleases,
     verify,
     partialBytes,
     // Without its record a download comes back as paused, with every byte, so a failure costs nothing.

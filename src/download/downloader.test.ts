@@ -63,12 +63,40 @@ describe('with healthy hosts', () => {
     expect(rig.downloader.readyPath.getState()).toMatch(/\.onnx$/);
   });
 
+  test('a ready model is not offered again after a restart', async () => {
+    await rig.download();
+
+    await rig.restartApp();
+
+    expect(rig.notices.store.getState()).toEqual([]);
+  });
+
   test('deleting the model leaves no file', async () => {
     await rig.download();
 
     await rig.downloader.deleteModel();
 
     expect([rig.documents.paths(), rig.downloader.readyPath.getState()]).toEqual([[], null]);
+  });
+});
+
+describe('after an update that needs another model', () => {
+  beforeEach(async () => {
+    await rig.documents.write('model/older.onnx', 'weights');
+    await rig.restartApp();
+  });
+
+  test('the older file is removed', () => {
+    expect(rig.documents.paths()).toEqual([]);
+  });
+
+  test('a notice offers the download', async () => {
+    const [notice] = rig.notices.store.getState();
+
+    notice.action.run();
+    await untilReady();
+
+    expect(notice.message).toMatch(/new model/);
   });
 });
 
@@ -131,12 +159,15 @@ describe('moving to the mirror', () => {
     expect(firstRangeFrom('mirror')).toBe(`bytes=${NEARLY_ALL}-${FILE_BYTES - 1}`);
   });
 
-  test('a silence shorter than 30 seconds is no stall', async () => {
+  test.each([
+    [29, 'primary'],
+    [31, 'mirror'],
+  ])('after %i seconds of silence the source is the %s', async (seconds, source) => {
     await downloadHalf();
 
-    await passSeconds(29);
+    await passSeconds(seconds);
 
-    expect(rig.bundle().source).toBe('primary');
+    expect(rig.bundle().source).toBe(source);
   });
 
   test.each([
@@ -153,10 +184,22 @@ describe('moving to the mirror', () => {
     expect(rig.bundle()).toMatchObject({ status: 'ready', source: 'mirror' });
   });
 
-  test('a body that never ends and ignores the abort signal, as on iOS, is still a stall', async () => {
+  test.each([
+    [
+      'a body that never ends and ignores the abort signal, as on iOS',
+      () => new ReadableStream(),
+      {},
+    ],
+    ['a file of another size', () => 'small', { headers: { 'Content-Length': '5' } }],
+    [
+      'a range other than the one asked for',
+      () => 'later',
+      { status: 206, headers: { 'Content-Range': `bytes 5-9/${FILE_BYTES}` } },
+    ],
+  ])('the mirror takes over from %s', async (_name, makeBody, reply) => {
     const { fetch } = rig.network;
     rig.network.fetch = async (url, request) =>
-      url === rig.server.urls.primary ? new Response(new ReadableStream()) : fetch(url, request);
+      url === rig.server.urls.primary ? new Response(makeBody(), reply) : fetch(url, request);
 
     await rig.download();
 
@@ -227,6 +270,26 @@ describe('failing', () => {
     ]);
   });
 
+  test('a stall on both hosts ends in Failed, with the reason', async () => {
+    const stall = { stallAtByte: NEARLY_ALL };
+    Object.assign(rig.server.behaviour, { primary: stall, mirror: stall });
+
+    await rig.download();
+
+    expect([rig.bundle().status, problem()]).toEqual(['failed', 'The server stopped answering.']);
+  });
+
+  test('after a restart, a download that both hosts failed goes back to the primary', async () => {
+    Object.assign(rig.server.behaviour, { primary: { cutAtByte: HALF }, mirror: { status: 404 } });
+    await rig.download();
+    await rig.restartApp();
+    rig.server.behaviour.primary = {};
+
+    await rig.download();
+
+    expect(rig.bundle()).toMatchObject({ status: 'ready', source: 'primary' });
+  });
+
   test('a wrong checksum deletes the file', async () => {
     rig.server.behaviour.primary = { fault: 'wrongBytes' };
 
@@ -260,18 +323,33 @@ describe('failing', () => {
 
     expect([problem(), rig.server.requests]).toEqual(['Free 0.1 GB to download the model', []]);
   });
+});
 
-  test('a disk that fills ends in Failed, and says so', async () => {
-    rig.downloader.store.subscribe(({ bundle }) => {
+describe('a disk that fills half way', () => {
+  beforeEach(async () => {
+    const unsubscribe = rig.downloader.store.subscribe(({ bundle }) => {
       if (bundle.downloadedBytes > HALF) rig.documents.fillUp();
     });
-
     await rig.download();
+    unsubscribe();
+  });
 
+  test('ends in Failed, and says so', () => {
     expect([rig.bundle().status, problem()]).toEqual([
       'failed',
       expect.stringContaining('out of storage'),
     ]);
+  });
+
+  test('keeps the bytes for Retry', async () => {
+    const keptBytes = rig.bundle().downloadedBytes;
+    rig.documents.makeRoom();
+    rig.server.requests.length = 0;
+
+    await rig.download();
+
+    expect(firstRangeFrom('primary')).toMatch(`bytes=${keptBytes}-`);
+    expect([keptBytes > HALF, rig.bundle().status]).toEqual([true, 'ready']);
   });
 });
 

@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { BundleRelease } from '@/src/model/releasedBundle';
 import { explain, ExplainedError } from '@/src/notices/explain';
+import type { Notices } from '@/src/notices/notices';
 import type { FileStore } from '@/src/storage/fileStore';
 import { createTurnTaker } from '@/src/work/createTurnTaker';
 import type { ReadonlyStore } from '@/src/work/stores';
@@ -15,6 +16,8 @@ import { freeSpaceRefusal } from './freeSpace';
 import { absentBundle, type BundleSource, type ModelBundle } from './modelBundle';
 
 const FAILURES_PER_SOURCE = 3;
+const NEW_MODEL =
+  'This version has a new model. Until you download it, the preview engine makes your clips.';
 
 export interface DownloadState {
   bundle: ModelBundle;
@@ -41,6 +44,7 @@ interface DownloaderNeeds {
   documents: FileStore;
   network: BundleNetwork;
   isInForeground: ReadonlyStore<boolean>;
+  notices: Notices;
 }
 
 export function createDownloader({
@@ -48,6 +52,7 @@ export function createDownloader({
   documents,
   network,
   isInForeground,
+  notices,
 }: DownloaderNeeds): Downloader {
   const files = createBundleFiles(documents, release, network.sha256);
   const store = createStore<DownloadState>(() => ({
@@ -154,6 +159,12 @@ export function createDownloader({
     running = null;
   }
 
+  function offerNewModel(): void {
+    if (!network.urls) return;
+    const action = { label: 'Download', run: () => void start() };
+    notices.show({ tone: 'info', message: NEW_MODEL, action });
+  }
+
   return {
     store,
     readyPath,
@@ -165,6 +176,7 @@ export function createDownloader({
       const wasUnderWay = bundle.status === 'downloading';
       nextSource = bundle.source;
       show(wasUnderWay ? { ...bundle, status: 'paused' } : bundle);
+      if (await files.removeOtherReleases()) offerNewModel();
       if (wasUnderWay) void start();
     },
     deleteModel() {

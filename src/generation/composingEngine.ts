@@ -33,6 +33,8 @@ export function createComposingEngine(
       const { category, bars, bpm, meter, swing } = context;
       const score: Score = { category, bars, bpm, meter, swing, notes, sound, seed };
       const rendered = await runInSlices(renderAndEncode(score), yieldToScreen, signal);
+      // Saving blocks the thread too, so it does not share a turn with the last slice.
+      await yieldToScreen();
       return { name, source, notes, swing, ...rendered };
     },
   };

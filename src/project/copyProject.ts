@@ -1,12 +1,15 @@
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
+
 import { newId } from './identifiers';
 import { MAX_NAME_CHARACTERS } from './limits';
 import type { ProjectDocument } from './records';
 
 /** "Night Drive copy", then "Night Drive copy 2", cut short where the name would be too long. */
 export function nameForCopy(name: string, takenNames: readonly string[]): string {
+  const characters = [...splitGraphemes(name)];
   for (let count = 1; ; count += 1) {
     const suffix = count === 1 ? ' copy' : ` copy ${count}`;
-    const stem = [...name].slice(0, MAX_NAME_CHARACTERS - suffix.length).join('');
+    const stem = characters.slice(0, MAX_NAME_CHARACTERS - suffix.length).join('');
     if (!takenNames.includes(stem + suffix)) return stem + suffix;
   }
 }

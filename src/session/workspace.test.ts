@@ -3,6 +3,7 @@ import { changeColumn, changeProject } from '@/src/project/edits';
 import { buildChoices } from '@/test/builders';
 import { openTestSession } from '@/test/openTestSession';
 import { restartOn } from '@/test/restart';
+import { startTestCore } from '@/test/startTestCore';
 
 beforeEach(() => jest.useFakeTimers());
 
@@ -71,8 +72,8 @@ describe('the list, while the newest project is edited,', () => {
 });
 
 test('a project that is not open can be renamed', async () => {
-  const { core, fakes, projectId } = await openTestSession();
-  await core.workspace.close();
+  const { core, fakes } = await startTestCore();
+  const projectId = await core.workspace.create(buildChoices());
 
   await core.workspace.rename(projectId, '夜 🌙');
 
@@ -90,13 +91,50 @@ test('a duplicate keeps its audio when the original is deleted', async () => {
   expect(copy.project.getState().clips).toMatchObject([{ state: 'loaded' }]);
 });
 
-test('duplicates are numbered, within the longest name', async () => {
-  const { core, projectId } = await openTestSession({ choices: { name: '🎹'.repeat(60) } });
+test('duplicates are numbered', async () => {
+  const { core, projectId } = await openTestSession();
 
   await core.workspace.duplicate(projectId);
   await core.workspace.duplicate(projectId);
 
-  expect(names(core).slice(0, 2)).toEqual([`${'🎹'.repeat(53)} copy 2`, `${'🎹'.repeat(55)} copy`]);
+  expect(names(core)).toEqual(['Test copy 2', 'Test copy', 'Test']);
+});
+
+test.each(['🎹', '👨‍👩‍👧‍👦', 'क्षि'])(
+  'a duplicate of sixty %s is cut to the longest name, at a whole character',
+  async (character) => {
+    const { core, projectId } = await openTestSession({ choices: { name: character.repeat(60) } });
+
+    await core.workspace.duplicate(projectId);
+
+    expect(names(core)[0]).toBe(`${character.repeat(55)} copy`);
+  },
+);
+
+test('a deleted project leaves the list even if its files cannot be cleared away yet', async () => {
+  const { core, fakes, projectId } = await openTestSession();
+  const { documents } = fakes;
+  jest.spyOn(documents, 'rename').mockImplementationOnce((from, to) => {
+    jest.spyOn(documents, 'remove').mockRejectedValueOnce(new Error('Busy'));
+    return documents.rename(from, to);
+  });
+
+  await core.workspace.remove(projectId);
+
+  expect(names(core)).toEqual([]);
+});
+
+test('leaving the app saves a change that was waiting its turn', async () => {
+  const { fakes, session, projectId } = await openTestSession();
+  session.project.edit(changeColumn(0, { pan: 1 }));
+  await jest.advanceTimersByTimeAsync(0);
+  session.project.edit(changeColumn(0, { pan: 2 }));
+
+  fakes.isInForeground.setState(false);
+  await jest.advanceTimersByTimeAsync(0);
+
+  const { core } = await restartOn(fakes.documents);
+  expect((await core.workspace.open(projectId)).project.getState().columns[0].pan).toBe(2);
 });
 
 test('a clip that finishes after its project is deleted leaves no file', async () => {
@@ -138,6 +176,7 @@ test('a duplicate keeps a clip that its original loses while it is being copied'
 
 test('a change that lands during a project’s last save is kept', async () => {
   const app = await openTestSession();
+  const otherId = await app.core.workspace.create(buildChoices({ name: 'Other' }));
   const { documents } = app.fakes;
   const panTo = (pan) => app.session.project.edit(changeColumn(0, { pan }));
   panTo(1);
@@ -148,7 +187,7 @@ test('a change that lands during a project’s last save is kept', async () => {
     return documents.rename(from, to);
   });
 
-  await app.core.workspace.close();
+  await app.core.workspace.open(otherId);
 
   expect((await documentAfterRestart(app)).columns[0].pan).toBe(3);
 });
@@ -199,6 +238,15 @@ describe('a change made on a full disk', () => {
     app.fakes.documents.makeRoom();
 
     expect((await documentAfterRestart(app)).columns[0].gainDb).toBe(-12);
+  });
+
+  test('is no longer reported once it is saved', async () => {
+    const { fakes, messages } = await changeOnFullDisk();
+
+    fakes.documents.makeRoom();
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(messages()).toEqual([]);
   });
 
   test('keeps its project open', async () => {

@@ -25,8 +25,6 @@ export interface Workspace {
   rename(id: string, name: string): Promise<void>;
   duplicate(id: string): Promise<void>;
   remove(id: string): Promise<void>;
-  /** Saves the open project and lets go of it. */
-  close(): Promise<void>;
 }
 
 export interface RunningSession {
@@ -64,11 +62,6 @@ export function createWorkspace(
     current = null;
   }
 
-  async function closeCurrent(): Promise<void> {
-    await endCurrent();
-    session.setState(null, true);
-  }
-
   async function open(id: string): Promise<Session> {
     if (current?.id === id) return current.session;
     const opened = await library.open(id);
@@ -104,7 +97,10 @@ export function createWorkspace(
   }
 
   async function remove(id: string): Promise<void> {
-    if (current?.id === id) await closeCurrent();
+    if (current?.id === id) {
+      await endCurrent();
+      session.setState(null, true);
+    }
     await library.remove(id);
   }
 
@@ -116,6 +112,5 @@ export function createWorkspace(
     rename: (id, name) => takeTurn(() => rename(id, name)),
     duplicate: (id) => takeTurn(() => duplicate(id)),
     remove: (id) => takeTurn(() => remove(id)),
-    close: () => takeTurn(() => saveCurrent().then(closeCurrent)),
   };
 }

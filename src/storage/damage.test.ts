@@ -4,17 +4,17 @@ import { restartOn } from '@/test/restart';
 
 beforeEach(() => jest.useFakeTimers());
 
-/** A closed project with Drums and Bass, and the paths of its manifest and its Drums take. */
+/** A saved project with Drums and Bass, and the paths of its manifest and its Drums take. */
 async function storeProject() {
-  const { core, fakes, projectId, fill } = await openTestSession();
+  const { fakes, projectId, fill } = await openTestSession();
   const drums = await fill(0, 0);
   await fill(0, 1);
-  await core.workspace.close();
+  await jest.advanceTimersByTimeAsync(1000);
 
   const files = fakes.documents;
   const folder = `projects/${projectId}`;
-  async function reopen() {
-    const restarted = await restartOn(files);
+  async function reopen(documents = files) {
+    const restarted = await restartOn(documents);
     return { ...restarted, session: await restarted.core.workspace.open(projectId) };
   }
   return {
@@ -90,16 +90,16 @@ test('a cut WAV fails its own clip only', async () => {
 });
 
 test('a clip that failed comes back with its WAV', async () => {
-  const { files, wav, projectId, reopen } = await storeProject();
+  const { files, wav, reopen } = await storeProject();
   const bytes = await files.readBytes(wav);
   await files.remove(wav);
-  const { core, fakes, session } = await reopen();
+  const { fakes, session } = await reopen();
   session.project.edit(changeColumn(0, { muted: true }));
-  await core.workspace.close();
+  await jest.advanceTimersByTimeAsync(1000);
 
   await fakes.documents.write(wav, bytes);
 
-  expect(clipStates(await core.workspace.open(projectId))).toEqual(['loaded', 'loaded']);
+  expect(clipStates((await reopen(fakes.documents)).session)).toEqual(['loaded', 'loaded']);
 });
 
 test('a clip whose details are damaged gets its waveform back from the audio', async () => {

@@ -86,7 +86,9 @@ export function createLibrary(needs: StorageNeeds): Library {
   return {
     entries,
     async load() {
-      const found = await Promise.all((await files.list(PROJECTS_FOLDER)).map(readEntry));
+      const found: LibraryEntry[] = [];
+      // One at a time, because holding every manifest in memory at once is slower.
+      for (const id of await files.list(PROJECTS_FOLDER)) found.push(await readEntry(id));
       entries.setState(found.sort(newestFirst), true);
       await clearStaging(files);
     },

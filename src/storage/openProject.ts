@@ -1,5 +1,5 @@
 import { explain } from '@/src/notices/explain';
-import type { Notices } from '@/src/notices/notices';
+import type { Notice, Notices } from '@/src/notices/notices';
 import { createProjectStore, type ProjectStore } from '@/src/project/projectStore';
 import type { ProjectDocument } from '@/src/project/records';
 import type { YieldToScreen } from '@/src/work/work';
@@ -37,6 +37,7 @@ export async function openProject(
   const project = createProjectStore(document);
   let saved = document;
   let beingSaved = document;
+  let unsavedNotice: Notice | undefined;
 
   // A take goes only after the manifest that drops it is safely written.
   const takes = createTakes({
@@ -53,6 +54,8 @@ export async function openProject(
     await writeManifest(files, folder, changed);
     const haveClipsChanged = changed.clips !== saved.clips;
     saved = changed;
+    if (unsavedNotice) notices.dismiss(unsavedNotice);
+    unsavedNotice = undefined;
     if (haveClipsChanged) await takes.removeUnused();
   }
 
@@ -61,10 +64,11 @@ export async function openProject(
 
   function onFailure(error: unknown): void {
     if (!hasUnsavedEdits()) return;
-    notices.show({
+    unsavedNotice = {
       tone: 'problem',
       message: `Your latest changes are not saved yet. ${explain(error)}`,
-    });
+    };
+    notices.show(unsavedNotice);
   }
 
   const autosave = startAutosave({ store: project, save, onFailure });

@@ -13,8 +13,9 @@ export function projectFolder(projectId: string): string {
   return `${PROJECTS_FOLDER}/${projectId}`;
 }
 
+/** Never fails: nothing in it is wanted, and the next launch tries again. */
 export function clearStaging(files: FileStore): Promise<void> {
-  return files.remove(STAGING_FOLDER);
+  return files.remove(STAGING_FOLDER).catch(() => undefined);
 }
 
 async function copyTakes(

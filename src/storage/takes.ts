@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { StereoAudio } from '@/src/dsp/stereoAudio';
 import type { Note } from '@/src/music/note';
+import { ExplainedError } from '@/src/notices/explain';
 import { newId } from '@/src/project/identifiers';
 import type { ReadonlyStore } from '@/src/work/stores';
 
@@ -40,6 +41,8 @@ export interface HeldTake {
   release(): void;
 }
 
+type DecodeWav = (wav: Uint8Array<ArrayBuffer>) => Promise<StereoAudio>;
+
 export type DetailsByAudioPath = Partial<Record<string, TakeDetails>>;
 
 /**
@@ -52,6 +55,7 @@ export interface Takes {
   save(wav: Uint8Array, details: TakeDetails, samples?: StereoAudio): Promise<HeldTake>;
   /** The newest take is nearly always played at once, so its samples are kept and not decoded. */
   samplesInHand(audioPath: string): StereoAudio | undefined;
+  readAudio(audioPath: string, decode: DecodeWav): Promise<StereoAudio>;
   hold(audioPath: string): HeldTake;
   readWav(audioPath: string): Promise<Uint8Array<ArrayBuffer>>;
   /** Never fails: a file that cannot be removed now is tried again at the next call. */
@@ -132,9 +136,18 @@ export function createTakes({
     return held;
   }
 
+  async function readAudio(audioPath: string, decode: DecodeWav): Promise<StereoAudio> {
+    if (audioPath === newest?.audioPath && newest.samples) return newest.samples;
+    const wav = await files.readBytes(`${projectFolder}/${audioPath}`).catch(() => {
+      throw new ExplainedError('The clip’s audio file is missing or cannot be read.');
+    });
+    return decode(wav);
+  }
+
   return {
     details,
     save,
+    readAudio,
     hold,
     removeUnused,
     samplesInHand: (audioPath) => (audioPath === newest?.audioPath ? newest.samples : undefined),

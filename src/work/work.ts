@@ -7,7 +7,8 @@ export type Work<Result> = Generator<void, Result, void>;
 /** Resolves once touches and drawing have had their turn on the JavaScript thread. */
 export type YieldToScreen = () => Promise<void>;
 
-const SLICE_MS = 8;
+/** A slice ends with the block that passes this, and still has to fit in a 16 ms frame. */
+const SLICE_MS = 5;
 
 export class CancelledError extends Error {
   constructor() {
