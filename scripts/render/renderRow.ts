@@ -3,6 +3,7 @@ import { CATEGORIES, DEFAULT_BARS } from '@/src/music/categories';
 import { progressionName } from '@/src/music/chordNames';
 import { newProject } from '@/src/project/newProject';
 import { loadedClips } from '@/src/project/queries';
+import { projectFolder } from '@/src/storage/projectFolders';
 
 import { generateOnPad, withNodeSession, type NodeSession } from '../nodeSession';
 
@@ -35,7 +36,9 @@ export function renderRow(options: RenderOptions): Promise<RenderedFile[]> {
     for (const [col, category] of CATEGORIES.entries()) {
       const choices = { prompt, style, seed, bars: DEFAULT_BARS[category] };
       const { name, audioPath } = await generateOnPad(session, { row: 0, col }, choices);
-      const wav = await session.takes.readWav(audioPath);
+      const wav = await session.files.readBytes(
+        `${projectFolder(document.project.id)}/${audioPath}`,
+      );
       rendered.push({ fileName: `${category}.wav`, description: name, wav });
     }
     const description = progressionName(document.scenes[0].chords[key.mode], key);

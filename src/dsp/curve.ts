@@ -1,5 +1,4 @@
 /** Envelopes and LFOs, as functions of time that the sample loops read once a control block. */
-import { clamp } from '@/src/music/numbers';
 import { SAMPLE_RATE_HZ } from '@/src/music/time';
 import type { Work } from '@/src/work/work';
 
@@ -31,12 +30,16 @@ export function fall(decaySeconds: number, holdSeconds = 0): Curve {
     seconds < holdSeconds ? 1 : Math.max(0, Math.exp(rate * (seconds - holdSeconds)) - DIED_AWAY);
 }
 
+/** An S-curve from 0 to 1, level at both ends. */
+export function ease(progress: number): number {
+  return progress * progress * (3 - 2 * progress);
+}
+
 /** Eases from 0 to 1. */
 export function rise(riseSeconds: number, waitSeconds = 0): Curve {
   return (seconds) => {
     if (seconds >= waitSeconds + riseSeconds) return 1;
-    const progress = clamp((seconds - waitSeconds) / riseSeconds, 0, 1);
-    return progress * progress * (3 - 2 * progress);
+    return seconds > waitSeconds ? ease((seconds - waitSeconds) / riseSeconds) : 0;
   };
 }
 

@@ -84,11 +84,15 @@ function isWholeClipWav(bytes: Uint8Array, frames: number): boolean {
   return wavHeader(frames, CLIP_FORMAT).every((byte, index) => byte === bytes[index]);
 }
 
-/** Reads what `encodeClipWav` wrote, and refuses a file that is cut short or in another format. */
-export function* decodeClipWav(bytes: Uint8Array): Work<StereoAudio> {
+/** The length of what `encodeClipWav` wrote. Refuses a file that is cut short or in another format. */
+export function clipWavFrames(bytes: Uint8Array): number {
   const frames = (bytes.length - WAV_HEADER_BYTES) / bytesPerFrame(CLIP_FORMAT.bitDepth);
   if (!isWholeClipWav(bytes, frames)) throw new ExplainedError('The clip’s audio file is damaged.');
+  return frames;
+}
 
+export function* decodeClipWav(bytes: Uint8Array): Work<StereoAudio> {
+  const frames = clipWavFrames(bytes);
   // A typed array can only start at a multiple of its element's size.
   const aligned =
     bytes.byteOffset % Int32Array.BYTES_PER_ELEMENT === 0 ? bytes : new Uint8Array(bytes);

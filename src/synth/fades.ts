@@ -1,11 +1,19 @@
-import { secondsToFrames } from '@/src/dsp/curve';
+import { ease, secondsToFrames } from '@/src/dsp/curve';
 import type { GainPoint } from '@/src/dsp/shaping/gain';
 import { clamp } from '@/src/music/numbers';
 
 import type { Phrase } from './phrases';
 import type { Voice } from './voice';
 
+interface Shape {
+  /** From 1 down to 0, as the progress runs from 0 to 1. */
+  remainingAt(progress: number): number;
+  /** The curve is drawn as straight lines between these points of its progress. */
+  corners: readonly number[];
+}
+
 interface Fade {
+  shape: Shape;
   startFrame: number;
   frames: number;
 }
@@ -23,10 +31,30 @@ const SWELL_SHARE = 1 / 3;
 const PAD_RELEASE_SHARE = 0.5;
 /** A release this much longer than the next note's swell crosses it with no dip in level. */
 const RELEASE_PER_SWELL = 1.5;
+/** A shorter decay would start with so sharp a kink that a deep bass ticks, so it is a cut instead. */
+const SHORTEST_DECAY_FRAMES = secondsToFrames(0.06);
+/** A cut this much shorter than a decay lets as much of the note through. */
+const CUT_PER_DECAY = 2 / 3;
 /** Fast enough to be heard as a cut, and slow enough not to click. */
-const CUT_FRAMES = secondsToFrames(0.01);
-/** Each curved fade is drawn as straight lines between these shares of its length. */
-const CORNERS = [0, 0.15, 0.3, 0.5, 0.75, 1];
+const SHORTEST_CUT_FRAMES = secondsToFrames(0.01);
+
+/** Fast at first, like a natural decay. */
+const DECAY: Shape = {
+  remainingAt: (progress) => (1 - progress) ** 2,
+  corners: [0, 0.15, 0.3, 0.5, 0.75, 1],
+};
+/** Gentle at both ends. */
+const CUT: Shape = {
+  remainingAt: (progress) => 1 - ease(progress),
+  corners: [0, 0.05, 0.15, 0.3, 0.7, 0.85, 0.95, 1],
+};
+
+function fadeOut(startFrame: number, decayFrames: number): Fade {
+  if (decayFrames >= SHORTEST_DECAY_FRAMES)
+    return { shape: DECAY, startFrame, frames: decayFrames };
+  const frames = Math.max(SHORTEST_CUT_FRAMES, decayFrames * CUT_PER_DECAY);
+  return { shape: CUT, startFrame, frames };
+}
 
 export function planFades(phrase: Phrase, voice: Voice, attack: number, ring: number): Fades {
   const { heldFrames, chokedAfterFrames } = phrase;
@@ -39,14 +67,13 @@ export function planFades(phrase: Phrase, voice: Voice, attack: number, ring: nu
     secondsToFrames((releaseSeconds ?? 0) * ring),
     swellSeconds > 0 ? heldFrames * PAD_RELEASE_SHARE * Math.sqrt(ring) : Infinity,
   );
-  const crossfadeFrames = Math.max(CUT_FRAMES, swellFrames * RELEASE_PER_SWELL);
   return {
-    swell: { startFrame: 0, frames: swellFrames },
-    release: {
-      startFrame: releaseSeconds === undefined ? Infinity : heldFrames,
-      frames: Math.max(ownReleaseFrames, crossfadeFrames),
-    },
-    choke: { startFrame: chokedAfterFrames, frames: Math.max(CUT_FRAMES, swellFrames) },
+    swell: { shape: DECAY, startFrame: 0, frames: swellFrames },
+    release: fadeOut(
+      releaseSeconds === undefined ? Infinity : heldFrames,
+      Math.max(ownReleaseFrames, swellFrames * RELEASE_PER_SWELL),
+    ),
+    choke: fadeOut(chokedAfterFrames, swellFrames),
   };
 }
 
@@ -55,10 +82,9 @@ export function soundingFrames({ release, choke }: Fades): number {
   return Math.round(Math.min(release.startFrame + release.frames, choke.startFrame + choke.frames));
 }
 
-/** From 1 down to 0, fast at first like a natural decay. */
-function remaining({ startFrame, frames }: Fade, frame: number): number {
+function remaining({ shape, startFrame, frames }: Fade, frame: number): number {
   if (frames === 0) return 0;
-  return (1 - clamp((frame - startFrame) / frames, 0, 1)) ** 2;
+  return shape.remainingAt(clamp((frame - startFrame) / frames, 0, 1));
 }
 
 /** The gain with which to play a rendering of `availableFrames`. */
@@ -66,12 +92,14 @@ export function gainLine(fades: Fades, gain: number, availableFrames: number): G
   const { swell, release, choke } = fades;
   const endFrame = Math.min(availableFrames, soundingFrames(fades));
   const cornerFrames = [swell, release, choke]
-    .flatMap((fade) => CORNERS.map((share) => Math.round(fade.startFrame + fade.frames * share)))
+    .flatMap(({ shape, startFrame, frames }) =>
+      shape.corners.map((share) => Math.round(startFrame + frames * share)),
+    )
     .filter((frame) => frame < endFrame);
   return [...new Set([...cornerFrames, endFrame])]
     .sort((first, second) => first - second)
     .map((frame) => {
-      const fadeOut = Math.min(remaining(release, frame), remaining(choke, frame));
-      return { frame, gain: gain * (1 - remaining(swell, frame)) * fadeOut };
+      const unfaded = Math.min(remaining(release, frame), remaining(choke, frame));
+      return { frame, gain: gain * (1 - remaining(swell, frame)) * unfaded };
     });
 }

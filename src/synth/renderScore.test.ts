@@ -85,6 +85,14 @@ describe('playing', () => {
     expect(bandShare(during(audio, 0.5, 1.1), 40, 70)).toBeLessThan(0.001);
   });
 
+  test.each(['organ', 'subBass'])('the first %s note cuts off the last with no kink', (voice) => {
+    const kinks = [28, 29, 30, 31, 32, 33].map((lastPitch) =>
+      seamKinkRatio(bass([note(0, 2, 33), note(15, 1, lastPitch)], { voice })),
+    );
+
+    expect(Math.max(...kinks)).toBeLessThan(1.1);
+  });
+
   test('Bass is mono whatever its voice and effects', () => {
     const { left, right } = bass([note(0, 8, 40)], { voice: 'supersaw', ...EVERY_EFFECT });
 

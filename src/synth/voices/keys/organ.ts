@@ -1,8 +1,8 @@
-import { rise } from '@/src/dsp/curve';
+import { steady } from '@/src/dsp/curve';
 import { lowPass } from '@/src/dsp/shaping/filter';
 import { addModes } from '@/src/dsp/sources/modes';
 import { addOscillator } from '@/src/dsp/sources/oscillator';
-import { addKnock } from '@/src/synth/engines/layers';
+import { addKnock, softenStrike } from '@/src/synth/engines/layers';
 import { withVibrato, type Vibrato } from '@/src/synth/engines/motion';
 import type { Voice } from '@/src/synth/voice';
 import type { Wave } from '@/src/synth/waves';
@@ -14,7 +14,7 @@ const CABINET_TOP_HZ = 3800;
 const PERCUSSION = { ratio: 3, level: 0.8, decaySeconds: 0.7 };
 const KEY_CLICK = { hz: 2600, level: 0.25, decaySeconds: 0.014 };
 const SCANNER: Vibrato = { hz: 6.6, cents: 7, waitSeconds: 0 };
-const KEY_DOWN = rise(0.003);
+const KEY_DOWN_SECONDS = 0.003;
 
 /** A tonewheel organ with percussion, key click and a turning speaker. */
 export const organ: Voice = {
@@ -27,7 +27,7 @@ export const organ: Voice = {
     yield* addOscillator(samples, {
       table,
       hzAt: withVibrato(hzAt, SCANNER, studio),
-      gainAt: KEY_DOWN,
+      gainAt: steady(1),
     });
     const percussion = {
       hz: hz * PERCUSSION.ratio,
@@ -35,6 +35,7 @@ export const organ: Voice = {
       decaySeconds: PERCUSSION.decaySeconds * studio.ring,
     };
     yield* addModes(samples, [percussion]);
+    yield* softenStrike(samples, KEY_DOWN_SECONDS);
     yield* addKnock(samples, KEY_CLICK, studio);
     // In the bass the cutoff follows the top drawbar down, so that brightness still tells.
     yield* lowPass(samples, Math.min(CABINET_TOP_HZ, hz * DRAWBARS.length) * studio.brightness);
