@@ -46,6 +46,8 @@ export interface AudioEngine {
   setIdle(isIdle: boolean): void;
   /** Stands still while the engine is not running. */
   currentFrame(): number;
+  /** Rejects if the file is damaged. The engine need not be running. */
+  decodeTake(wav: Uint8Array): Promise<StereoAudio>;
   /** A sound with a duck envelope drives the sidechain for as long as it plays. */
   createSound(audio: StereoAudio, duckEnvelope: Float32Array | null): Sound;
   setMix(mix: Mix): void;

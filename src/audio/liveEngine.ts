@@ -4,6 +4,7 @@ import { ExplainedError } from '@/src/notices/explain';
 import { createTurnTaker } from '@/src/work/createTurnTaker';
 
 import type { AudioEngine, Sound } from './audioEngine';
+import { decodeTake } from './decodeTake';
 import { createBuffer, createLiveGraph, type LiveGraph } from './liveGraph';
 import { createMeters } from './meters';
 import type { Mix } from './mixRules';
@@ -107,6 +108,7 @@ export function createLiveEngine(
     meters: createMeters(() => (hasOutput ? graph : undefined)),
     isRunning,
     createSound,
+    decodeTake: (wav) => decodeTake(webAudio().context, wav),
     resume: () => takeTurn(resume),
     currentFrame: () => Math.round((opened?.context.currentTime ?? 0) * SAMPLE_RATE_HZ),
     setIdle(isIdle) {

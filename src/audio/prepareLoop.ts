@@ -1,5 +1,4 @@
 import type { StereoAudio } from '@/src/dsp/stereoAudio';
-import { decodeClipWav } from '@/src/dsp/wav';
 import type { Timing } from '@/src/music/time';
 import type { LoadedClip } from '@/src/project/queries';
 import type { Takes } from '@/src/storage/takes';
@@ -15,15 +14,14 @@ export interface ClipLoop {
   trigger: Float32Array | null;
 }
 
-/** Turns a take's file into the samples that playback and export both play. */
+/** Turns a take into the loop that playback and export both play. */
 export function* prepareLoop(
-  wav: Uint8Array,
+  original: StereoAudio,
   clip: LoadedClip,
   takes: Takes,
   timing: Timing,
 ): Work<ClipLoop> {
   const details = takes.details.getState()[clip.audioPath] ?? { notes: [] };
-  const original = takes.samplesInHand(clip.audioPath) ?? (yield* decodeClipWav(wav));
   const audio = yield* bakeClip(original, clip, details, timing);
   return { audio, trigger: clip.col === DRUMS_COL ? yield* duckEnvelope(audio) : null };
 }

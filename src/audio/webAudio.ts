@@ -50,6 +50,7 @@ export interface LiveContext {
   resume(): Promise<void>;
   suspend(): Promise<void>;
   close(): Promise<void>;
+  decodeAudioData(file: ArrayBuffer): Promise<SampleBuffer>;
   createBuffer(channels: number, frames: number, sampleRateHz: number): SampleBuffer;
   createBufferSource(): BufferSource;
   createConstantSource(): GraphNode & { offset: Param; start(): void };

@@ -2,6 +2,7 @@ import type { Mix } from '@/src/audio/mixRules';
 import { prepareLoop, type ClipLoop } from '@/src/audio/prepareLoop';
 import { decibelsToGain } from '@/src/dsp/decibels';
 import type { StereoAudio } from '@/src/dsp/stereoAudio';
+import { decodeClipWav } from '@/src/dsp/wav';
 import { SAMPLE_RATE_HZ, type Timing } from '@/src/music/time';
 import { explain, ExplainedError } from '@/src/notices/explain';
 import { GRID_COLUMNS } from '@/src/project/limits';
@@ -38,8 +39,8 @@ export function createLoopLoader(takes: Takes, timing: Timing, mix: Mix, run: Ru
 
   async function bake(clip: LoadedClip): Promise<MixedLoop> {
     try {
-      const wav = await takes.readWav(clip.audioPath);
-      const loop = await run(prepareLoop(wav, clip, takes, timing));
+      const original = await takes.readAudio(clip.audioPath, (wav) => run(decodeClipWav(wav)));
+      const loop = await run(prepareLoop(original, clip, takes, timing));
       return await run(applyMix(loop, clip, mix));
     } catch (error) {
       if (error instanceof CancelledError) throw error;

@@ -2,9 +2,11 @@ import type { AudioEngine, Meters, Sound, Voice } from '@/src/audio/audioEngine'
 import type { VoiceEntry } from '@/src/audio/edgeFades';
 import type { Mix } from '@/src/audio/mixRules';
 import type { StereoAudio } from '@/src/dsp/stereoAudio';
+import { decodeClipWav } from '@/src/dsp/wav';
 import { SAMPLE_RATE_HZ } from '@/src/music/time';
 import { GRID_COLUMNS } from '@/src/project/limits';
 import type { Unsubscribe } from '@/src/work/stores';
+import { runToEnd } from '@/src/work/work';
 
 const FRAMES_PER_MS = SAMPLE_RATE_HZ / 1000;
 
@@ -94,6 +96,10 @@ export class FakeAudioEngine implements AudioEngine {
   currentFrame(): number {
     const runningMs = this.resumedAtMs === null ? 0 : Date.now() - this.resumedAtMs;
     return this.framesBeforeResume + runningMs * FRAMES_PER_MS;
+  }
+
+  async decodeTake(wav: Uint8Array): Promise<StereoAudio> {
+    return runToEnd(decodeClipWav(wav));
   }
 
   createSound(audio: StereoAudio, duckEnvelope: Float32Array | null): Sound {

@@ -12,6 +12,8 @@ import type {
   SampleBuffer,
   WebAudio,
 } from '@/src/audio/webAudio';
+import { bytesPerFrame, readPcm16 } from '@/src/dsp/pcm';
+import { WAV_HEADER_BYTES } from '@/src/dsp/wav';
 import { SAMPLE_RATE_HZ } from '@/src/music/time';
 
 function toFrame(seconds: number): number {
@@ -184,6 +186,15 @@ export class FakeWebAudio implements WebAudio, LiveContext {
     const channels = Array.from({ length: numberOfChannels }, () => new Float32Array(frames));
     const duration = frames / sampleRateHz;
     return { numberOfChannels, duration, getChannelData: (channel) => channels[channel] };
+  }
+
+  /** Like the phone's decoder, it takes what there is of a cut file. */
+  async decodeAudioData(wav: ArrayBuffer): Promise<SampleBuffer> {
+    const frames = Math.floor((wav.byteLength - WAV_HEADER_BYTES) / bytesPerFrame(16));
+    const buffer = this.createBuffer(2, frames, SAMPLE_RATE_HZ);
+    const [left, right] = [0, 1].map(buffer.getChannelData);
+    readPcm16(new Int32Array(wav, WAV_HEADER_BYTES, frames), { left, right }, 0, frames);
+    return buffer;
   }
 
   createGain = (options: GainOptions): FakeGain => new FakeGain(this, options);

@@ -74,10 +74,10 @@ export function createPlaybackRig(
       return clip;
     },
     delayReads(delayMs) {
-      const { readWav } = takes;
-      takes.readWav = async (audioPath) => {
+      const readBytes = files.readBytes.bind(files);
+      files.readBytes = async (path) => {
         await new Promise((resolve) => setTimeout(resolve, delayMs));
-        return readWav(audioPath);
+        return readBytes(path);
       };
     },
     pathOf: ({ audioPath }) => `${PROJECT_FOLDER}/${audioPath}`,
