@@ -42,7 +42,9 @@ export interface AudioEngine {
   isRunning(): boolean;
   /** Starts the output. Rejects if the system refuses, as it does during a call. */
   resume(): Promise<void>;
-  /** An engine that stays idle for a while stops running and gives the output back. */
+  /** Stops running, and lets other apps play. */
+  giveOutputBack(): void;
+  /** An engine that stays idle for a while gives the output back by itself. */
   setIdle(isIdle: boolean): void;
   /** Stands still while the engine is not running. */
   currentFrame(): number;

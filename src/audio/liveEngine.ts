@@ -108,6 +108,7 @@ export function createLiveEngine(
     meters: createMeters(() => (hasOutput ? graph : undefined)),
     isRunning,
     createSound,
+    giveOutputBack,
     decodeTake: (wav) => decodeTake(webAudio().context, wav),
     resume: () => takeTurn(resume),
     currentFrame: () => Math.round((opened?.context.currentTime ?? 0) * SAMPLE_RATE_HZ),

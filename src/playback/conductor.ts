@@ -10,7 +10,7 @@ import type { ProjectStore } from '@/src/project/projectStore';
 import { isLoaded, timingOf, type LoadedClip } from '@/src/project/queries';
 import type { RecordedBlock } from '@/src/project/song/songEditor';
 import type { Takes } from '@/src/storage/takes';
-import type { ReadonlyStore } from '@/src/work/stores';
+import { subscribeToAll, type ReadonlyStore } from '@/src/work/stores';
 import type { YieldToScreen } from '@/src/work/work';
 
 import type { Material } from './barPlan';
@@ -42,6 +42,7 @@ export interface ConductorOptions {
   project: ProjectStore;
   takes: Takes;
   notices: Notices;
+  isInForeground: ReadonlyStore<boolean>;
   yieldToScreen: YieldToScreen;
   /** Takes a finished recording, whose first block starts at bar 0. */
   onRecorded(blocks: RecordedBlock[]): void;
@@ -66,7 +67,7 @@ interface Rehearsal {
 }
 
 export function createConductor(options: ConductorOptions): Conductor {
-  const { audio, project, takes, notices, yieldToScreen, onRecorded } = options;
+  const { audio, project, takes, notices, isInForeground, yieldToScreen, onRecorded } = options;
   let performance = NOTHING_PLAYED;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let cutOffCount = 0;
@@ -82,6 +83,7 @@ export function createConductor(options: ConductorOptions): Conductor {
   });
   const subscriptions = [
     audio.onInterrupted(cutOff),
+    subscribeToAll([isInForeground, store], restInBackground),
     takes.details.subscribe((details, before) => {
       Object.keys(before)
         .filter((audioPath) => !details[audioPath])
@@ -107,6 +109,13 @@ export function createConductor(options: ConductorOptions): Conductor {
     cutOffCount += 1;
     decks.forEach((deck) => deck.releaseAll());
     perform(stop);
+  }
+
+  /** Only the transport plays on there. Android pauses timers, so the engine would never rest. */
+  function restInBackground(): void {
+    if (isInForeground.getState() || store.getState().isRunning) return;
+    cutOff();
+    audio.giveOutputBack();
   }
 
   async function resumeEngine(): Promise<void> {

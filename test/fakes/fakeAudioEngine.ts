@@ -75,8 +75,7 @@ export class FakeAudioEngine implements AudioEngine {
 
   /** As a phone call does. */
   interrupt(): void {
-    this.framesBeforeResume = this.currentFrame();
-    this.resumedAtMs = null;
+    this.giveOutputBack();
     this.listeners.forEach((listener) => listener());
   }
 
@@ -87,6 +86,11 @@ export class FakeAudioEngine implements AudioEngine {
   async resume(): Promise<void> {
     if (this.refusal) throw this.refusal;
     this.resumedAtMs ??= Date.now();
+  }
+
+  giveOutputBack(): void {
+    this.framesBeforeResume = this.currentFrame();
+    this.resumedAtMs = null;
   }
 
   setIdle(isIdle: boolean): void {

@@ -1,3 +1,5 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
 import type { AudioEngine } from '@/src/audio/audioEngine';
 import type { StereoAudio } from '@/src/dsp/stereoAudio';
 import { encodeClipWav } from '@/src/dsp/wav';
@@ -25,6 +27,7 @@ export interface PlaybackRig {
   takes: Takes;
   files: FileStore;
   notices: Notices;
+  isInForeground: StoreApi<boolean>;
   /** Stores a take of the right length and puts its clip on a pad. Clips are one bar unless told. */
   addClip(
     fields: Pad & Partial<LoadedClip>,
@@ -43,6 +46,7 @@ export function createPlaybackRig(
 ): PlaybackRig {
   const project = createProjectStore(buildProject(choices));
   const notices = createNotices();
+  const isInForeground = createStore<boolean>(() => true);
   const takes = createTakes({
     files,
     projectFolder: PROJECT_FOLDER,
@@ -54,6 +58,7 @@ export function createPlaybackRig(
     project,
     takes,
     notices,
+    isInForeground,
     yieldToScreen: () => Promise.resolve(),
     onRecorded: createSongEditor(project).appendRecording,
   });
@@ -64,6 +69,7 @@ export function createPlaybackRig(
     takes,
     files,
     notices,
+    isInForeground,
     async addClip(fields, loop) {
       const document = project.getState();
       const frames = barsToFrames(fields.bars ?? 1, timingOf(document.project));
