@@ -5,6 +5,7 @@ export type Meter = (typeof METERS)[number];
 
 /** A step is a sixteenth note. */
 export const STEPS_PER_QUARTER = 4;
+export const STEPS_PER_EIGHTH = 2;
 
 /** How each meter groups its steps into felt beats. */
 const BEAT_LENGTHS_STEPS: Record<Meter, readonly number[]> = {

@@ -13,6 +13,7 @@ export const DRUM_FIGURES = {
     ['.?..X..o.o..X.?o .?..X..oX?.o ...o.?X..o.? .?..X..o.?.ox?', 'snare'],
   ],
   rolling: [['xoxoxoxrxoxoR-xr xoxoxoxrxoR- xoxoxrxoxoR- xoxoxoxrxoxoR-', 'closedHat']],
+  snareRoll: [['....X...O.OOXOXX ....X.OOXOXX ......XOOOXX ....X...OOXOXX', 'snare']],
   running: [['XoxoXoxoXoxoXoxo XoxoXoxoXoxo XoxoxoXoxoxo XoxoXoxoXoxoxo', 'closedHat']],
   driving: [['X.x.X.x.X.x.X.x? X.x.X.x.X.x? X.x.x.X.x.x? X.x.X.x.X.x.x?', 'closedHat']],
   offbeat: [['..X...X...X...X. ..X...X...X. ....X.....X. ..X...X...X...', 'openHat']],

@@ -18,6 +18,8 @@ export interface HookFigure {
    * note on beneath the next phrase, or chants in its own rhythm whenever the Lead is silent.
    */
   aroundLead?: 'darts' | 'waits' | 'holds' | 'chants';
+  /** In a short rest of the Lead, it sings fewer notes rather than quicker ones. */
+  isUnhurried?: boolean;
 }
 
 export const LEAD_FIGURES = {
@@ -145,6 +147,7 @@ export const VOCAL_FIGURES = {
     glideChance: 0.6,
     restShare: 0.25,
     aroundLead: 'holds',
+    isUnhurried: true,
   },
   offbeat: {
     lines: [
@@ -157,10 +160,10 @@ export const VOCAL_FIGURES = {
   },
   shout: {
     lines: [
-      'X--...+-......?. X--...+-..?. X--...+-..?. X--...+-....?.',
-      'X-.+-.......?... X-.+-...?... X-.+-...?... X-.+-.....?...',
-      '..X--.?...+-.... ..X--.?.+-.. ..X--.?.+-.. ..X--.?...+-..',
-      '?X--.+.......... ?X--.+...... ?X--.+...... ?X--.+........',
+      'X--...X-..x-..?. X--...X-x-?. X--...X-x-?. X--...X-x-..?.',
+      'X-.X-...x--.?... X-.X-.x--.?. X-.X-.x--.?. X-.X-...x--.?.',
+      '..X--.?.X-x--... ..X-?.X-x--. ..X-?.X-x--. ..X--.?.X-x--.',
+      'xX--.?X--....... xX--.?X--... xX--.?X--... xX--.?X--.....',
     ],
     contours: SIGNALS,
     isOstinato: true,

@@ -93,6 +93,7 @@ export const BEAT_NAMES: Partial<Record<FigureName, string>> = {
   fourOnTheFloor: 'Four on floor',
   breakbeat: 'Breakbeat',
   rolling: 'Hat rolls',
+  snareRoll: 'Snare roll',
   running: 'Running hats',
   driving: 'Driving hats',
   offbeat: 'Offbeat hats',

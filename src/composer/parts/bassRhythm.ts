@@ -12,7 +12,8 @@ import { createRandom } from '@/src/music/random';
 import { listenTo } from './listen';
 import { playFigure, restrikeOnChanges } from './phrasing';
 
-const LEAP_ON_LATE_KICK_CHANCE = 0.35;
+/** In the first and the second half of a bar. */
+const LEAP_ON_KICK_CHANCE = { early: 0.2, late: 0.35 };
 const KICKS_SKIPPED_PER_DENSITY = 0.45;
 
 function kickStepsIn(notes: Note[]): number[] {
@@ -37,8 +38,8 @@ function lockToKicks(hits: Hit[], kicks: number[], plan: ClipPlan): Hit[] {
       // Keyed by its place in two passes, so that the line repeats with the Drums.
       const random = createRandom(seed, `kick ${step % (passSteps * 2)}`);
       if (random.chance(-controls.dials.density * KICKS_SKIPPED_PER_DENSITY)) return [];
-      const isLate = step % passSteps >= passSteps / 2;
-      return [newHit(step, 1, isLate && random.chance(LEAP_ON_LATE_KICK_CHANCE) ? '*' : 'x')];
+      const half = step % passSteps < passSteps / 2 ? 'early' : 'late';
+      return [newHit(step, 1, random.chance(LEAP_ON_KICK_CHANCE[half]) ? '*' : 'x')];
     });
   return inTimeOrder([...hits, ...added]);
 }

@@ -82,6 +82,21 @@ describe('a prompt', () => {
     expect(stepsOf('kick', { prompt: 'no kick' })).toEqual([]);
   });
 
+  test('for a top loop leaves out the kick', () => {
+    expect(stepsOf('kick', { prompt: 'just a top loop' })).toEqual([]);
+  });
+
+  const seedsWithTomFills = (prompt) =>
+    seedsUpTo(20).filter((seed) => stepsOf('midTom', { style: 'synthwave', prompt }, seed).length);
+
+  test('can refuse fills, even in a busy beat', () => {
+    expect(seedsWithTomFills('very busy, no fills')).toEqual([]);
+  });
+
+  test('can ask for a fill, even in a sparse beat', () => {
+    expect(seedsWithTomFills('sparse with a fill')).toHaveLength(20);
+  });
+
   test('can leave one piece alone in the loop', () => {
     const clip = drums({ prompt: 'kick only' });
     expect(hitsOn(clip, 'kick')).toEqual(clip.notes);

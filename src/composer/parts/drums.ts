@@ -1,5 +1,6 @@
 import type { ClipPlan } from '@/src/composer/plan/clipPlan';
 import { chartDrums } from '@/src/composer/plan/drumChart';
+import type { Dials } from '@/src/composer/prompt/controls';
 import { layPasses } from '@/src/composer/rhythm/grid';
 import { readHits, type Hit } from '@/src/composer/rhythm/hits';
 import { barOf, isDefining, isOptional } from '@/src/composer/rhythm/notation';
@@ -26,11 +27,16 @@ function fitKicksToBass(kicks: Hit[], plan: ClipPlan): Hit[] {
   );
 }
 
+/** "Fills" and "no fills" settle it, however busy or sparse the beat is. */
+function chanceOfFill({ fills, density }: Dials): number {
+  return FILL_CHANCE + (fills === 0 ? density * FILL_CHANCE_PER_DENSITY : fills);
+}
+
 /** A few hits that lead back to the top. The loop comes round too often for more. */
 function writeFill(plan: ClipPlan): Note[] {
   const { fills } = STYLES[plan.context.style].Drums;
   const random = createRandom(plan.seed, 'fill');
-  const chance = FILL_CHANCE + plan.controls.dials.density * FILL_CHANCE_PER_DENSITY;
+  const chance = chanceOfFill(plan.controls.dials);
   if (fills.length === 0 || plan.context.bars === 1 || !random.chance(chance)) return [];
   return random.pick(fills).flatMap(([line, piece]) => {
     const hits = readHits([...barOf(line, plan.writtenMeter)]);

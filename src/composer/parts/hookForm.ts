@@ -1,15 +1,22 @@
 import type { HookFigure } from '@/src/composer/figures/hookFigures';
 import type { ClipPlan } from '@/src/composer/plan/clipPlan';
 import { layPasses } from '@/src/composer/rhythm/grid';
+import { STEPS_PER_EIGHTH, STEPS_PER_QUARTER } from '@/src/music/meter';
 import { createRandom } from '@/src/music/random';
 
 import type { Sketch } from './motif';
 
 const USUAL_REST_SHARES = [0.5, 0.375];
-const STEPS_PER_EIGHTH = 2;
 const PASSES_PER_PHRASE = 4;
 /** The last statement of an eight-bar hook reaches a step higher than the others. */
 const PEAK_PASS = 6;
+
+/** The eighth on which every second bar falls silent, for a beat at least. */
+function chooseRestStep(figure: HookFigure, { barSteps, seed }: ClipPlan): number {
+  const restShare = figure.restShare ?? createRandom(seed, 'rest').pick(USUAL_REST_SHARES);
+  const eighths = Math.round((barSteps * (1 - restShare)) / STEPS_PER_EIGHTH);
+  return Math.min(eighths * STEPS_PER_EIGHTH, barSteps - STEPS_PER_QUARTER);
+}
 
 /** The motif's opening with a new last note, held until the rest begins. */
 function reply(opening: Sketch[], restStep: number, ending: 'open' | 'closed'): Sketch[] {
@@ -28,9 +35,7 @@ function reachHigher(motif: Sketch[]): Sketch[] {
  * which lets the hook breathe and leaves a Vocal its turn.
  */
 export function developMotif(motif: Sketch[], figure: HookFigure, plan: ClipPlan): Sketch[] {
-  const restShare = figure.restShare ?? createRandom(plan.seed, 'rest').pick(USUAL_REST_SHARES);
-  const restStep =
-    Math.round((plan.barSteps * (1 - restShare)) / STEPS_PER_EIGHTH) * STEPS_PER_EIGHTH;
+  const restStep = chooseRestStep(figure, plan);
   const opening = motif.filter(({ step }) => step <= restStep - STEPS_PER_EIGHTH);
   return layPasses(plan, (pass) => {
     const isStatement = pass % 2 === 0;

@@ -1,13 +1,12 @@
-import { NORMAL_TIME, stepScaleAt } from '@/src/composer/rhythm/pace';
 import { STYLES } from '@/src/composer/styles/styles';
 import { KIT_PIECES } from '@/src/music/drumPieces';
 import type { Note } from '@/src/music/note';
 import { clamp } from '@/src/music/numbers';
 import { createRandom } from '@/src/music/random';
-import { SAMPLE_RATE_HZ, secondsPerStep } from '@/src/music/time';
-import { noteStartFrame } from '@/src/synth/noteTiming';
+import { secondsPerStep } from '@/src/music/time';
 
 import type { ClipPlan } from './clipPlan';
+import { swingShiftSteps } from './swing';
 
 const BACKBEAT_PITCHES: readonly number[] = [KIT_PIECES.snare, KIT_PIECES.clap, KIT_PIECES.rim];
 const VELOCITY_SPREAD = { sequenced: 0.03, played: 0.08 };
@@ -18,23 +17,6 @@ const THOUSANDTHS = 1000;
 
 function rounded(value: number): number {
   return Math.round(value * THOUSANDTHS) / THOUSANDTHS;
-}
-
-/**
- * In half or double time, the swing belongs on the sixteenths that are felt, not the counted ones.
- * The row says which those are. A clip that swung at a pace of its own would flam against the rest.
- */
-function swingShiftSteps({ context, barSteps }: ClipPlan, note: Note): number {
-  const { bpm, swing, style, rowStyle = style } = context;
-  const rowScale = stepScaleAt(bpm, STYLES[rowStyle].usualBpm);
-  if (rowScale === NORMAL_TIME) return 0;
-  const step = note.step % barSteps;
-  const feltFrame = noteStartFrame(
-    { ...note, step: step / rowScale },
-    { bpm: bpm / rowScale, swing },
-  );
-  const countedFrame = noteStartFrame({ ...note, step }, { bpm, swing });
-  return (feltFrame - countedFrame) / SAMPLE_RATE_HZ / secondsPerStep(bpm);
 }
 
 /** Plays notes as the style's musicians would: a little uneven and, in some styles, a little late. */

@@ -2,6 +2,7 @@ import type { Composition } from '@/src/composer/clipContext';
 import { nameClip } from '@/src/composer/naming/nameClip';
 import { addMelodyTouch } from '@/src/composer/parts/melodyTouch';
 import { addPadTouch } from '@/src/composer/parts/padTouch';
+import { addVocalTouch } from '@/src/composer/parts/vocalTouch';
 import type { Note } from '@/src/music/note';
 
 import { addFeel } from './addFeel';
@@ -9,9 +10,16 @@ import type { ClipPlan } from './clipPlan';
 import { tidyNotes } from './tidyNotes';
 
 function addTouch(plan: ClipPlan, notes: Note[]): Note[] {
-  const { category } = plan.context;
-  if (category === 'Melody') return addMelodyTouch(plan, notes);
-  return category === 'Pad' ? addPadTouch(plan, notes) : notes;
+  switch (plan.context.category) {
+    case 'Melody':
+      return addMelodyTouch(plan, notes);
+    case 'Pad':
+      return addPadTouch(plan, notes);
+    case 'Vocal':
+      return addVocalTouch(plan, notes);
+    default:
+      return notes;
+  }
 }
 
 /** Turns the notes written to a plan, by the rules or by the model, into a part ready to render. */

@@ -5,12 +5,15 @@ import { CATEGORIES, isPitched, type Category } from '@/src/music/categories';
 import type { VoiceName } from '@/src/synth/score';
 
 const PITCHED_COLUMNS = CATEGORIES.filter(isPitched);
+const RHYTHMIC_COLUMNS: readonly Category[] = ['Drums', 'Bass', 'Lead', 'Melody', 'Vocal', 'Perc'];
 
 /** The amounts that a prompt can turn up or down, and the columns in which each is heard. */
 export const DIAL_COLUMNS = {
   density: CATEGORIES,
   register: PITCHED_COLUMNS,
-  syncopation: ['Drums', 'Bass', 'Lead', 'Melody', 'Vocal', 'Perc'],
+  syncopation: RHYTHMIC_COLUMNS,
+  swing: RHYTHMIC_COLUMNS,
+  fills: ['Drums'],
   length: CATEGORIES,
   glide: ['Bass', 'Lead', 'Vocal'],
   brightness: CATEGORIES,

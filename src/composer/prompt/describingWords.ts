@@ -20,9 +20,10 @@ const MOOD_WORDS: readonly Term[] = [
   },
   { words: ['crisp', 'crispy', 'sharp', 'snappy'], dials: { brightness: 0.7, length: -0.4 } },
   { words: ['warm', 'warmer', 'round', 'cosy', 'cozy'], dials: { brightness: -0.5, tape: 0.4 } },
+  { words: ['thin', 'tinny'], dials: { brightness: 0.5, drive: -0.7, length: -0.3 } },
   { words: ['cold', 'icy', 'digital'], dials: { brightness: 0.6, tape: -1, movement: -0.5 } },
   {
-    words: ['soft', 'softer', 'gentle', 'mellow', 'smooth'],
+    words: ['soft', 'softer', 'gentle', 'mellow', 'smooth', 'quiet'],
     dials: { brightness: -0.6, drive: -0.8, attack: 0.3 },
   },
   {
@@ -52,15 +53,15 @@ const MOOD_WORDS: readonly Term[] = [
     dials: { brightness: 0.7, reverb: 0.7, chorus: 0.6 },
   },
   {
-    words: ['dreamy', 'ethereal', 'floating', 'hazy'],
+    words: ['dreamy', 'ethereal', 'floating', 'hazy', 'angelic', 'heavenly'],
     dials: { reverb: 1, delay: 0.6, chorus: 0.6, attack: 0.4 },
   },
   {
-    words: ['eerie', 'haunting', 'spooky', 'creepy', 'mysterious'],
+    words: ['eerie', 'haunting', 'spooky', 'creepy', 'mysterious', 'tense', 'ominous'],
     dials: { brightness: -0.7, reverb: 0.9, movement: 0.7 },
   },
   {
-    words: ['aggressive', 'hard', 'harder', 'angry', 'harsh', 'industrial'],
+    words: ['aggressive', 'hard', 'harder', 'angry', 'harsh', 'industrial', 'screaming'],
     dials: { drive: 1.1, brightness: 0.5 },
   },
   {
@@ -103,17 +104,26 @@ const MOOD_WORDS: readonly Term[] = [
   },
   { words: ['vinyl'], columns: ALL_BUT_FX, dials: { tape: 1.2 } },
   {
-    words: ['wobbly', 'wobble', 'wub', 'moving', 'detune', 'detuned', 'vibrato'],
+    words: ['wobbly', 'wobble', 'wub', 'moving', 'movement', 'detune', 'detuned', 'vibrato'],
     dials: { movement: 1.5 },
   },
   { words: ['static', 'motionless'], dials: { movement: -1 } },
 ];
 
 const DENSITY_WORDS: readonly Term[] = [
-  { words: ['busy', 'busier', 'dense', 'complex', 'full', 'fast'], dials: { density: 1 } },
+  {
+    words: ['busy', 'busier', 'dense', 'complex', 'full', 'fast', 'faster'],
+    dials: { density: 1 },
+  },
+  { words: ['more notes', 'many notes', 'lots of notes'], dials: { density: 1 }, isNoun: true },
+  { words: ['ghost notes'], columns: ['Drums', 'Perc'], dials: { density: 0.8 }, isNoun: true },
   { words: ['rolling', 'roller'], columns: ['Drums', 'Perc'], dials: { density: 0.7 } },
   { words: ['frantic', 'wild', 'hectic'], dials: { density: 1.5, syncopation: 0.5 } },
-  { words: ['sparse', 'sparser', 'simple', 'simpler', 'basic', 'slow'], dials: { density: -1 } },
+  {
+    words: ['sparse', 'sparser', 'simple', 'simpler', 'basic', 'slow', 'slower'],
+    dials: { density: -1 },
+  },
+  { words: ['fewer notes', 'few notes', 'less notes'], dials: { density: -1 }, isNoun: true },
   { words: ['minimal', 'stripped', 'bare'], dials: { density: -1.4 } },
 ];
 
@@ -131,6 +141,7 @@ const REGISTER_WORDS: readonly Term[] = [
   },
   { words: ['soaring'], dials: { register: 0.7, length: 0.8, reverb: 0.5 } },
   { words: ['male'], columns: ['Vocal'], dials: { register: -1.5 } },
+  { words: ['chipmunk'], columns: ['Vocal'], dials: { register: TURNS_PER_OCTAVE } },
   { words: ['female'], columns: ['Vocal'], dials: { register: 0.4 } },
 ];
 
@@ -146,7 +157,15 @@ const PHRASING_WORDS: readonly Term[] = [
     columns: ['Drums', 'Lead', 'Melody', 'Vocal', 'Perc'],
     dials: { syncopation: 0.8, length: -0.5 },
   },
-  { words: ['straight', 'steady', 'on the beat'], dials: { syncopation: -1 } },
+  { words: ['steady', 'on the beat'], dials: { syncopation: -1 } },
+  { words: ['straight', 'unswung'], dials: { syncopation: -1, swing: -1 } },
+  // Swing is heard only between the eighths, so these also put a few more notes there.
+  { words: ['swing', 'swung', 'swinging', 'swingy'], dials: { swing: 1, syncopation: 0.3 } },
+  {
+    words: ['shuffle', 'shuffled', 'shuffling', 'triplet feel', 'heavy swing', 'hard swing'],
+    dials: { swing: 1.4, syncopation: 0.3 },
+  },
+  { words: ['fills', 'drum fills'], dials: { fills: 1 }, isNoun: true },
   {
     words: ['short', 'shorter', 'staccato', 'tight', 'muted', 'clipped', 'plucky'],
     dials: { length: -1 },
@@ -159,7 +178,7 @@ const PHRASING_WORDS: readonly Term[] = [
 const SPACE_WORDS: readonly Term[] = [
   { words: ['dry', 'drier', 'close', 'intimate'], dials: { reverb: -1, delay: -1, length: -0.2 } },
   { words: ['wet', 'wetter', 'washed', 'spacey', 'atmospheric'], dials: { reverb: 1, delay: 0.6 } },
-  { words: ['reverb', 'roomy', 'spacious', 'hall'], dials: { reverb: 1 } },
+  { words: ['reverb', 'verb', 'roomy', 'spacious', 'hall'], dials: { reverb: 1 } },
   {
     words: ['huge', 'big', 'massive', 'cavernous', 'cinematic'],
     dials: { reverb: 1.3, length: 0.4 },

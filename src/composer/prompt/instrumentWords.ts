@@ -15,6 +15,7 @@ const KIT_WORDS: readonly Term[] = [
 
 const PIECE_WORDS: readonly Term[] = [
   { words: ['kick', 'kick drum', 'bass drum'], pieces: ['kick'] },
+  { words: ['top loop', 'kickless'], pieces: ['kick'], isRemoval: true },
   { words: ['snare', 'snare drum'], pieces: ['snare'] },
   { words: ['claps'], pieces: ['clap'] },
   { words: ['backbeat'], pieces: ['snare', 'clap'] },
@@ -22,11 +23,14 @@ const PIECE_WORDS: readonly Term[] = [
   { words: ['hats', 'hi-hats', 'hihats', 'high hats'], pieces: ['closedHat', 'openHat'] },
   { words: ['closed hats', 'closed hi-hats'], pieces: ['closedHat'] },
   { words: ['open hats', 'open hi-hats'], pieces: ['openHat'] },
-  { words: ['toms'], pieces: ['lowTom', 'midTom', 'highTom'] },
+  { words: ['toms', 'tom fills'], pieces: ['lowTom', 'midTom', 'highTom'] },
   { words: ['ride', 'cymbals'], pieces: ['ride'] },
   { words: ['shaker', 'maracas'], pieces: ['shaker'] },
-  { words: ['tambourine'], pieces: ['tambourine'] },
-  { words: ['congas', 'tribal', 'afro', 'latin'], pieces: ['congaSlap', 'highConga', 'lowConga'] },
+  { words: ['tambourine', 'tamb'], pieces: ['tambourine'] },
+  {
+    words: ['congas', 'hand drums', 'djembe', 'tribal', 'afro', 'afrobeat', 'latin'],
+    pieces: ['congaSlap', 'highConga', 'lowConga'],
+  },
   { words: ['bongos'], pieces: ['highBongo', 'lowBongo'] },
   { words: ['timbales'], pieces: ['highTimbale', 'lowTimbale'] },
   { words: ['clave'], pieces: ['clave'] },
@@ -65,7 +69,7 @@ const KEYS_AND_LEAD_WORDS: readonly Term[] = [
     voice: 'brass',
   },
   {
-    words: ['electric piano', 'e-piano', 'rhodes', 'wurlitzer', 'wurly'],
+    words: ['electric piano', 'e-piano', 'epiano', 'rhodes', 'wurlitzer', 'wurly'],
     columns: TUNE_COLUMNS,
     voice: 'electricPiano',
   },
@@ -94,29 +98,44 @@ const PAD_AND_VOCAL_WORDS: readonly Term[] = [
     voice: 'glassPad',
   },
   { words: ['air', 'breath'], columns: ['Pad'], voice: 'airPad' },
-  { words: ['singer', 'diva', 'soulful', 'aah'], columns: ['Vocal'], voice: 'singer' },
-  { words: ['choir', 'choral', 'ooh'], columns: ['Pad', 'Vocal'], voice: 'choir' },
+  { words: ['singer', 'diva', 'soulful', 'aah', 'ahh'], columns: ['Vocal'], voice: 'singer' },
+  { words: ['choir', 'choral', 'gospel', 'ooh'], columns: ['Pad', 'Vocal'], voice: 'choir' },
+  { words: ['voices', 'vocal'], columns: ['Pad'], voice: 'choir' },
   { words: ['hum', 'humming', 'hummed'], columns: ['Vocal'], voice: 'hum' },
   { words: ['chops'], columns: ['Vocal'], voice: 'vocalChop' },
-  { words: ['vocoder', 'robot', 'robotic', 'talkbox'], columns: ['Vocal'], voice: 'vocoder' },
+  {
+    words: ['vocoder', 'robot', 'robotic', 'talkbox', 'autotune', 'auto-tune'],
+    columns: ['Vocal'],
+    voice: 'vocoder',
+  },
 ];
 
 const EFFECT_WORDS: readonly Term[] = [
   {
-    words: ['riser', 'rising', 'uplifter', 'build', 'build-up', 'buildup', 'sweep up'],
+    words: [
+      'riser',
+      'rise',
+      'rising',
+      'uplifter',
+      'build',
+      'build-up',
+      'buildup',
+      'sweep up',
+      'up sweep',
+    ],
     columns: ['FX'],
     voice: 'riser',
   },
   {
-    words: ['downlifter', 'falling', 'drop', 'sub drop', 'sweep down'],
+    words: ['downlifter', 'falling', 'drop', 'sub drop', 'sweep down', 'down sweep'],
     columns: ['FX'],
     voice: 'downlifter',
   },
   { words: ['impact', 'boom', 'crash', 'explosion'], columns: ['FX'], voice: 'impact' },
   { words: ['reverse', 'reversed', 'backwards'], columns: ['FX'], voice: 'reverseHit' },
-  { words: ['sweep', 'whoosh'], columns: ['FX'], voice: 'sweep' },
+  { words: ['sweep', 'whoosh', 'swoosh'], columns: ['FX'], voice: 'sweep' },
   { words: ['metal', 'metallic', 'clang'], columns: ['FX'], voice: 'metal' },
-  { words: ['zaps', 'laser', 'synth toms'], columns: ['FX'], voice: 'zap' },
+  { words: ['zaps', 'laser', 'glitch', 'glitchy', 'synth toms'], columns: ['FX'], voice: 'zap' },
   { words: ['scratch', 'scratching', 'turntable', 'rewind'], columns: ['FX'], voice: 'scratch' },
   { words: ['vinyl', 'crackle', 'hiss'], columns: ['FX'], voice: 'vinyl' },
   { words: ['rain', 'rainy', 'drizzle'], columns: ['FX'], voice: 'rain' },
@@ -130,6 +149,8 @@ const GENERIC_WORDS: readonly Term[] = [
   { words: ['synth'], columns: TUNE_COLUMNS, voice: 'supersaw', isGeneric: true },
   { words: ['synth'], columns: ['Pad'], voice: 'warmPad', isGeneric: true },
   { words: ['noise', 'white noise'], columns: ['FX'], voice: 'sweep', isGeneric: true },
+  { words: ['transition'], columns: ['FX'], voice: 'riser', isGeneric: true },
+  { words: ['hit'], columns: ['FX'], voice: 'impact', isGeneric: true },
 ];
 
 /** Words that pick a voice, or the pieces of a kit. */

@@ -118,6 +118,7 @@ describe('modifiers', () => {
     ['no reverb, delay, or echo', ['no reverb', 'no delay', 'no echo']],
     ['no hats/claps', ['no hats', 'no claps']],
     ['no vocals or hats', ['no hats']],
+    ['ride with kick and hats off', ['ride', 'no kick', 'no hats']],
   ])('cover a whole list in "%s"', (prompt, expected) => {
     expect(understood(prompt)).toEqual(expected);
   });
@@ -128,8 +129,21 @@ describe('modifiers', () => {
     ['not enough hats', 'more hats'],
     ['get rid of the kick', 'no kick'],
     ['w/o kick', 'no kick'],
+    ['hats off', 'no hats'],
+    ['turn off the kick', 'no kick'],
+    ['take the claps out', 'no claps'],
+    ['reverb down', 'less reverb'],
+    ['not a lot of hats', 'less hats'],
+    ['without hi-hat rolls', 'no hi-hat rolls'],
   ])('read "%s" as "%s"', (prompt, expected) => {
     expect(understood(prompt)).toEqual([expected]);
+  });
+
+  test.each([
+    ['washed out', ['washed']],
+    ['hats off the beat', ['hats', 'off the beat']],
+  ])('are not found in "%s"', (prompt, expected) => {
+    expect(understood(prompt)).toEqual(expected);
   });
 
   test('stay negative when they pile up', () => {

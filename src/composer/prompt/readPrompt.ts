@@ -44,12 +44,12 @@ function applyMention(controls: Controls, mention: Mention, category: Category):
       const turned = controls.dials[dial] + weight * (term.dials[dial] ?? 0);
       controls.dials[dial] = clamp(turned, -DIAL_LIMIT, DIAL_LIMIT);
     }
-    if (weight >= 1) controls.adjective ??= word;
+    if (weight >= 1 && !term.isNoun) controls.adjective ??= word;
     return true;
   }
   if (term.pieces) {
-    for (const piece of term.pieces) controls.pieces[piece] = weight;
-    controls.hasOnlyNamedPieces ||= modifier === ONLY;
+    for (const piece of term.pieces) controls.pieces[piece] = term.isRemoval ? -weight : weight;
+    controls.hasOnlyNamedPieces ||= modifier === ONLY && !term.isRemoval;
     return true;
   }
   return weight > 0 ? choose(controls, term) : refuse(controls, term);

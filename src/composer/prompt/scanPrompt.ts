@@ -1,6 +1,13 @@
 import type { Category } from '@/src/music/categories';
 
-import { EFFECT_NOUNS, FILLER_WORDS, JOINING_WORDS, ONLY, type Modifier } from './modifiers';
+import {
+  AFTERWORDS,
+  FILLER_WORDS,
+  JOINING_WORDS,
+  LISTED_NOUNS,
+  ONLY,
+  type Modifier,
+} from './modifiers';
 import { splitIntoPhrases } from './phrases';
 import type { Term } from './term';
 import { plainText } from './tokens';
@@ -10,6 +17,8 @@ interface Item {
   word: string;
   term?: Term;
   modifier?: Modifier;
+  /** It is in one list with the item before it. */
+  isListed: boolean;
 }
 
 /** A term that a prompt uses, as the vocabulary spells it. */
@@ -29,11 +38,15 @@ function splitIntoClauses(sentence: string): string[] {
 }
 
 /** "No reverb or delay" and "no kick and snare" refuse both; "no hats and dark" does not. */
-function continuesList(previous: Item, joiningWord: string | undefined, next: Item): boolean {
+function continuesList(
+  previous: Item,
+  joiningWord: string | undefined,
+  next: Pick<Item, 'word' | 'term'>,
+): boolean {
   if (joiningWord !== 'and') return joiningWord !== undefined;
   const pair = [previous, next];
   return (
-    pair.every(({ term }) => term?.pieces) || pair.every(({ word }) => EFFECT_NOUNS.includes(word))
+    pair.every(({ term }) => term?.pieces) || pair.every(({ word }) => LISTED_NOUNS.includes(word))
   );
 }
 
@@ -43,12 +56,24 @@ function applyTrailing(modifier: Modifier | undefined, items: Item[]): Item[] {
   return items.map((item) => ({ ...item, modifier: item.modifier ?? ONLY }));
 }
 
+/** "Kick and hats off" removes both. A quality cannot be switched off, so "washed out" stands. */
+function applyAfterword(modifier: Modifier, items: Item[]): Item[] {
+  const listStart = items.findLastIndex(({ isListed }) => !isListed);
+  return items.map((item, index) => {
+    const isThing = item.term?.pieces !== undefined || LISTED_NOUNS.includes(item.word);
+    return index >= listStart && isThing ? { ...item, modifier: item.modifier ?? modifier } : item;
+  });
+}
+
 function scanClause(clause: string, category: Category): Item[] {
   let items: Item[] = [];
   let pending: Modifier | undefined;
   let joiningWord: string | undefined;
   for (const { word, term, modifier } of splitIntoPhrases(clause, category)) {
-    if (modifier) {
+    const afterword = AFTERWORDS.get(word);
+    if (afterword) {
+      items = applyAfterword(afterword, items);
+    } else if (modifier) {
       // A refusal outlasts what follows it: "no more hats", "not really dark".
       if (!pending || pending.weight > 0) pending = modifier;
     } else if (JOINING_WORDS.includes(word)) {
@@ -57,10 +82,10 @@ function scanClause(clause: string, category: Category): Item[] {
       joiningWord = word;
     } else if (!FILLER_WORDS.includes(word)) {
       const previous = items.at(-1);
-      if (previous && continuesList(previous, joiningWord, { word, term })) {
-        pending ??= previous.modifier;
-      }
-      items.push({ word, term, modifier: pending });
+      const isListed =
+        previous !== undefined && continuesList(previous, joiningWord, { word, term });
+      if (isListed) pending ??= previous.modifier;
+      items.push({ word, term, modifier: pending, isListed });
       pending = undefined;
       joiningWord = undefined;
     }

@@ -15,6 +15,10 @@ export interface Term {
   columns?: readonly Category[];
   /** Gives way to any other voice, as in "synth brass" and "noise riser". */
   isGeneric?: boolean;
+  /** Does not describe a clip, so it stays out of the clip's name. */
+  isNoun?: boolean;
+  /** Asks for its pieces to be left out, as "top loop" does the kick. */
+  isRemoval?: boolean;
   dials?: Partial<Dials>;
   voice?: VoiceName;
   figure?: FigureName;

@@ -39,7 +39,7 @@ export function toNote({ step, lengthSteps, velocity }: Hit, pitch: number): Not
   return { step, lengthSteps, pitch, velocity };
 }
 
-export function endOf({ step, lengthSteps }: Hit | Note): number {
+export function endOf({ step, lengthSteps }: Pick<Note, 'step' | 'lengthSteps'>): number {
   return step + lengthSteps;
 }
 
