@@ -135,7 +135,7 @@ export function createConductor(options: ConductorOptions): Conductor {
     performance = catchUp(performance, frame, material);
     const outcome = startWhatIsReady(intent(performance, material, frame), frame, material);
     const passagesByCol: Passage[][] = decks.map(() => []);
-    passagesOf(outcome, material).forEach((passage) =>
+    passagesOf(outcome, frame, material).forEach((passage) =>
       passagesByCol[passage.clip.col].push(passage),
     );
     return { frame, outcome, passagesByCol };

@@ -125,14 +125,14 @@ export function clipsToLoad(performance: Performance, document: ProjectDocument)
 }
 
 /**
- * What should be heard, in order of time. The last planned bar has no end, so that its clips loop
- * on by themselves if JavaScript is paused.
+ * What is still to be heard, in order of time. The last planned bar has no end, so that its clips
+ * loop on by themselves if JavaScript is paused.
  */
-export function passagesOf(performance: Performance, material: Material): Passage[] {
+export function passagesOf(performance: Performance, frame: number, material: Material): Passage[] {
   const { transport, auditions, variation } = performance;
-  const launched = barsOf(transport).flatMap((bar) =>
-    bar.parts.map((part) => passageOf(part, bar)),
-  );
+  const launched = barsOf(transport)
+    .filter(({ endFrame }) => endFrame > frame)
+    .flatMap((bar) => bar.parts.map((part) => passageOf(part, bar)));
   const horizonFrame = transport.phase === 'rolling' ? transport.next?.endFrame : undefined;
   const openEnded = (passage: Passage): Passage =>
     passage.endFrame === horizonFrame ? { ...passage, endFrame: Infinity } : passage;
