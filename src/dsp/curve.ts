@@ -2,7 +2,7 @@
 import { SAMPLE_RATE_HZ } from '@/src/music/time';
 import type { Work } from '@/src/work/work';
 
-import { inFrameBlocks } from './frameBlocks';
+import { BLOCK_FRAMES, inFrameBlocks } from './frameBlocks';
 
 export type Curve = (seconds: number) => number;
 
@@ -13,7 +13,6 @@ export const DIED_AWAY = 0.001;
 const ONSET_FRAMES = 3072;
 const ONSET_CONTROL_FRAMES = 32;
 const CONTROL_FRAMES = 128;
-const FRAMES_PER_YIELD = 6144;
 
 export function secondsToFrames(seconds: number): number {
   return Math.round(seconds * SAMPLE_RATE_HZ);
@@ -62,7 +61,7 @@ export function inControlBlocks(
   processBlock: (startFrame: number, endFrame: number, endSeconds: number) => void,
 ): Work<void> {
   const secondsPerFrame = 1 / SAMPLE_RATE_HZ;
-  return inFrameBlocks(frames, FRAMES_PER_YIELD, (firstFrame, lastFrame) => {
+  return inFrameBlocks(frames, BLOCK_FRAMES, (firstFrame, lastFrame) => {
     for (let start = firstFrame; start < lastFrame;) {
       const blockFrames = start < ONSET_FRAMES ? ONSET_CONTROL_FRAMES : CONTROL_FRAMES;
       const end = Math.min(lastFrame, start + blockFrames);

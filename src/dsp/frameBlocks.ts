@@ -1,5 +1,8 @@
 import type { Work } from '@/src/work/work';
 
+/** About a millisecond of the synthesiser's usual sample loop, without a JIT. */
+export const BLOCK_FRAMES = 4096;
+
 /** Runs a sample loop over `frames` frames, one block between each yield. */
 export function* inFrameBlocks(
   frames: number,
@@ -10,4 +13,17 @@ export function* inFrameBlocks(
     processBlock(startFrame, Math.min(frames, startFrame + blockFrames));
     yield;
   }
+}
+
+/** The same for a loop that is set up afresh for each short stride, which is too little to yield for. */
+export function inStrides(
+  frames: number,
+  strideFrames: number,
+  processStride: (startFrame: number, endFrame: number) => void,
+): Work<void> {
+  return inFrameBlocks(frames, BLOCK_FRAMES, (firstFrame, lastFrame) => {
+    for (let start = firstFrame; start < lastFrame; start += strideFrames) {
+      processStride(start, Math.min(lastFrame, start + strideFrames));
+    }
+  });
 }

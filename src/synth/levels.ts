@@ -5,6 +5,7 @@ import { channelsInUse, type MidSide } from '@/src/dsp/effects/midSide';
 import { inFrameBlocks } from '@/src/dsp/frameBlocks';
 import { probeLevel } from '@/src/dsp/shaping/probe';
 import type { StereoAudio } from '@/src/dsp/stereoAudio';
+import { viewOf } from '@/src/dsp/viewOf';
 import type { Category } from '@/src/music/categories';
 import { clamp } from '@/src/music/numbers';
 import type { Work } from '@/src/work/work';
@@ -50,7 +51,7 @@ function* measure(loop: MidSide): Work<{ loudness: number; peak: number }> {
   let weightedPower = 0;
   let peak = 0;
   yield* inFrameBlocks(loop.mid.length, WINDOW_FRAMES, (start, end) => {
-    const levels = channelsInUse(loop).map((channel) => probeLevel(channel.subarray(start, end)));
+    const levels = channelsInUse(loop).map((channel) => probeLevel(viewOf(channel, start, end)));
     const power = levels.reduce((total, { rms }) => total + rms * rms, 0);
     totalPower += power;
     weightedPower += power * power;

@@ -1,6 +1,5 @@
 import { createNoiseSource, type NoiseSource } from '@/src/dsp/sources/noise';
-import { createWavetable, type Wavetable } from '@/src/dsp/sources/wavetable';
-import { HIGHEST_PARTIAL_HZ } from '@/src/dsp/sources/wavetable';
+import { createWavetable, HIGHEST_PARTIAL_HZ, type Wavetable } from '@/src/dsp/sources/wavetable';
 import { createRandom, type Random } from '@/src/music/random';
 import { barsToFrames, SAMPLE_RATE_HZ, secondsPerStep } from '@/src/music/time';
 import type { Work } from '@/src/work/work';

@@ -1,5 +1,6 @@
 import { rise, secondsToFrames } from '@/src/dsp/curve';
 import { applyGain, mixInto } from '@/src/dsp/shaping/gain';
+import { viewOf } from '@/src/dsp/viewOf';
 import type { Work } from '@/src/work/work';
 
 import type { Studio } from './studio';
@@ -21,14 +22,14 @@ export function* renderSustained(voice: Voice, tone: Tone, studio: Studio): Work
   const frames = loopFrames + secondsToFrames(CROSSFADE_SECONDS);
   const rendered = yield* voice.render({ ...tone, frames }, studio);
 
-  const loop = rendered.subarray(0, loopFrames);
+  const loop = viewOf(rendered, 0, loopFrames);
   const fadeInAt = rise(CROSSFADE_SECONDS);
   yield* applyGain(loop, fadeInAt);
-  yield* mixInto(loop, rendered.subarray(loopFrames), (seconds) => 1 - fadeInAt(seconds));
+  yield* mixInto(loop, viewOf(rendered, loopFrames), (seconds) => 1 - fadeInAt(seconds));
 
   const samples = new Float32Array(tone.frames);
   for (let frame = 0; frame < samples.length; frame += loopFrames) {
-    samples.set(loop.subarray(0, samples.length - frame), frame);
+    samples.set(viewOf(loop, 0, samples.length - frame), frame);
     yield;
   }
   return samples;

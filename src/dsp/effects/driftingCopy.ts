@@ -1,6 +1,7 @@
 import { centsToRatio } from '@/src/dsp/cents';
 import { fitToLoop, sway, type Curve } from '@/src/dsp/curve';
-import { inFrameBlocks } from '@/src/dsp/frameBlocks';
+import { inStrides } from '@/src/dsp/frameBlocks';
+import { isSilent } from '@/src/dsp/shaping/probe';
 import { SAMPLE_RATE_HZ } from '@/src/music/time';
 import type { Work } from '@/src/work/work';
 
@@ -21,7 +22,6 @@ interface DriftingCopy {
 const MARGIN_FRAMES = 4096;
 /** The read head keeps one speed for this long. */
 const STRIDE_FRAMES = 256;
-const BLOCK_FRAMES = 8192;
 
 function withMargins(loop: Float32Array): Float32Array {
   const padded = new Float32Array(loop.length + 2 * MARGIN_FRAMES);
@@ -42,23 +42,26 @@ function strayFrames({ hz, cents }: Drift, loopSeconds: number): Curve {
 function addStride(
   target: Float32Array,
   source: Float32Array,
+  start: number,
+  end: number,
   fromPosition: number,
   toPosition: number,
   gain: number,
 ): void {
-  const speed = (toPosition - fromPosition) / target.length;
+  const speed = (toPosition - fromPosition) / (end - start);
   const drift = speed - 1;
-  for (let frame = 0; frame < target.length;) {
-    const position = fromPosition + frame * speed;
-    const fraction = position % 1;
-    const room = drift < 0 ? fraction : 1 - fraction;
-    const end = Math.min(target.length, frame + 1 + Math.floor(room / Math.abs(drift)));
-    // Until the read head drifts past a sample, each frame needs only one new one.
+  const isEmpty = isSilent(target, start, end);
+  for (let frame = start; frame < end;) {
+    const position = fromPosition + (frame - start) * speed;
     let index = position | 0;
-    let before = source[index] * gain;
-    for (let share = fraction; frame < end; frame++, share += drift) {
-      const after = source[++index] * gain;
-      target[frame] += before + (after - before) * share;
+    let share = position - index;
+    const room = drift < 0 ? share : 1 - share;
+    // Until the read head drifts past a sample, each frame needs only one new one.
+    const runEnd = Math.min(end, frame + 1 + Math.floor(room / Math.abs(drift)));
+    for (let before = gain * source[index]; frame < runEnd; frame++, share += drift) {
+      const after = gain * source[++index];
+      const sample = before + share * (after - before);
+      target[frame] = isEmpty ? sample : sample + target[frame];
       before = after;
     }
   }
@@ -79,13 +82,12 @@ export function addDriftingCopy(
     return frame + leadFrames + slowAt(seconds) + fastAt(seconds);
   };
 
-  return inFrameBlocks(loop.length, BLOCK_FRAMES, (firstFrame, lastFrame) => {
-    let position = positionAt(firstFrame);
-    for (let start = firstFrame; start < lastFrame; start += STRIDE_FRAMES) {
-      const end = Math.min(lastFrame, start + STRIDE_FRAMES);
-      const endPosition = positionAt(end);
-      addStride(target.subarray(start, end), source, position, endPosition, gain);
-      position = endPosition;
+  let position = positionAt(0);
+  return inStrides(loop.length, STRIDE_FRAMES, (start, end) => {
+    const endPosition = positionAt(end);
+    if (!isSilent(source, Math.floor(position), Math.ceil(endPosition))) {
+      addStride(target, source, start, end, position, endPosition, gain);
     }
+    position = endPosition;
   });
 }

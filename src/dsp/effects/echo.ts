@@ -1,4 +1,7 @@
-import { inFrameBlocks } from '@/src/dsp/frameBlocks';
+import { createDelayLine, type DelayLine } from '@/src/dsp/delayLine';
+import { BLOCK_FRAMES, inFrameBlocks } from '@/src/dsp/frameBlocks';
+import { isSilent } from '@/src/dsp/shaping/probe';
+import { viewOf } from '@/src/dsp/viewOf';
 import type { Work } from '@/src/work/work';
 
 import { HALF_RATE_HZ, smoothingFor } from './halfRate';
@@ -12,40 +15,62 @@ export interface Echo {
   feedback: number;
 }
 
+interface Repeater extends Echo {
+  midLine: DelayLine;
+  sideLine: DelayLine;
+}
+
 /** Each repeat is duller than the last, as on tape. */
 const TOP_HZ = 3800;
+const DULLING = smoothingFor(TOP_HZ);
 /** How far to each side the repeats bounce. At 1 each would be in one speaker only. */
 const BOUNCE = 0.75;
 /** Repeats quieter than this are dropped. */
 const FAINTEST_GAIN = 0.01;
-const BLOCK_FRAMES = 6144;
 
 export function echoTailSeconds({ seconds, gain, feedback }: Echo): number {
   const laterRepeats = Math.log(FAINTEST_GAIN / gain) / Math.log(feedback);
   return seconds * (1 + Math.max(1, laterRepeats));
 }
 
-/** Writes a ping-pong delay of a half-rate send into `wet`, which must be silent. */
-export function writeEchoes(
-  { mid, side }: Required<MidSide>,
+/** The lines hold each repeat one delay before it is heard, which is where `later` starts. */
+function addRepeats(
+  later: Required<MidSide>,
   send: Float32Array,
-  { seconds, gain, feedback }: Echo,
-): Work<void> {
-  const delayFrames = Math.round(seconds * HALF_RATE_HZ);
-  const laterMid = mid.subarray(delayFrames);
-  const laterSide = side.subarray(delayFrames);
-  const smoothing = smoothingFor(TOP_HZ);
-  const state = { dullMid: 0, dullSide: 0 };
-  return inFrameBlocks(laterMid.length, BLOCK_FRAMES, (start, end) => {
-    let { dullMid, dullSide } = state;
-    for (let frame = start; frame < end; frame++) {
-      const input = send[frame] * gain;
-      laterMid[frame] = dullMid += (input + mid[frame] * feedback - dullMid) * smoothing;
-      // The side changes sign on every repeat, which swaps left and right.
-      laterSide[frame] = dullSide +=
-        (input * BOUNCE - side[frame] * feedback - dullSide) * smoothing;
-    }
-    state.dullMid = dullMid;
-    state.dullSide = dullSide;
+  start: number,
+  end: number,
+  { midLine, sideLine, gain, feedback }: Repeater,
+): void {
+  const { mid: laterMid, side: laterSide } = later;
+  const { written: nextMid, delayed: lastMid } = midLine;
+  const { written: nextSide, delayed: lastSide } = sideLine;
+  const kept = 1 - DULLING;
+  const inputGain = gain * DULLING;
+  const returnGain = feedback * DULLING;
+  const bounce = BOUNCE;
+  let mid = start > 0 ? nextMid[start - 1] : 0;
+  let side = start > 0 ? nextSide[start - 1] : 0;
+  for (let frame = start; frame < end; frame++) {
+    const input = inputGain * send[frame];
+    mid = mid * kept + (input + returnGain * lastMid[frame]);
+    // The side changes sign on every repeat, which swaps left and right.
+    side = side * kept + (input - returnGain * lastSide[frame]);
+    nextMid[frame] = mid;
+    nextSide[frame] = side;
+    laterMid[frame] += mid;
+    laterSide[frame] += side * bounce;
+  }
+}
+
+/** Adds a ping-pong delay of a half-rate send to `wet`. */
+export function addEchoes(wet: Required<MidSide>, send: Float32Array, echo: Echo): Work<void> {
+  const delayFrames = Math.round(echo.seconds * HALF_RATE_HZ);
+  const later = { mid: viewOf(wet.mid, delayFrames), side: viewOf(wet.side, delayFrames) };
+  const frames = later.mid.length;
+  const midLine = createDelayLine(frames, delayFrames);
+  const repeater = { ...echo, midLine, sideLine: createDelayLine(frames, delayFrames) };
+  return inFrameBlocks(frames, BLOCK_FRAMES, (start, end) => {
+    if (isSilent(send, start, end) && isSilent(midLine.delayed, start, end)) return;
+    addRepeats(later, send, start, end, repeater);
   });
 }

@@ -1,10 +1,10 @@
 import { SAMPLE_RATE_HZ } from '@/src/music/time';
 import type { Work } from '@/src/work/work';
 
-import { echoTailSeconds, writeEchoes, type Echo } from './echo';
+import { addEchoes, echoTailSeconds, type Echo } from './echo';
 import { addReturn, createSend } from './halfRate';
 import { sideOf, type MidSide } from './midSide';
-import { addReverb, reverbTailSeconds, type Reverb } from './reverb';
+import { reverberate, reverbTailSeconds, type Reverb } from './reverb';
 
 /** Adds delay and reverb to a loop. Their tails wrap round, as if it had always been playing. */
 export function* addSpace(loop: MidSide, echo: Echo, reverb: Reverb): Work<void> {
@@ -15,9 +15,10 @@ export function* addSpace(loop: MidSide, echo: Echo, reverb: Reverb): Work<void>
   if (tailSeconds === 0) return;
 
   const send = yield* createSend(loop.mid, tailSeconds);
-  const wet = { mid: new Float32Array(send.length), side: new Float32Array(send.length) };
-  if (echo.gain > 0) yield* writeEchoes(wet, send, echo);
-  if (reverb.gain > 0) yield* addReverb(wet, send, reverb, loop.mid.length / SAMPLE_RATE_HZ);
-  yield* addReturn(loop.mid, wet.mid);
-  yield* addReturn(sideOf(loop), wet.side);
+  const wet =
+    reverb.gain > 0
+      ? yield* reverberate(send, reverb, loop.mid.length / SAMPLE_RATE_HZ)
+      : { mid: new Float32Array(send.length), side: new Float32Array(send.length) };
+  if (echo.gain > 0) yield* addEchoes(wet, send, echo);
+  yield* addReturn({ mid: loop.mid, side: sideOf(loop) }, wet);
 }

@@ -1,11 +1,20 @@
-/**
- * A two-pole filter, modelled as a mass on a spring that the input pulls about. Its position is the
- * low-pass, its speed the band-pass and the force on it the high-pass. That takes half the
- * arithmetic of a biquad, and stays stable while the cutoff sweeps.
- */
 import { inControlBlocks, steady, type Curve } from '@/src/dsp/curve';
+import { BLOCK_FRAMES, inFrameBlocks } from '@/src/dsp/frameBlocks';
 import { SAMPLE_RATE_HZ } from '@/src/music/time';
 import type { Work } from '@/src/work/work';
+
+import { isSilent } from './probe';
+import {
+  createSpring,
+  isAtRest,
+  runBandPass,
+  runBandThenLowPass,
+  runHighPass,
+  runHighPassTwice,
+  runLowPass,
+  tuneSpring,
+  type Spring,
+} from './spring';
 
 interface Filter {
   kind: 'lowPass' | 'bandPass' | 'highPass';
@@ -14,73 +23,11 @@ interface Filter {
   resonance?: number;
 }
 
-export interface Spring {
-  stiffness: number;
-  /** The share of its speed that the mass keeps from one frame to the next. */
-  momentum: number;
-  /** Scales the speed to a band-pass with a peak of 1. */
-  bandGain: number;
-  position: number;
-  speed: number;
-}
-
 const FLAT_RESONANCE = Math.SQRT1_2;
-const HIGHEST_CUTOFF_HZ = 20_000;
-const RADIANS_PER_HZ = (2 * Math.PI) / SAMPLE_RATE_HZ;
+/** How far above a band's centre its low-pass sets in. */
+const BAND_TOP_RATIO = 2.5;
 /** Long enough for a 20 Hz filter to forget how it started. */
 const SETTLING_FRAMES = 8192;
-
-export function createSpring(): Spring {
-  return { stiffness: 0, momentum: 0, bandGain: 0, position: 0, speed: 0 };
-}
-
-export function tuneSpring(spring: Spring, hz: number, resonance: number): void {
-  const radians = Math.min(hz, HIGHEST_CUTOFF_HZ) * RADIANS_PER_HZ;
-  const damping = 1 / (2 * resonance);
-  const radius = Math.exp(-radians * damping);
-  const angle = radians * Math.sqrt(1 - damping * damping);
-  spring.momentum = radius * radius;
-  spring.stiffness = 1 + spring.momentum - 2 * radius * Math.cos(angle);
-  spring.bandGain = (1 - spring.momentum) / spring.stiffness;
-}
-
-function runLowPass(samples: Float32Array, start: number, end: number, spring: Spring): void {
-  const { stiffness, momentum } = spring;
-  let { position, speed } = spring;
-  for (let frame = start; frame < end; frame++) {
-    speed = speed * momentum + (samples[frame] - position) * stiffness;
-    samples[frame] = position += speed;
-  }
-  spring.position = position;
-  spring.speed = speed;
-}
-
-function runBandPass(samples: Float32Array, start: number, end: number, spring: Spring): void {
-  const { stiffness, momentum, bandGain } = spring;
-  let { position, speed } = spring;
-  for (let frame = start; frame < end; frame++) {
-    speed = speed * momentum + (samples[frame] - position) * stiffness;
-    position += speed;
-    samples[frame] = speed * bandGain;
-  }
-  spring.position = position;
-  spring.speed = speed;
-}
-
-function runHighPass(samples: Float32Array, start: number, end: number, spring: Spring): void {
-  const { stiffness, momentum } = spring;
-  const friction = 1 - momentum;
-  // Passes the highest frequency at a gain of 1.
-  const gain = (2 + 2 * momentum - stiffness) / (4 * stiffness);
-  let { position, speed } = spring;
-  for (let frame = start; frame < end; frame++) {
-    const force = (samples[frame] - position) * stiffness - speed * friction;
-    position += speed += force;
-    samples[frame] = force * gain;
-  }
-  spring.position = position;
-  spring.speed = speed;
-}
 
 const RUNS = { lowPass: runLowPass, bandPass: runBandPass, highPass: runHighPass };
 
@@ -89,6 +36,7 @@ function runFilter(samples: Float32Array, filter: Filter, spring: Spring): Work<
   const run = RUNS[kind];
   let tunedHz = 0;
   return inControlBlocks(samples.length, (start, end, seconds) => {
+    if (isAtRest(spring) && isSilent(samples, start, end)) return;
     const hz = cutoffAt(seconds);
     if (hz !== tunedHz) tuneSpring(spring, hz, resonance);
     tunedHz = hz;
@@ -100,14 +48,6 @@ export function applyFilter(samples: Float32Array, filter: Filter): Work<void> {
   return runFilter(samples, filter, createSpring());
 }
 
-export function lowPass(samples: Float32Array, hz: number, resonance?: number): Work<void> {
-  return applyFilter(samples, { kind: 'lowPass', cutoffAt: steady(hz), resonance });
-}
-
-export function highPass(samples: Float32Array, hz: number, resonance?: number): Work<void> {
-  return applyFilter(samples, { kind: 'highPass', cutoffAt: steady(hz), resonance });
-}
-
 /** Filters a loop as if it had always been playing, by first running over its end. */
 export function* filterLoop(loop: Float32Array, filter: Filter): Work<void> {
   const spring = createSpring();
@@ -116,4 +56,44 @@ export function* filterLoop(loop: Float32Array, filter: Filter): Work<void> {
   const cutoffAt: Curve = (seconds) => filter.cutoffAt(endingSeconds + seconds);
   yield* runFilter(ending, { ...filter, cutoffAt }, spring);
   yield* runFilter(loop, filter, spring);
+}
+
+export function lowPass(samples: Float32Array, hz: number): Work<void> {
+  return applyFilter(samples, { kind: 'lowPass', cutoffAt: steady(hz) });
+}
+
+export function highPass(samples: Float32Array, hz: number): Work<void> {
+  return applyFilter(samples, { kind: 'highPass', cutoffAt: steady(hz) });
+}
+
+/** 24 dB an octave, in two stages that each have a resonance. */
+export function steepHighPass(
+  samples: Float32Array,
+  hz: number,
+  firstResonance: number,
+  secondResonance = FLAT_RESONANCE,
+): Work<void> {
+  const first = createSpring();
+  const second = createSpring();
+  tuneSpring(first, hz, firstResonance);
+  tuneSpring(second, hz, secondResonance);
+  return inFrameBlocks(samples.length, BLOCK_FRAMES, (start, end) =>
+    runHighPassTwice(samples, start, end, first, second),
+  );
+}
+
+/** A band-pass with a steep top. A plain one falls so gently that it leaves a hiss on any noise. */
+export function keepBand(samples: Float32Array, centreAt: Curve, resonance: number): Work<void> {
+  const band = createSpring();
+  const top = createSpring();
+  let tunedHz = 0;
+  return inControlBlocks(samples.length, (start, end, seconds) => {
+    const hz = centreAt(seconds);
+    if (hz !== tunedHz) {
+      tuneSpring(band, hz, resonance);
+      tuneSpring(top, hz * BAND_TOP_RATIO, FLAT_RESONANCE);
+    }
+    tunedHz = hz;
+    runBandThenLowPass(samples, start, end, band, top);
+  });
 }

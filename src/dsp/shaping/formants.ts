@@ -1,7 +1,7 @@
 import { inControlBlocks } from '@/src/dsp/curve';
 import type { Work } from '@/src/work/work';
 
-import { createSpring, tuneSpring, type Spring } from './filter';
+import { createSpring, tuneSpring, type Spring } from './spring';
 
 /** The resonances of a mouth in one position. The gains are relative to the first formant's. */
 export interface Formants {

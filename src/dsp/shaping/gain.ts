@@ -1,6 +1,10 @@
 import { inControlBlocks, type Curve } from '@/src/dsp/curve';
+import { BLOCK_FRAMES } from '@/src/dsp/frameBlocks';
+import { viewOf } from '@/src/dsp/viewOf';
 import { wrap } from '@/src/music/numbers';
 import type { Work } from '@/src/work/work';
+
+import { isSilent } from './probe';
 
 /** A corner of a gain line that runs straight from one corner to the next. */
 export interface GainPoint {
@@ -8,38 +12,56 @@ export interface GainPoint {
   gain: number;
 }
 
-const FRAMES_PER_YIELD = 16_384;
+/** Scales a stretch by a gain that runs straight on from `fromGain`, to end on `toGain`. */
+export function applyRamp(
+  samples: Float32Array,
+  start: number,
+  end: number,
+  fromGain: number,
+  toGain: number,
+): void {
+  const step = (toGain - fromGain) / (end - start);
+  let gain = fromGain;
+  for (let frame = start; frame < end; frame++) samples[frame] *= gain += step;
+}
+
+/** Adds a stretch of `source`, scaled in the same way, to the same frames of `target`. */
+export function addRamp(
+  target: Float32Array,
+  source: Float32Array,
+  start: number,
+  end: number,
+  fromGain: number,
+  toGain: number,
+): void {
+  const step = (toGain - fromGain) / (end - start);
+  let gain = fromGain;
+  if (isSilent(target, start, end)) {
+    for (let frame = start; frame < end; frame++) target[frame] = (gain += step) * source[frame];
+  } else if (step === 0) {
+    for (let frame = start; frame < end; frame++) target[frame] += gain * source[frame];
+  } else {
+    for (let frame = start; frame < end; frame++) target[frame] += (gain += step) * source[frame];
+  }
+}
 
 export function applyGain(samples: Float32Array, gainAt: Curve): Work<void> {
-  let reachedGain = gainAt(0);
+  let gain = gainAt(0);
   return inControlBlocks(samples.length, (start, end, seconds) => {
-    let gain = reachedGain;
-    reachedGain = gainAt(seconds);
-    if (gain === 1 && reachedGain === 1) return;
-    const step = (reachedGain - gain) / (end - start);
-    for (let frame = start; frame < end; frame++) samples[frame] *= gain += step;
+    const endGain = gainAt(seconds);
+    if (gain !== 1 || endGain !== 1) applyRamp(samples, start, end, gain, endGain);
+    gain = endGain;
   });
 }
 
 /** Adds as much of `source` as fits. */
 export function mixInto(target: Float32Array, source: Float32Array, gainAt: Curve): Work<void> {
-  let reachedGain = gainAt(0);
+  let gain = gainAt(0);
   return inControlBlocks(Math.min(target.length, source.length), (start, end, seconds) => {
-    let gain = reachedGain;
-    reachedGain = gainAt(seconds);
-    const step = (reachedGain - gain) / (end - start);
-    for (let frame = start; frame < end; frame++) target[frame] += source[frame] * (gain += step);
+    const endGain = gainAt(seconds);
+    addRamp(target, source, start, end, gain, endGain);
+    gain = endGain;
   });
-}
-
-function addRamp(target: Float32Array, source: Float32Array, fromGain: number, step: number): void {
-  const frames = source.length;
-  let gain = fromGain;
-  if (step === 0) {
-    for (let frame = 0; frame < frames; frame++) target[frame] += source[frame] * gain;
-  } else {
-    for (let frame = 0; frame < frames; frame++) target[frame] += source[frame] * (gain += step);
-  }
 }
 
 /**
@@ -58,10 +80,17 @@ export function* mixAroundLoop(
     const step = (to.gain - from.gain) / (to.frame - from.frame);
     for (let frame = from.frame; frame < to.frame;) {
       const loopFrame = wrap(startFrame + frame, loop.length);
-      const end = Math.min(to.frame, frame + FRAMES_PER_YIELD, frame + loop.length - loopFrame);
+      const frames = Math.min(BLOCK_FRAMES, to.frame - frame, loop.length - loopFrame);
       const gain = from.gain + step * (frame - from.frame);
-      addRamp(loop.subarray(loopFrame), source.subarray(frame, end), gain, step);
-      frame = end;
+      addRamp(
+        viewOf(loop, loopFrame),
+        viewOf(source, frame),
+        0,
+        frames,
+        gain,
+        gain + step * frames,
+      );
+      frame += frames;
       yield;
     }
   }

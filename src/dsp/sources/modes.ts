@@ -1,5 +1,5 @@
 import { DIED_AWAY, secondsToFrames } from '@/src/dsp/curve';
-import { inFrameBlocks } from '@/src/dsp/frameBlocks';
+import { BLOCK_FRAMES, inFrameBlocks } from '@/src/dsp/frameBlocks';
 import { SAMPLE_RATE_HZ } from '@/src/music/time';
 import type { Work } from '@/src/work/work';
 
@@ -20,8 +20,6 @@ export interface Resonator {
   beforeLast: number;
 }
 
-const BLOCK_FRAMES = 8192;
-
 export function strike({ hz, level, decaySeconds }: Mode): Resonator {
   const radians = (2 * Math.PI * hz) / SAMPLE_RATE_HZ;
   const kept = DIED_AWAY ** (1 / (decaySeconds * SAMPLE_RATE_HZ));
@@ -33,13 +31,18 @@ export function strike({ hz, level, decaySeconds }: Mode): Resonator {
   };
 }
 
-function ringPair(samples: Float32Array, first: Resonator, second: Resonator): void {
+function ringPair(
+  samples: Float32Array,
+  start: number,
+  end: number,
+  first: Resonator,
+  second: Resonator,
+): void {
   const { pull: pull1, loss: loss1 } = first;
   const { pull: pull2, loss: loss2 } = second;
   let { last: last1, beforeLast: beforeLast1 } = first;
   let { last: last2, beforeLast: beforeLast2 } = second;
-  const frames = samples.length;
-  for (let frame = 0; frame < frames; frame++) {
+  for (let frame = start; frame < end; frame++) {
     const next1 = pull1 * last1 - loss1 * beforeLast1;
     const next2 = pull2 * last2 - loss2 * beforeLast2;
     samples[frame] += next1 + next2;
@@ -65,7 +68,7 @@ export function* addModes(samples: Float32Array, modes: readonly Mode[]): Work<v
     const second = strike(shorter);
     const frames = Math.min(samples.length, secondsToFrames(longer.decaySeconds));
     yield* inFrameBlocks(frames, BLOCK_FRAMES, (start, end) =>
-      ringPair(samples.subarray(start, end), first, second),
+      ringPair(samples, start, end, first, second),
     );
   }
 }

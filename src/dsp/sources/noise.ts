@@ -1,4 +1,5 @@
 import { inFrameBlocks } from '@/src/dsp/frameBlocks';
+import { viewOf } from '@/src/dsp/viewOf';
 import type { Random } from '@/src/music/random';
 import type { Work } from '@/src/work/work';
 
@@ -26,7 +27,7 @@ function fillWithNoise(samples: Float32Array, seed: number): void {
 function* drawStock(random: Random): Work<Float32Array> {
   const stock = new Float32Array(STOCK_FRAMES);
   yield* inFrameBlocks(STOCK_FRAMES, BLOCK_FRAMES, (start, end) =>
-    fillWithNoise(stock.subarray(start, end), random.integer(1, INT32_RANGE - 1)),
+    fillWithNoise(viewOf(stock, start, end), random.integer(1, INT32_RANGE - 1)),
   );
   return stock;
 }
@@ -40,7 +41,7 @@ export function createNoiseSource(random: Random): NoiseSource {
     const noise = new Float32Array(frames);
     for (let frame = 0; frame < frames; frame += CUT_FRAMES) {
       const from = random.integer(0, STOCK_FRAMES - CUT_FRAMES);
-      noise.set(stock.subarray(from, from + Math.min(CUT_FRAMES, frames - frame)), frame);
+      noise.set(viewOf(stock, from, from + Math.min(CUT_FRAMES, frames - frame)), frame);
       if (frame % STOCK_FRAMES === 0) yield;
     }
     return noise;

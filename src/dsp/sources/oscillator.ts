@@ -35,52 +35,81 @@ interface FmPair {
   radiansAt: Curve;
 }
 
+/** An oscillator as it passes from one control block to the next. */
+interface Running {
+  phase: number;
+  gain: number;
+}
+
+function phaseStep(hz: number): number {
+  return (hz * PHASE_STEP_PER_HZ) | 0;
+}
+
+function addBlock(
+  samples: Float32Array,
+  table: Wavetable,
+  start: number,
+  end: number,
+  running: Running,
+  step: number,
+  endGain: number,
+): void {
+  const mask = PHASE_MASK;
+  const toIndex = PHASE_TO_INDEX_BITS;
+  let { phase, gain } = running;
+  const gainStep = (endGain - gain) / (end - start);
+  for (let frame = start; frame < end; frame++) {
+    samples[frame] += gain * table[phase >> toIndex];
+    phase = mask & (phase + step);
+    gain += gainStep;
+  }
+  running.phase = phase;
+  running.gain = endGain;
+}
+
 export function addOscillator(
   samples: Float32Array,
   { table, hzAt, gainAt }: Oscillator,
 ): Work<void> {
-  const state = { phase: 0, gain: gainAt(0) };
-  return inControlBlocks(samples.length, (start, end, seconds) => {
-    let { phase, gain } = state;
-    const step = (hzAt(seconds) * PHASE_STEP_PER_HZ) | 0;
-    const gainStep = (gainAt(seconds) - gain) / (end - start);
-    for (let frame = start; frame < end; frame++) {
-      samples[frame] += table[phase >> PHASE_TO_INDEX_BITS] * gain;
-      phase = (phase + step) & PHASE_MASK;
-      gain += gainStep;
-    }
-    state.phase = phase;
-    state.gain = gain;
-  });
+  const running = { phase: 0, gain: gainAt(0) };
+  return inControlBlocks(samples.length, (start, end, seconds) =>
+    addBlock(samples, table, start, end, running, phaseStep(hzAt(seconds)), gainAt(seconds)),
+  );
+}
+
+function addTrioBlock(
+  samples: Float32Array,
+  { table, ratios }: Trio,
+  start: number,
+  end: number,
+  phases: number[],
+  hz: number,
+): void {
+  const mask = PHASE_MASK;
+  const toIndex = PHASE_TO_INDEX_BITS;
+  const lowStep = phaseStep(hz * ratios[0]);
+  const middleStep = phaseStep(hz * ratios[1]);
+  const highStep = phaseStep(hz * ratios[2]);
+  let low = phases[0];
+  let middle = phases[1];
+  let high = phases[2];
+  for (let frame = start; frame < end; frame++) {
+    samples[frame] += table[low >> toIndex] + table[middle >> toIndex] + table[high >> toIndex];
+    low = mask & (low + lowStep);
+    middle = mask & (middle + middleStep);
+    high = mask & (high + highStep);
+  }
+  phases[0] = low;
+  phases[1] = middle;
+  phases[2] = high;
 }
 
 /** Three detuned oscillators in one pass, at half the cost of three passes. */
-export function addTrio(
-  samples: Float32Array,
-  { table, hzAt, ratios, startCycles }: Trio,
-): Work<void> {
-  const phases = startCycles.map((cycles) => (cycles * PHASE_PER_CYCLE) & PHASE_MASK);
-  return inControlBlocks(samples.length, (start, end, seconds) => {
-    const step = hzAt(seconds) * PHASE_STEP_PER_HZ;
-    const lowStep = (step * ratios[0]) | 0;
-    const middleStep = (step * ratios[1]) | 0;
-    const highStep = (step * ratios[2]) | 0;
-    let low = phases[0];
-    let middle = phases[1];
-    let high = phases[2];
-    for (let frame = start; frame < end; frame++) {
-      samples[frame] +=
-        table[low >> PHASE_TO_INDEX_BITS] +
-        table[middle >> PHASE_TO_INDEX_BITS] +
-        table[high >> PHASE_TO_INDEX_BITS];
-      low = (low + lowStep) & PHASE_MASK;
-      middle = (middle + middleStep) & PHASE_MASK;
-      high = (high + highStep) & PHASE_MASK;
-    }
-    phases[0] = low;
-    phases[1] = middle;
-    phases[2] = high;
-  });
+export function addTrio(samples: Float32Array, trio: Trio): Work<void> {
+  const phases = trio.startCycles.map((cycles) => (cycles * PHASE_PER_CYCLE) & PHASE_MASK);
+  return inControlBlocks(samples.length, (start, end, seconds) =>
+    addTrioBlock(samples, trio, start, end, phases, trio.hzAt(seconds)),
+  );
 }
 
 /** Two-operator FM: one sine bends the phase of another. */
@@ -92,7 +121,7 @@ export function addFmPair(
   const state = { carrier: 0, modulator: 0, depth: radiansAt(0) * phasePerRadian };
   return inControlBlocks(samples.length, (start, end, seconds) => {
     let { carrier, modulator, depth } = state;
-    const carrierStep = (hzAt(seconds) * PHASE_STEP_PER_HZ) | 0;
+    const carrierStep = phaseStep(hzAt(seconds));
     const modulatorStep = (carrierStep * ratio) | 0;
     const depthStep = (radiansAt(seconds) * phasePerRadian - depth) / (end - start);
     for (let frame = start; frame < end; frame++) {

@@ -1,16 +1,15 @@
 /** A drum is layers of ringing tones and shaped noise, written as data. */
-import { blend, fall, rise, secondsToFrames, steady, type Curve } from '@/src/dsp/curve';
-import { addComb } from '@/src/dsp/shaping/comb';
-import { highPass, lowPass } from '@/src/dsp/shaping/filter';
+import { blend, fall, rise, secondsToFrames, type Curve } from '@/src/dsp/curve';
+import { highPass, lowPass, steepHighPass } from '@/src/dsp/shaping/filter';
 import { mixInto } from '@/src/dsp/shaping/gain';
 import { probeLevel } from '@/src/dsp/shaping/probe';
 import { addOscillator } from '@/src/dsp/sources/oscillator';
 import type { Studio } from '@/src/synth/studio';
-import { waveOf } from '@/src/synth/waves';
 import type { Work } from '@/src/work/work';
 
 import { addDrive } from './drive';
 import { firstSeconds } from './layers';
+import { bronzeNoise, circuitNoise } from './metalNoise';
 
 interface Layer {
   /** A tone's peak, or a noise's RMS. A kick's body is about 1. */
@@ -53,12 +52,6 @@ interface Touch {
 }
 
 const SOFTEST_TOUCH: Touch = { overtones: 0.5, top: 0.55, bend: 0.5, length: 0.7 };
-const CIRCUIT_HZ = [205.3, 304.4, 369.6, 522.7, 540, 800];
-/** A square wave with its top lifted, since only that is used. */
-const CIRCUIT_WAVE = waveOf((harmonic) => (harmonic % 2) / Math.sqrt(harmonic));
-/** Noise rings at the multiples of each. They are unrelated, so together they clang like a plate. */
-const BRONZE_HZ = [317, 463, 739];
-const BRONZE_FEEDBACK = 0.86;
 const SHORTEST_ATTACK_SECONDS = 0.0005;
 
 function lengthSeconds(layer: DrumTone | DrumNoise, touch: Touch): number {
@@ -79,26 +72,6 @@ function bentPitch({ hz, bends = [] }: DrumTone, touch: Touch): Curve {
   return (seconds) => falls.reduce((total, bend) => total + bend.hz * bend.at(seconds), hz);
 }
 
-function* circuitNoise(frames: number, studio: Studio): Work<Float32Array> {
-  const squares = new Float32Array(frames);
-  for (const hz of CIRCUIT_HZ) {
-    const table = yield* studio.wavetable(CIRCUIT_WAVE, hz);
-    // The machine's oscillators run freely, so each hit catches them at another point.
-    const late = squares.subarray(secondsToFrames(studio.random.next() / (2 * hz)));
-    yield* addOscillator(late, { table, hzAt: steady(hz), gainAt: steady(1) });
-  }
-  return squares;
-}
-
-function* bronzeNoise(frames: number, studio: Studio): Work<Float32Array> {
-  const plate = new Float32Array(frames);
-  for (const hz of BRONZE_HZ) {
-    const ringing = yield* studio.noise(frames);
-    yield* addComb(plate, ringing, hz, BRONZE_FEEDBACK);
-  }
-  return plate;
-}
-
 function rawNoise({ colour }: DrumNoise, frames: number, studio: Studio): Work<Float32Array> {
   if (colour === undefined) return studio.noise(frames);
   return colour === 'circuit' ? circuitNoise(frames, studio) : bronzeNoise(frames, studio);
@@ -109,8 +82,8 @@ function* addNoise(hit: Float32Array, layer: DrumNoise, touch: Touch, studio: St
   const noise = yield* rawNoise(layer, secondsToFrames(lengthSeconds(layer, touch)), studio);
   // The whole band moves with the touch, its top more than its bottom.
   const bottomHz = lowHz * touch.top ** (1 / 4);
-  yield* highPass(noise, bottomHz);
-  if (resonance !== undefined) yield* highPass(noise, bottomHz, resonance);
+  if (resonance === undefined) yield* highPass(noise, bottomHz);
+  else yield* steepHighPass(noise, bottomHz, resonance);
   yield* lowPass(noise, highHz * touch.top);
 
   const level = (layer.level * Math.sqrt(touch.overtones)) / probeLevel(noise).rms;

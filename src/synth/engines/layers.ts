@@ -1,9 +1,10 @@
 /** The small sounds that voices are layered from. */
 import { fall, rise, secondsToFrames, steady, type Curve } from '@/src/dsp/curve';
-import { applyFilter } from '@/src/dsp/shaping/filter';
+import { keepBand } from '@/src/dsp/shaping/filter';
 import { applyGain, mixInto } from '@/src/dsp/shaping/gain';
 import { probeLevel } from '@/src/dsp/shaping/probe';
 import type { Mode } from '@/src/dsp/sources/modes';
+import { viewOf } from '@/src/dsp/viewOf';
 import type { Studio } from '@/src/synth/studio';
 import type { Work } from '@/src/work/work';
 
@@ -15,11 +16,10 @@ interface NoiseBand {
 }
 
 const STRIKE = rise(0.001);
-const TOP_RATIO = 2.5;
 const KNOCK_RESONANCE = 0.9;
 
 export function firstSeconds(samples: Float32Array, seconds: number): Float32Array {
-  return samples.subarray(0, secondsToFrames(seconds));
+  return viewOf(samples, 0, secondsToFrames(seconds));
 }
 
 /** Fades a struck sound in over the time for which the hammer touches it. */
@@ -33,9 +33,7 @@ export function* addNoiseBand(
   studio: Studio,
 ): Work<void> {
   const noise = yield* studio.noise(samples.length);
-  yield* applyFilter(noise, { kind: 'bandPass', cutoffAt: hzAt, resonance });
-  // A band-pass alone falls so gently that every band would have the same hiss on top.
-  yield* applyFilter(noise, { kind: 'lowPass', cutoffAt: (seconds) => hzAt(seconds) * TOP_RATIO });
+  yield* keepBand(noise, hzAt, resonance);
   const { rms } = probeLevel(noise);
   yield* mixInto(samples, noise, (seconds) => levelAt(seconds) / rms);
 }

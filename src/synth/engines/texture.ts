@@ -1,6 +1,7 @@
 /** What the FX voices share: noises that last exactly as long as their note. */
 import { rise, secondsToFrames, type Curve } from '@/src/dsp/curve';
 import { applyGain } from '@/src/dsp/shaping/gain';
+import { viewOf } from '@/src/dsp/viewOf';
 import { clamp } from '@/src/music/numbers';
 import { SAMPLE_RATE_HZ } from '@/src/music/time';
 import type { Studio } from '@/src/synth/studio';
@@ -60,6 +61,6 @@ export function* scatter(
 ): Work<void> {
   const grains = Math.ceil((grainsPerSecond * samples.length) / SAMPLE_RATE_HZ);
   for (let grain = 0; grain < grains; grain++) {
-    yield* addGrain(samples.subarray(random.integer(0, samples.length - 1)));
+    yield* addGrain(viewOf(samples, random.integer(0, samples.length - 1)));
   }
 }

@@ -1,3 +1,4 @@
+import { viewOf } from '@/src/dsp/viewOf';
 import { SAMPLE_RATE_HZ } from '@/src/music/time';
 import { playDrum } from '@/src/synth/engines/drum';
 import { gesture } from '@/src/synth/engines/texture';
@@ -16,6 +17,6 @@ export const reverseHit = gesture(function* paint(samples, studio) {
     { ...BODY, decaySeconds: seconds * Math.min(CRASH_LENGTH, BODY_LENGTH * studio.ring) },
   ];
   const crash = yield* playDrum({ noises }, 1, { ...studio, ring: 1 });
-  samples.set(crash.subarray(0, samples.length));
+  samples.set(viewOf(crash, 0, samples.length));
   samples.reverse();
 });

@@ -1,5 +1,5 @@
 import { blend } from '@/src/dsp/curve';
-import { inFrameBlocks } from '@/src/dsp/frameBlocks';
+import { BLOCK_FRAMES, inFrameBlocks } from '@/src/dsp/frameBlocks';
 import { addModes, strike, type Resonator } from '@/src/dsp/sources/modes';
 import { SAMPLE_RATE_HZ } from '@/src/music/time';
 import { addKnock, softenStrike } from '@/src/synth/engines/layers';
@@ -21,17 +21,22 @@ const CLANG_MODES = [
 ];
 const HAMMER = { hz: 450, level: 0.06, decaySeconds: 0.04 };
 const CONTACT_SECONDS = 0.005;
-const BLOCK_FRAMES = 8192;
 
 /** Writes the pickup's voltage, which is the rate at which the tine changes its magnetic flux. */
-function pickUp(samples: Float32Array, tine: Resonator, gain: number): void {
+function pickUp(
+  samples: Float32Array,
+  start: number,
+  end: number,
+  tine: Resonator,
+  gain: number,
+): void {
+  const offset = PICKUP_OFFSET;
   const { pull, loss } = tine;
   let { last, beforeLast } = tine;
-  let lastFlux = gain / (1 + (last - PICKUP_OFFSET) ** 2);
-  const frames = samples.length;
-  for (let frame = 0; frame < frames; frame++) {
+  let lastFlux = gain / (1 + (last - offset) ** 2);
+  for (let frame = start; frame < end; frame++) {
     const position = pull * last - loss * beforeLast;
-    const distance = position - PICKUP_OFFSET;
+    const distance = position - offset;
     const flux = gain / (1 + distance * distance);
     samples[frame] = flux - lastFlux;
     lastFlux = flux;
@@ -57,7 +62,7 @@ export const electricPiano: Voice = {
     const radiansPerFrame = (2 * Math.PI * hz) / SAMPLE_RATE_HZ;
     const gain = (2 * Math.hypot(1, swing)) / (swing * radiansPerFrame);
     yield* inFrameBlocks(frames, BLOCK_FRAMES, (start, end) =>
-      pickUp(samples.subarray(start, end), tine, gain),
+      pickUp(samples, start, end, tine, gain),
     );
 
     const clang = CLANG_MODES.map(({ ratio, level, decaySeconds }) => ({
