@@ -2,6 +2,7 @@ import { wrap } from '@/src/music/numbers';
 import { runToEnd, type Work } from '@/src/work/work';
 
 import { createSilence, type StereoAudio } from './stereoAudio';
+import { viewOf } from './viewOf';
 
 const COPY_BLOCK_FRAMES = 131_072;
 
@@ -16,8 +17,8 @@ export function* copyLoopSlice(
   for (let frame = startFrame; frame < endFrame;) {
     const from = wrap(frame, loopFrames);
     const to = Math.min(loopFrames, from + endFrame - frame, from + COPY_BLOCK_FRAMES);
-    slice.left.set(loop.left.subarray(from, to), frame - startFrame);
-    slice.right.set(loop.right.subarray(from, to), frame - startFrame);
+    slice.left.set(viewOf(loop.left, from, to), frame - startFrame);
+    slice.right.set(viewOf(loop.right, from, to), frame - startFrame);
     frame += to - from;
     yield;
   }

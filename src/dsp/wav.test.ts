@@ -5,8 +5,7 @@ import { ExplainedError } from '@/src/notices/explain';
 import { runToEnd } from '@/src/work/work';
 import { toneLoop } from '@/test/loops';
 
-import { createPcmEncoder } from './pcm';
-import { clipWavBytes, decodeClipWav, encodeClipWav, wavBytes, wavHeader } from './wav';
+import { clipWavBytes, decodeClipWav, encodeClipWav } from './wav';
 
 const HALF_STEP = 0.5001 / 32_767;
 
@@ -67,41 +66,5 @@ describe('a clip’s file', () => {
     ['not a WAV', (bytes) => bytes.fill(0, 0, 4)],
   ])('is refused as damaged when it is %s', (_, damage) => {
     expect(() => decode(damage(encode(toneLoop(100, 480))))).toThrow(ExplainedError);
-  });
-});
-
-describe.each([
-  [44_100, 16],
-  [44_100, 24],
-  [48_000, 16],
-  [48_000, 24],
-])('an export at %i Hz and %i bits', (sampleRateHz, bitDepth) => {
-  const audio = stereo([0.5, -0.5, 0], [0.25, 0, -0.75]);
-  const bytes = Uint8Array.from([
-    ...wavHeader(3, { sampleRateHz, bitDepth }),
-    ...runToEnd(createPcmEncoder(bitDepth)(audio)),
-  ]);
-
-  it('tells another reader its format', () => {
-    expect(new WaveFile(bytes).fmt).toMatchObject({
-      numChannels: 2,
-      sampleRate: sampleRateHz,
-      bitsPerSample: bitDepth,
-      byteRate: (sampleRateHz * bitDepth) / 4,
-    });
-  });
-
-  it('gives another reader its samples', () => {
-    const samples = [...new WaveFile(bytes).getSamples(true)].map(
-      (level) => level / 2 ** (bitDepth - 1),
-    );
-
-    expect(samples).toEqual(
-      [0.5, 0.25, -0.5, 0, 0, -0.75].map((sample) => expect.closeTo(sample, 3)),
-    );
-  });
-
-  it('is as long as wavBytes says', () => {
-    expect(bytes).toHaveLength(wavBytes(3, bitDepth));
   });
 });

@@ -1,4 +1,4 @@
-import { resampledFrames } from '@/src/dsp/resample/streamResampler';
+import { CD_RATE_HZ, framesAtRate } from '@/src/dsp/resample/streamResampler';
 import { wavBytes, type WavFormat } from '@/src/dsp/wav';
 import { barsToFrames, SAMPLE_RATE_HZ } from '@/src/music/time';
 import { loadedClips, timingOf } from '@/src/project/queries';
@@ -13,7 +13,7 @@ const MAX_WAV_BYTES = 2 ** 32 - 1;
 const SPARE_BYTES = 5_000_000;
 const BYTES_PER_MEGABYTE = 1_000_000;
 
-export const SAMPLE_RATES_HZ = [44_100, 48_000];
+export const SAMPLE_RATES_HZ = [CD_RATE_HZ, SAMPLE_RATE_HZ];
 export const BIT_DEPTHS = [16, 24] as const;
 
 /** What the Export sheet asks for. */
@@ -77,7 +77,7 @@ function planFiles(projectName: string, mode: ExportJob['mode'], used: Column[])
 export function planExport(document: ProjectDocument, choices: ExportChoices): ExportPlan {
   const range = chosenRange(document, choices);
   const songFrames = barsToFrames(range.endBar - range.startBar, timingOf(document.project));
-  const framesPerFile = resampledFrames(songFrames, SAMPLE_RATE_HZ, choices.sampleRateHz);
+  const framesPerFile = framesAtRate(songFrames, choices.sampleRateHz);
   return {
     choices,
     range,

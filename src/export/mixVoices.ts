@@ -9,19 +9,11 @@ import type { Work } from '@/src/work/work';
 
 import { addUp } from './addUp';
 import type { MixedLoop } from './loopLoader';
+import type { FrameSpan } from './pieces';
 
 const BLOCK_FRAMES = 4096;
 
 export type LoadedVoice = SongVoice & MixedLoop;
-
-export interface FrameSpan {
-  startFrame: number;
-  endFrame: number;
-}
-
-export function soundsIn(voice: FrameSpan, span: FrameSpan): boolean {
-  return voice.startFrame < span.endFrame && voice.endFrame > span.startFrame;
-}
 
 /** A copy of a loop as a voice plays it during a span: in phase, and faded at the voice's edges. */
 function play(loop: StereoAudio, voice: SongVoice, span: FrameSpan): StereoAudio {
@@ -29,33 +21,27 @@ function play(loop: StereoAudio, voice: SongVoice, span: FrameSpan): StereoAudio
   const shiftFrames = voice.offsetFrames - voice.startFrame;
   const { left, right } = loopSlice(loop, startFrame + shiftFrames, endFrame + shiftFrames);
   const indexOf = (frame: number): number => clamp(frame, startFrame, endFrame) - startFrame;
-  const [entry, exit] = [indexOf(voice.startFrame), indexOf(voice.endFrame)];
   const risen = indexOf(voice.startFrame + voice.fadeInFrames);
   const falling = indexOf(voice.endFrame - FADE_OUT_FRAMES);
+  const frames = endFrame - startFrame;
 
   for (const samples of [left, right]) {
-    samples.fill(0, 0, entry).fill(0, exit);
-    for (let at = entry; at < risen; at += 1) samples[at] *= edgeGain(voice, startFrame + at);
-    for (let at = falling; at < exit; at += 1) samples[at] *= edgeGain(voice, startFrame + at);
+    for (let at = 0; at < risen; at += 1) samples[at] *= edgeGain(voice, startFrame + at);
+    for (let at = falling; at < frames; at += 1) samples[at] *= edgeGain(voice, startFrame + at);
   }
   return { left, right };
 }
 
 function sumAudio(voices: LoadedVoice[], span: FrameSpan): StereoAudio {
   const played = voices.flatMap((voice) => (voice.audio ? play(voice.audio, voice, span) : []));
-  const sumOf = (side: keyof StereoAudio): Float32Array =>
-    addUp(
-      played.map((audio) => audio[side]),
-      span.endFrame - span.startFrame,
-    );
-  return { left: sumOf('left'), right: sumOf('right') };
+  return addUp(played, span.endFrame - span.startFrame);
 }
 
 function sumTriggers(voices: LoadedVoice[], span: FrameSpan): Float32Array {
   const played = voices.flatMap((voice) =>
-    voice.trigger ? [play({ left: voice.trigger, right: voice.trigger }, voice, span).left] : [],
+    voice.trigger ? play({ left: voice.trigger, right: voice.trigger }, voice, span) : [],
   );
-  return addUp(played, span.endFrame - span.startFrame);
+  return addUp(played, span.endFrame - span.startFrame).left;
 }
 
 function addDucked(
@@ -67,15 +53,16 @@ function addDucked(
   const { left: sumLeft, right: sumRight } = sum;
   const { left, right } = added;
   const frames = trigger.length;
-  for (let frame = 0; frame < frames; frame += 1) {
-    const gain = 1 + duckAmount * trigger[frame];
-    sumLeft[frame] += left[frame] * gain;
-    sumRight[frame] += right[frame] * gain;
+  for (let frame = 0; frame < frames; frame++) {
+    const gain = duckAmount * trigger[frame] + 1;
+    sumLeft[frame] += gain * left[frame];
+    sumRight[frame] += gain * right[frame];
   }
 }
 
 /** Columns that duck equally are added up first, and ducked as one. */
 function mixBlock(voices: LoadedVoice[], span: FrameSpan): StereoAudio {
+  if (!voices.some((voice) => voice.trigger)) return sumAudio(voices, span);
   const duckedBy = (amount: number): LoadedVoice[] =>
     voices.filter((voice) => voice.duckAmount === amount);
 
@@ -87,12 +74,12 @@ function mixBlock(voices: LoadedVoice[], span: FrameSpan): StereoAudio {
   return sum;
 }
 
+/** Every voice must sound all through the span. */
 export function* mixVoices(voices: LoadedVoice[], span: FrameSpan): Work<StereoAudio> {
   const mixed = createSilence(span.endFrame - span.startFrame);
   yield* inFrameBlocks(mixed.left.length, BLOCK_FRAMES, (start, end) => {
     const block = { startFrame: span.startFrame + start, endFrame: span.startFrame + end };
-    const sounding = voices.filter((voice) => soundsIn(voice, block));
-    const { left, right } = mixBlock(sounding, block);
+    const { left, right } = mixBlock(voices, block);
     mixed.left.set(left, start);
     mixed.right.set(right, start);
   });

@@ -15,12 +15,13 @@ export function* withGainAndPan(audio: StereoAudio, gain: number, pan: number): 
   yield* inFrameBlocks(output.left.length, BLOCK_FRAMES, (start, end) => {
     const [near, far] = nearThenFar(audio);
     const [nearOut, farOut] = nearThenFar(output);
+    const nearGain = gain;
     const keptGain = gain * kept;
     const movedGain = gain * moved;
-    for (let frame = start; frame < end; frame += 1) {
+    for (let frame = start; frame < end; frame++) {
       const farSample = far[frame];
-      nearOut[frame] = near[frame] * gain + farSample * movedGain;
-      farOut[frame] = farSample * keptGain;
+      nearOut[frame] = nearGain * near[frame] + movedGain * farSample;
+      farOut[frame] = keptGain * farSample;
     }
   });
   return output;

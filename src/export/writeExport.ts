@@ -6,8 +6,9 @@ import type { Column, ProjectDocument } from '@/src/project/records';
 import type { FileStore } from '@/src/storage/fileStore';
 import type { Takes } from '@/src/storage/takes';
 
-import type { RunWork } from './loopLoader';
 import type { ExportPlan } from './exportPlan';
+import type { RunWork } from './loopLoader';
+import type { Limiter } from './pcmEncoder';
 import { writeWav, type Rendering, type WavRecipe } from './writeWav';
 
 /** Stems are lowered by a round figure, which a mixer can put back, with a little to spare. */
@@ -15,6 +16,8 @@ const LOWERING_STEP_DB = 0.5;
 const STEM_HEADROOM_DB = 0.1;
 /** Each report redraws the sheet, on the thread that is doing the work. */
 const PROGRESS_STEPS = 100;
+
+const SOFT_CLIPPER: Limiter = { threshold: SOFT_CLIP_KNEE, limit: softClip };
 
 export interface ExportProgress {
   fraction: number;
@@ -30,29 +33,6 @@ interface ExportTask {
   folder: string;
   run: RunWork;
   onProgress(progress: ExportProgress): void;
-}
-
-function softClipInPlace(samples: Float32Array): void {
-  const frames = samples.length;
-  const knee = SOFT_CLIP_KNEE;
-  const lowKnee = -knee;
-  for (let frame = 0; frame < frames; frame += 1) {
-    const sample = samples[frame];
-    if (sample > knee || sample < lowKnee) samples[frame] = softClip(sample);
-  }
-}
-
-/** The size of the largest sample, or `floor` if none is larger than that. */
-function peakAbove(floor: number, samples: Float32Array): number {
-  const frames = samples.length;
-  let highest = floor;
-  let lowest = -floor;
-  for (let frame = 0; frame < frames; frame += 1) {
-    const sample = samples[frame];
-    if (sample > highest) highest = sample;
-    else if (sample < lowest) lowest = sample;
-  }
-  return Math.max(highest, -lowest);
 }
 
 /** A stem is its column soloed, with nothing muted and the master left out. */
@@ -77,18 +57,22 @@ async function writeFiles(
     Math.floor((PROGRESS_STEPS * writtenBytes) / (plan.files.length * plan.bytesPerFile)) /
     PROGRESS_STEPS;
   let peak = 1;
-  const watchPeak = (samples: Float32Array): void => {
-    peak = peakAbove(peak, samples);
+  const peakWatcher: Limiter = {
+    threshold: 1,
+    limit(sample) {
+      peak = Math.max(peak, Math.abs(sample));
+      return sample;
+    },
   };
 
   for (const { name, stemOf } of plan.files) {
     const recipe: WavRecipe = stemOf
       ? {
           mix: stemMix(document, stemOf, decibelsToGain(-loweredDb)),
+          limiter: peakWatcher,
           ditherSeed: stemOf.colIndex,
-          finishSamples: watchPeak,
         }
-      : { mix: mixOf(document), finishSamples: softClipInPlace };
+      : { mix: mixOf(document), limiter: SOFT_CLIPPER, ditherSeed: 0 };
     await writeWav(rendering, recipe, async (bytes) => {
       await cache.append(`${folder}/${name}`, bytes);
       const before = fractionWritten();

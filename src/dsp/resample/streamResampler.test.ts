@@ -6,11 +6,11 @@ import { peak, rmsDb } from '@/test/measure/level';
 import { artefactsDb } from '@/test/measure/purity';
 
 import { loopSlice } from '../loopSlice';
-import { createStreamResampler, resampledFrames } from './streamResampler';
+import { createStreamResampler, framesAtRate } from './streamResampler';
 
 /** The left channel at 44.1 kHz, fed in blocks of the given sizes. */
 function convert(audio, blockSizes = [audio.left.length]) {
-  const resampler = createStreamResampler(48_000, 44_100);
+  const resampler = createStreamResampler();
   let frame = 0;
   const blocks = blockSizes.map((size) =>
     runToEnd(resampler.push(loopSlice(audio, frame, (frame += size)))),
@@ -49,12 +49,10 @@ it('removes a tone that the new rate cannot carry', () => {
   expect(gainDbAt(23_500)).toBeLessThan(-60);
 });
 
-it('ends at exactly the length that resampledFrames gives', () => {
+it('ends at exactly the length that framesAtRate gives', () => {
   fc.assert(
     fc.property(anyBlockSizes, (sizes) => {
-      expect(convert(toneLoop(480, 1000), sizes)).toHaveLength(
-        resampledFrames(sum(sizes), 48_000, 44_100),
-      );
+      expect(convert(toneLoop(480, 1000), sizes)).toHaveLength(framesAtRate(sum(sizes), 44_100));
     }),
     { seed: 1 },
   );

@@ -2,6 +2,7 @@ import type { Work } from '@/src/work/work';
 
 import { copyLoopSlice } from '../loopSlice';
 import { createSilence, type StereoAudio } from '../stereoAudio';
+import { viewOf } from '../viewOf';
 import { chooseAnchors, type Rhythm } from './anchors';
 import { findAttacks } from './attacks';
 import { measureOutline } from './outline';
@@ -20,8 +21,8 @@ function createDubber(source: StereoAudio, startFrame: number, output: StereoAud
   let writeFrame = 0;
 
   function playUntil(sourceFrame: number): void {
-    output.left.set(source.left.subarray(readFrame, sourceFrame), writeFrame);
-    output.right.set(source.right.subarray(readFrame, sourceFrame), writeFrame);
+    output.left.set(viewOf(source.left, readFrame, sourceFrame), writeFrame);
+    output.right.set(viewOf(source.right, readFrame, sourceFrame), writeFrame);
     writeFrame += sourceFrame - readFrame;
     readFrame = sourceFrame;
   }
