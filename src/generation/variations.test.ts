@@ -111,12 +111,12 @@ describe('on a loaded pad', () => {
   });
 
   test('Undo brings the old clip back, with its edits and its audio', async () => {
-    const { clipOn, old, undo, takes } = await replaceReversedClip();
+    const { clipOn, old, undo, takes, files } = await replaceReversedClip();
     await takes.removeUnused();
     undo();
     await wait(0);
 
     expect(clipOn(BASS)).toEqual(old);
-    await expect(takes.readWav(old.audioPath)).resolves.toBeInstanceOf(Uint8Array);
+    expect(files.paths()).toContain(`project/${old.audioPath}`);
   });
 });

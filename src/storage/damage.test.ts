@@ -111,3 +111,38 @@ test('a clip whose details are damaged gets its waveform back from the audio', a
   const [drums] = project.getState().clips;
   expect(Math.max(...takes.details.getState()[drums.audioPath].peaks)).toBe(1);
 });
+
+describe('a tap on a clip whose WAV is cut', () => {
+  async function tapTwice() {
+    const { files, wav, reopen } = await storeProject();
+    await files.write(wav, (await files.readBytes(wav)).subarray(0, 9000));
+    const { session, engine } = await reopen();
+    const [failed] = session.project.getState().clips;
+    const [remade] = await Promise.all([failed, failed].map(session.generation.fillPad));
+    return { engine, failed, remade };
+  }
+
+  test('makes it again from its own seed', async () => {
+    const { failed, remade } = await tapTwice();
+
+    expect(remade).toMatchObject({ id: failed.id, seed: failed.seed, state: 'loaded' });
+    expect(remade.audioPath).not.toBe(failed.audioPath);
+  });
+
+  test('starts one job, however soon the next tap comes', async () => {
+    expect((await tapTwice()).engine.calls).toHaveLength(1);
+  });
+});
+
+test('a tap on a clip that once failed to play brings back its own audio', async () => {
+  const { fakes, session } = await (await storeProject()).reopen();
+  const [drums] = session.project.getState().clips;
+  jest.spyOn(fakes.audio, 'createSound').mockImplementation(() => {
+    throw new Error('Out of memory');
+  });
+  session.playback.toggleClip(drums.id);
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(clipStates(session)[0]).toMatch('Out of memory');
+
+  expect(await session.generation.fillPad(drums)).toEqual(drums);
+});

@@ -2,6 +2,8 @@ import { MemoryFileStore } from '@/test/fakes/memoryFileStore';
 import { restartOn } from '@/test/restart';
 import { startTestCore } from '@/test/startTestCore';
 
+jest.useFakeTimers();
+
 async function startWithSettingsFile(text) {
   const documents = new MemoryFileStore();
   await documents.write('settings.json', text);

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
 import type { StereoAudio } from '@/src/dsp/stereoAudio';
+import { clipWavFrames } from '@/src/dsp/wav';
 import type { Note } from '@/src/music/note';
 import { ExplainedError } from '@/src/notices/explain';
 import { newId } from '@/src/project/identifiers';
@@ -53,11 +54,11 @@ export interface Takes {
   details: ReadonlyStore<DetailsByAudioPath>;
   /** Writes a new take. Release it once a clip names it, or when it is not wanted after all. */
   save(wav: Uint8Array, details: TakeDetails, samples?: StereoAudio): Promise<HeldTake>;
-  /** The newest take is nearly always played at once, so its samples are kept and not decoded. */
-  samplesInHand(audioPath: string): StereoAudio | undefined;
+  /** The newest take is nearly always played at once, so its samples are kept and not read back. */
   readAudio(audioPath: string, decode: DecodeWav): Promise<StereoAudio>;
+  /** Whether the take's audio file is there and whole. */
+  isIntact(audioPath: string): Promise<boolean>;
   hold(audioPath: string): HeldTake;
-  readWav(audioPath: string): Promise<Uint8Array<ArrayBuffer>>;
   /** Never fails: a file that cannot be removed now is tried again at the next call. */
   removeUnused(): Promise<void>;
 }
@@ -144,13 +145,13 @@ export function createTakes({
     return decode(wav);
   }
 
-  return {
-    details,
-    save,
-    readAudio,
-    hold,
-    removeUnused,
-    samplesInHand: (audioPath) => (audioPath === newest?.audioPath ? newest.samples : undefined),
-    readWav: (audioPath) => files.readBytes(`${projectFolder}/${audioPath}`),
-  };
+  async function isIntact(audioPath: string): Promise<boolean> {
+    try {
+      return clipWavFrames(await files.readBytes(`${projectFolder}/${audioPath}`)) > 0;
+    } catch {
+      return false;
+    }
+  }
+
+  return { details, save, readAudio, isIntact, hold, removeUnused };
 }
