@@ -1,26 +1,17 @@
-import { createHash } from 'node:crypto';
+import { createHash, randomBytes } from 'node:crypto';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { startBundleServer, type BundleServer } from '@/dev/bundleServer/bundleServer';
 import { createDownloader, type Downloader } from '@/src/download/downloader';
 import type { ModelBundle } from '@/src/download/modelBundle';
-import { createRandom } from '@/src/music/random';
 import { createNotices, type Notices } from '@/src/notices/notices';
 
-import { createFakeBundleNetwork, type FakeBundleNetwork } from './fakes/fakeBundleNetwork';
+import { connectToBundleServer, type FakeBundleNetwork } from './fakes/fakeBundleNetwork';
 import { MemoryFileStore } from './fakes/memoryFileStore';
 import { passTimeUntil } from './passTimeUntil';
 
 /** Three ranges' worth. */
 export const FILE_BYTES = 2_500_000;
-
-const random = createRandom(1);
-const file = new Uint8Array(FILE_BYTES).map(() => random.integer(0, 255));
-const release = {
-  version: '1',
-  sizeBytes: FILE_BYTES,
-  checksum: createHash('sha256').update(file).digest('hex'),
-};
 
 /** The real downloader and the real dev server on loopback, on jest's fake clock. */
 export interface DownloadRig {
@@ -42,16 +33,17 @@ export function passSeconds(seconds: number): Promise<void> {
   return passTimeUntil(() => Date.now() >= endMs);
 }
 
-export async function startDownloadRig(): Promise<DownloadRig> {
+export async function startDownloadRig(sizeBytes = FILE_BYTES): Promise<DownloadRig> {
+  const file = randomBytes(sizeBytes);
+  const checksum = createHash('sha256').update(file).digest('hex');
   const server = await startBundleServer(file);
-  // Node loads its HTTP client on first use, which on the fake clock would look like a stall.
-  await fetch(`${server.urls.primary}/warm-up`);
+  const network = await connectToBundleServer(server.urls);
   jest.useFakeTimers({ doNotFake: ['nextTick'] });
 
   const documents = new MemoryFileStore();
   const needs = {
-    release,
-    network: createFakeBundleNetwork(server.urls),
+    release: { version: '1', sizeBytes, checksum },
+    network,
     isInForeground: createStore<boolean>(() => true),
     notices: createNotices(),
   };

@@ -21,7 +21,7 @@ export function passTimeOnScreenUntil(
 }
 
 /** Shows the real routes over an app from `startTestCore` or `openTestSession`. */
-export async function renderApp({ core }: TestCore, initialUrl = '/'): Promise<void> {
+export async function renderApp({ core }: Pick<TestCore, 'core'>, initialUrl = '/'): Promise<void> {
   function WithCore({ children }: { children: ReactNode }): ReactNode {
     return <CoreContext value={core}>{children}</CoreContext>;
   }

@@ -1,12 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
+import { startCore } from '@/src/core/startCore';
+import { createFakeServices } from '@/test/fakes/fakeServices';
 import { press, renderApp, typeInto } from '@/test/renderApp';
-import { startTestCore } from '@/test/startTestCore';
 
 test('offline on a fresh install, Skip and Create lead to an empty grid under its headers', async () => {
-  const app = await startTestCore({ preferences: { hasSeenModelSetup: false } });
-  app.fakes.bundleNetwork.isOnline.setState(false);
-  await renderApp(app);
+  const services = createFakeServices();
+  const fetch = jest.fn();
+  Object.assign(services.bundleNetwork, { fetch, urls: { primary: 'primary', mirror: 'mirror' } });
+  services.bundleNetwork.isOnline.setState(false);
+  await renderApp({ core: await startCore(services) });
 
   await press('Skip');
   await press('Create project');
@@ -32,4 +35,5 @@ test('offline on a fresh install, Skip and Create lead to an empty grid under it
   ]) {
     expect(screen.getByText(words)).toBeOnTheScreen();
   }
+  expect(fetch).not.toHaveBeenCalled();
 });

@@ -1,8 +1,8 @@
+import { changeColumn } from '@/src/project/edits';
 import { peak } from '@/test/measure/level';
 import { openTestSession } from '@/test/openTestSession';
 import { createOfflineAudio } from '@/test/playback/offlineAudio';
 import { between } from '@/test/playback/signals';
-import { changeColumn } from '@/src/project/edits';
 import { passMs, press, renderApp } from '@/test/renderApp';
 import { tapKey } from '@/test/touchGrid';
 

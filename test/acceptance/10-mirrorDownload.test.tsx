@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { serveReleasedBundle } from '@/dev/bundleServer/serveReleasedBundle';
-import { createFakeBundleNetwork } from '@/test/fakes/fakeBundleNetwork';
+import { connectToBundleServer } from '@/test/fakes/fakeBundleNetwork';
 import { passTimeOnScreenUntil, press, renderApp } from '@/test/renderApp';
 import { startTestCore } from '@/test/startTestCore';
 
@@ -12,7 +12,7 @@ test('with the primary blocked, the source becomes the mirror and the download c
   server = await serveReleasedBundle();
   server.behaviour.primary = { status: 403 };
   server.behaviour.mirror = { delayMs: 1 };
-  const services = { bundleNetwork: createFakeBundleNetwork(server.urls) };
+  const services = { bundleNetwork: await connectToBundleServer(server.urls) };
   await renderApp(await startTestCore({ services, preferences: { hasSeenModelSetup: false } }));
 
   await press('Download');
@@ -20,6 +20,7 @@ test('with the primary blocked, the source becomes the mirror and the download c
 
   await passTimeOnScreenUntil(() => !screen.queryByText('Source: primary'));
   expect(screen.getByText('Source: mirror')).toBeOnTheScreen();
+  expect(server.requests.filter(({ source }) => source === 'primary')).toHaveLength(3);
 
   await passTimeOnScreenUntil(() => !screen.queryByText(/^(Downloading|Verifying)$/));
   expect(screen.getByText('Ready')).toBeOnTheScreen();

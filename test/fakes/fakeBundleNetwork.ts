@@ -20,3 +20,9 @@ export function createFakeBundleNetwork(urls: BundleUrls | null): FakeBundleNetw
     sha256: async (bytes) => new Uint8Array(createHash('sha256').update(bytes).digest()).buffer,
   };
 }
+
+/** Node loads its HTTP client at the first request, which on a fake clock would look like a stall. */
+export async function connectToBundleServer(urls: BundleUrls): Promise<FakeBundleNetwork> {
+  await nodeFetch(`${urls.primary}/warm-up`);
+  return createFakeBundleNetwork(urls);
+}
