@@ -1,7 +1,1 @@
-import type { ReactNode } from 'react';
-
-import { NewProjectSheet } from '@/src/components/projects/NewProjectSheet';
-
-export default function NewProjectRoute(): ReactNode {
-  return <NewProjectSheet />;
-}
+export { NewProjectSheet as default } from '@/src/components/projects/NewProjectSheet';

@@ -9,16 +9,24 @@ import { runScript } from '../runScript';
 
 import type { WalkThrough } from './scene';
 
-const SIZES: Record<string, ViewportSize> = {
-  tablet: { width: 1194, height: 834 },
-  'tablet-upright': { width: 834, height: 1194 },
-  phone: { width: 390, height: 844 },
-  'small-phone': { width: 360, height: 640 },
+interface Device {
+  viewport: ViewportSize;
+  /** The room that its status bar and home bar take. */
+  insets: { top: number; bottom: number };
+}
+
+const SIZES: Record<string, Device> = {
+  tablet: { viewport: { width: 1194, height: 834 }, insets: { top: 24, bottom: 20 } },
+  'tablet-upright': { viewport: { width: 834, height: 1194 }, insets: { top: 24, bottom: 20 } },
+  phone: { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
+  'small-phone': { viewport: { width: 360, height: 640 }, insets: { top: 24, bottom: 24 } },
 };
 const SCHEMES = ['dark', 'light'];
 
 /** Longer than the app's slowest transition. */
 const SETTLE_MS = 400;
+/** The first visit waits for the app to be bundled. */
+const PATIENCE_MS = 180_000;
 
 interface Shoot {
   url: string;
@@ -33,7 +41,11 @@ async function shoot(
   { url, out, size, scheme }: Shoot,
 ): Promise<void> {
   const colorScheme = scheme === 'dark' ? 'dark' : 'light';
-  const page = await browser.newPage({ baseURL: url, viewport: SIZES[size], colorScheme });
+  const { viewport, insets } = SIZES[size];
+  const page = await browser.newPage({ baseURL: url, viewport, colorScheme });
+  page.setDefaultNavigationTimeout(PATIENCE_MS);
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
   // Saving a source file would otherwise reload the page half way through.
   await page.routeWebSocket(/.*/, () => undefined);
   await walkThrough(page, async (name) => {

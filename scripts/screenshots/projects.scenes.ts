@@ -21,12 +21,18 @@ export const walkThrough: WalkThrough = async (page, capture) => {
   await page.getByRole('textbox', { name: 'BPM' }).fill('300');
   await button(page, 'Create').click();
   await capture('new-project-refused');
+  await button(page, 'Close').click();
+  await capture('new-project-discard');
+  await button(page, 'Keep editing').click();
 
   await button(page, 'Use 174').click();
   await submitAs(page, 'Night Drive');
   await page.goto('/new-project');
   await submitAs(page, LONGEST_NAME);
   await capture('grid-empty');
+  await button(page, /^Launch Scene 1/).click();
+  await capture('grid-empty-scene');
+  await button(page, 'Dismiss').waitFor({ state: 'hidden' });
   await button(page, 'More').click();
   await capture('project-menu');
   await button(page, 'Delete').click();
@@ -44,4 +50,8 @@ export const walkThrough: WalkThrough = async (page, capture) => {
   await page.goto('/project/missing');
   await button(page, 'Try again').waitFor();
   await capture('project-unopened');
+
+  await page.goto('/no/such/screen');
+  await button(page, 'Back to projects').waitFor();
+  await capture('link-not-found');
 };

@@ -6,10 +6,24 @@ import { damageFiles, fillTheDisk } from '@/e2e/helpers/storage';
 
 import { LONGEST_NAME, type Capture, type WalkThrough } from './scene';
 
-async function changeKey(page: Page): Promise<void> {
+async function crowdTheScene(page: Page, capture: Capture): Promise<void> {
+  await hold(page.getByTestId('scene-0'));
+  await page.getByRole('textbox', { name: 'Name' }).fill(`${LONGEST_NAME}, again`);
+  await button(page, 'Save').click();
+  await capture('scene-refused');
+  await page.getByRole('textbox', { name: 'Name' }).fill(LONGEST_NAME);
+  await button(page, 'Save').click();
+}
+
+async function changeKey(page: Page, capture: Capture): Promise<void> {
   await button(page, /^Key and tempo/).click();
   await page.getByRole('radio', { name: 'D', exact: true }).click();
+  await page.getByRole('textbox', { name: 'BPM' }).fill('17');
   await button(page, 'Apply').click();
+  await capture('key-and-tempo-refused');
+  await page.getByRole('textbox', { name: 'BPM' }).fill('171.25');
+  await button(page, 'Apply').click();
+  await capture('key-and-tempo-longest-name');
   await button(page, 'Done').click();
 }
 
@@ -31,9 +45,12 @@ export const walkThrough: WalkThrough = async (page, capture) => {
   await createProject(page, { name: LONGEST_NAME, bpm: 173.25, choices: ['Drum & bass', '7/8'] });
   await fillPads(page, 0, [1]);
   await capture('grid-first-clip');
+  await fillPads(page, 0, [0]);
+  await capture('grid-second-clip');
 
-  await fillPads(page, 0, [0, 2]);
-  await changeKey(page);
+  await fillPads(page, 0, [2]);
+  await crowdTheScene(page, capture);
+  await changeKey(page, capture);
   await crowdTheEditor(page, capture);
 
   await page.evaluate("plugIn('APC40 mkII')");

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { themedStyles } from '@/src/theme/themedStyles';
 
@@ -19,6 +20,7 @@ interface BackdropProps {
  */
 export function Backdrop({ onClose, headroom, children }: BackdropProps): ReactNode {
   const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
   return (
     <GestureHandlerRootView style={styles.root}>
       <Pressable
@@ -29,7 +31,15 @@ export function Backdrop({ onClose, headroom, children }: BackdropProps): ReactN
         onPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose())}
         style={[StyleSheet.absoluteFill, styles.scrim]}
       />
-      <KeyboardAvoidingView behavior="padding" onAccessibilityEscape={onClose} style={styles.room}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        // What is inside keeps clear of the home bar, which the keyboard covers.
+        keyboardVerticalOffset={-bottom}
+        // A view that only lays out is left out of the native tree, and would hear no escape.
+        collapsable={false}
+        onAccessibilityEscape={onClose}
+        style={styles.room}
+      >
         {children}
       </KeyboardAvoidingView>
       <LayerNotices headroom={headroom} />

@@ -25,7 +25,8 @@ export function KeyPicker({ value, onChange }: KeyPickerProps): ReactNode {
         labelOf={(root) => scaleNoteNames({ ...value, root })[0]}
         value={value.root}
         onChange={(root) => onChange({ ...value, root })}
-        pillStyle={[styles.filling, isWide ? styles.twelveToALine : styles.sixToALine]}
+        fillsLine
+        pillStyle={[styles.unpadded, isWide ? styles.twelveToALine : styles.sixToALine]}
       />
       <PillGroup
         label="Key mode"
@@ -34,14 +35,15 @@ export function KeyPicker({ value, onChange }: KeyPickerProps): ReactNode {
         labelOf={(mode) => MODE_LABELS[mode]}
         value={value.mode}
         onChange={(mode) => onChange({ ...value, mode })}
-        pillStyle={[styles.filling, styles.twoToALine]}
+        fillsLine
+        pillStyle={[styles.unpadded, styles.twoToALine]}
       />
     </Field>
   );
 }
 
 const styles = StyleSheet.create({
-  filling: { flexGrow: 1, paddingHorizontal: 0 },
+  unpadded: { paddingHorizontal: 0 },
   twelveToALine: { flexBasis: '6%' },
   sixToALine: { flexBasis: '13.5%' },
   twoToALine: { flexBasis: '40%' },

@@ -10,6 +10,8 @@ interface PillGroupProps<Value> extends FieldProps {
   onChange(value: Value): void;
   labelOf?(value: Value): string;
   isDisabled?(value: Value): boolean;
+  /** Shares the line out between the pills. */
+  fillsLine?: boolean;
   pillStyle?: StyleProp<ViewStyle>;
 }
 
@@ -20,6 +22,7 @@ export function PillGroup<Value extends string | number | boolean | null>({
   onChange,
   labelOf = String,
   isDisabled,
+  fillsLine = false,
   pillStyle,
   ...field
 }: PillGroupProps<Value>): ReactNode {
@@ -34,7 +37,7 @@ export function PillGroup<Value extends string | number | boolean | null>({
             selected={option === value}
             disabled={isDisabled?.(option)}
             onPress={() => onChange(option)}
-            style={pillStyle}
+            style={[fillsLine && styles.filling, pillStyle]}
           />
         ))}
       </View>
@@ -42,4 +45,7 @@ export function PillGroup<Value extends string | number | boolean | null>({
   );
 }
 
-const styles = StyleSheet.create({ pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 } });
+const styles = StyleSheet.create({
+  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  filling: { flexGrow: 1 },
+});

@@ -8,8 +8,8 @@ import { startTestCore } from '@/test/startTestCore';
 
 const isOpen = () => screen.queryByLabelText('Name') !== null;
 
-async function pullDown(translationY) {
-  fireGestureHandler(getByGestureTestId('sheet-pull'), [{ translationY }]);
+async function pullDown(translationY, velocityY = 0) {
+  fireGestureHandler(getByGestureTestId('sheet-pull'), [{ translationY, velocityY }]);
   await passMs(0);
 }
 
@@ -29,6 +29,16 @@ test.each([
 ])('after a pull of %d points, the sheet being open is %s', async (distance, expected) => {
   await pullDown(distance);
   expect(isOpen()).toBe(expected);
+});
+
+test('a short flick down closes a sheet', async () => {
+  await pullDown(40, 1500);
+  expect(isOpen()).toBe(false);
+});
+
+test("VoiceOver's escape closes a sheet", () => {
+  fireEvent(screen.getByLabelText('Close'), 'accessibilityEscape');
+  expect(isOpen()).toBe(false);
 });
 
 test('two presses on Close that arrive together leave the screen behind open', async () => {

@@ -3,6 +3,7 @@ import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import { useAndroidBack } from '@/src/hooks/useAndroidBack';
 import { useGoBack } from '@/src/hooks/useGoBack';
+import { useIsScrolledPast } from '@/src/hooks/useIsScrolledPast';
 import { useIsWide } from '@/src/hooks/useIsWide';
 import { useRevealFocusedField } from '@/src/hooks/useRevealFocusedField';
 import { GUTTER } from '@/src/theme/sizes';
@@ -11,11 +12,12 @@ import { themedStyles } from '@/src/theme/themedStyles';
 import { Backdrop } from './Backdrop';
 import { DiscardDialog } from './DiscardDialog';
 import { HeaderButton } from './HeaderButton';
+import { DockedProblem } from './root/DockedProblem';
 import { SheetFrame } from './SheetFrame';
 import { Text } from './Text';
 
-/** A phone's sheet has Close where notices appear, so they go under its header. */
-const PHONE_HEADER_HEIGHT = 84;
+/** A phone's sheet has Close where news appears, so that goes under its header. */
+const PHONE_HEADER_HEIGHT = 96;
 
 interface SheetProps {
   title: string;
@@ -50,7 +52,8 @@ export function Sheet({
   const [isAsking, setIsAsking] = useState(false);
   const ownScrollRef = useRef<ScrollView>(null);
   const contentRef = scrollRef ?? ownScrollRef;
-  const onScroll = useRevealFocusedField(contentRef);
+  const revealing = useRevealFocusedField(contentRef);
+  const [isScrolled, noteScroll] = useIsScrolledPast(0);
 
   function requestClose(): void {
     Keyboard.dismiss();
@@ -79,19 +82,29 @@ export function Sheet({
   return (
     <Backdrop onClose={requestClose} headroom={isWide ? 0 : PHONE_HEADER_HEIGHT}>
       <SheetFrame label={title} header={header} onClose={requestClose}>
+        <DockedProblem />
         <ScrollView
           ref={contentRef}
-          onScroll={onScroll}
+          onScroll={(event) => {
+            revealing.onScroll(event);
+            noteScroll(event);
+          }}
+          onLayout={revealing.onLayout}
           // On a small phone the fold can fall between two fields, and hide that there are more.
           persistentScrollbar
           onContentSizeChange={() => contentRef.current?.flashScrollIndicators()}
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
+          style={isScrolled && styles.ruledOff}
           contentContainerStyle={styles.content}
         >
           {children}
         </ScrollView>
-        {footer && <View style={[styles.footer, !isWide && styles.ruledOff]}>{footer}</View>}
+        {footer && (
+          <View style={[styles.footer, !isWide && [styles.ruledOff, styles.phoneFooter]]}>
+            {footer}
+          </View>
+        )}
       </SheetFrame>
       {isAsking && <DiscardDialog onDiscard={close} onClose={() => setIsAsking(false)} />}
     </Backdrop>
@@ -109,9 +122,6 @@ const useStyles = themedStyles((palette) => ({
   titles: { flex: 1, gap: 2 },
   content: { flexGrow: 1, gap: 16, padding: GUTTER, paddingTop: 6 },
   footer: { gap: 10, padding: GUTTER, paddingTop: 6 },
-  ruledOff: {
-    paddingTop: 10,
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderTopColor: palette.separator,
-  },
+  phoneFooter: { paddingTop: 10 },
+  ruledOff: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: palette.separator },
 }));

@@ -13,6 +13,8 @@ import { themedStyles } from '@/src/theme/themedStyles';
 const RISE_DISTANCE = 32;
 const PULL_SLOP = 8;
 const PULL_TO_CLOSE_DISTANCE = 110;
+/** A pull counts as far as it would have gone in this much more time, so a flick closes too. */
+const COASTING_SECONDS = 0.1;
 const GAP_UNDER_STATUS_BAR = 10;
 
 interface SheetFrameProps {
@@ -36,9 +38,10 @@ export function SheetFrame({ label, header, onClose, children }: SheetFrameProps
     .withTestId('sheet-pull')
     .activeOffsetY(PULL_SLOP)
     .onUpdate(({ translationY }) => drop.set(Math.max(0, translationY)))
-    .onEnd(({ translationY }, wasReleased) => {
+    .onEnd(({ translationY, velocityY }, wasReleased) => {
       drop.set(withTiming(0, MOVE));
-      if (wasReleased && translationY > PULL_TO_CLOSE_DISTANCE) scheduleOnRN(onClose);
+      const distance = translationY + velocityY * COASTING_SECONDS;
+      if (wasReleased && distance > PULL_TO_CLOSE_DISTANCE) scheduleOnRN(onClose);
     });
 
   const placement = isWide

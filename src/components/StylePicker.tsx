@@ -20,6 +20,7 @@ export function StylePicker({ label = 'Style', ...props }: StylePickerProps): Re
       label={label}
       options={STYLE_IDS}
       labelOf={(style) => STYLE_LABELS[style]}
+      fillsLine
       pillStyle={isWide ? styles.sixToALine : styles.justified}
       {...props}
     />
@@ -27,7 +28,7 @@ export function StylePicker({ label = 'Style', ...props }: StylePickerProps): Re
 }
 
 const styles = StyleSheet.create({
-  sixToALine: { flexGrow: 1, minWidth: '15.5%', paddingHorizontal: 4 },
+  sixToALine: { minWidth: '15.5%', paddingHorizontal: 4 },
   // Narrow enough for three lines on a small phone.
-  justified: { flexGrow: 1, paddingHorizontal: 9 },
+  justified: { paddingHorizontal: 9 },
 });

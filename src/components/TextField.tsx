@@ -80,6 +80,7 @@ const useStyles = themedStyles((palette) => ({
   line: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   box: {
     flex: 1,
+    minHeight: TOUCH_TARGET,
     borderRadius: RADIUS.control,
     borderWidth: BORDER_WIDTH,
     borderColor: palette.control,

@@ -1,24 +1,18 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useMeasuredSize } from '@/src/hooks/useMeasuredSize';
+import { useTopBarInset } from '@/src/hooks/useTopBarInset';
 import { GUTTER, TOUCH_TARGET, WIDE_FROM } from '@/src/theme/sizes';
 
+import { DockedProblem } from './root/DockedProblem';
 import { DownloadChip } from './setup/DownloadChip';
 import { Text } from './Text';
-
-const MIN_TOP_INSET = 10;
 
 interface TopBarProps {
   title?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
-}
-
-/** How far below the top of the window a bar's buttons start. */
-export function useTopBarInset(): number {
-  return Math.max(useSafeAreaInsets().top, MIN_TOP_INSET);
 }
 
 /** The head of every screen. It keeps clear of the status bar itself. */
@@ -27,20 +21,23 @@ export function TopBar({ title, leading, trailing }: TopBarProps): ReactNode {
   const isWide = width >= WIDE_FROM;
   const paddingTop = useTopBarInset();
   return (
-    <View onLayout={onLayout} style={[styles.bar, isWide && styles.wideBar, { paddingTop }]}>
-      <View style={[styles.side, isWide && styles.evenSide]}>{leading}</View>
-      <View style={isWide ? styles.centredTitle : styles.leadingTitle}>
-        {title !== undefined && (
-          <Text accessibilityRole="header" variant="title" fitted>
-            {title}
-          </Text>
-        )}
+    <>
+      <View onLayout={onLayout} style={[styles.bar, isWide && styles.wideBar, { paddingTop }]}>
+        <View style={[styles.side, isWide && styles.evenSide]}>{leading}</View>
+        <View style={isWide ? styles.centredTitle : styles.leadingTitle}>
+          {title !== undefined && (
+            <Text accessibilityRole="header" variant="title" fitted>
+              {title}
+            </Text>
+          )}
+        </View>
+        <View style={[styles.side, styles.trailing, isWide && styles.evenSide]}>
+          <DownloadChip />
+          {trailing}
+        </View>
       </View>
-      <View style={[styles.side, styles.trailing, isWide && styles.evenSide]}>
-        <DownloadChip />
-        {trailing}
-      </View>
-    </View>
+      <DockedProblem />
+    </>
   );
 }
 

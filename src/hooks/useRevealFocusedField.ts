@@ -1,4 +1,4 @@
-import { useEffect, useRef, type RefObject } from 'react';
+import { useCallback, useEffect, useRef, type RefObject } from 'react';
 import { Keyboard, TextInput, type ScrollView, type ScrollViewProps } from 'react-native';
 
 /** Leaves room for the hint or error under the field. */
@@ -6,26 +6,33 @@ const ROOM_BELOW = 40;
 
 /**
  * Scrolls the field being typed in back into view once the keyboard has shortened the scroll view.
- * It returns that view's `onScroll`.
+ * iOS shortens the view before it says that the keyboard is up, and Android only afterwards.
  */
 export function useRevealFocusedField(
   scrollRef: RefObject<ScrollView | null>,
-): ScrollViewProps['onScroll'] {
+): Required<Pick<ScrollViewProps, 'onScroll' | 'onLayout'>> {
   const scrolledBy = useRef(0);
 
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
-      const field = TextInput.State.currentlyFocusedInput();
-      const viewport = scrollRef.current?.getNativeScrollRef();
-      if (!field || !viewport?.contains(field)) return;
-      const hiddenBy =
-        field.getBoundingClientRect().bottom + ROOM_BELOW - viewport.getBoundingClientRect().bottom;
-      if (hiddenBy > 0) scrollRef.current?.scrollTo({ y: scrolledBy.current + hiddenBy });
-    });
-    return () => subscription.remove();
+  const reveal = useCallback(() => {
+    const field = TextInput.State.currentlyFocusedInput();
+    const viewport = scrollRef.current?.getNativeScrollRef();
+    if (!field || !viewport?.contains(field)) return;
+    const hiddenBy =
+      field.getBoundingClientRect().bottom + ROOM_BELOW - viewport.getBoundingClientRect().bottom;
+    if (hiddenBy > 0) scrollRef.current?.scrollTo({ y: scrolledBy.current + hiddenBy });
   }, [scrollRef]);
 
-  return ({ nativeEvent }) => {
-    scrolledBy.current = nativeEvent.contentOffset.y;
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', reveal);
+    return () => subscription.remove();
+  }, [reveal]);
+
+  return {
+    onScroll({ nativeEvent }) {
+      scrolledBy.current = nativeEvent.contentOffset.y;
+    },
+    onLayout() {
+      if (Keyboard.isVisible()) reveal();
+    },
   };
 }

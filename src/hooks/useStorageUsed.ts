@@ -10,11 +10,12 @@ export function useStorageUsed(): StorageUsed | null {
   const { services, downloader } = useCore();
   const isInForeground = useStore(services.isInForeground);
   const modelStatus = useStore(downloader.store, ({ bundle }) => bundle.status);
+  const downloadProblem = useStore(downloader.store, ({ problem }) => problem);
   const [used, setUsed] = useState<StorageUsed | null>(null);
 
   useEffect(() => {
     measureStorageUsed(services.documents).then(setUsed, () => setUsed(null));
-  }, [services, isInForeground, modelStatus]);
+  }, [services, isInForeground, modelStatus, downloadProblem]);
 
   return used;
 }

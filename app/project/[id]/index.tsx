@@ -1,7 +1,1 @@
-import type { ReactNode } from 'react';
-
-import { GridScreen } from '@/src/components/grid/GridScreen';
-
-export default function GridRoute(): ReactNode {
-  return <GridScreen />;
-}
+export { GridScreen as default } from '@/src/components/grid/GridScreen';

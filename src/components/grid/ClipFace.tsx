@@ -14,6 +14,7 @@ import { usePalette } from '@/src/theme/usePalette';
 import { ClipMarks, MARK_SIZES } from './ClipMarks';
 import type { GridLayout } from './gridLayout';
 import { LoopProgress } from './LoopProgress';
+import { smallPadPeaks } from './smallPadPeaks';
 import { WaitingOutline } from './WaitingOutline';
 
 const LIT_WAVEFORM_OPACITY = 0.78;
@@ -68,7 +69,7 @@ export function ClipFace({
         )}
         <View style={styles.middle}>
           <Waveform
-            peaks={peaks}
+            peaks={padSize === 'small' ? smallPadPeaks(peaks, clip) : peaks}
             reversed={clip.reversed}
             color={isLit ? withOpacity(onFill, LIT_WAVEFORM_OPACITY) : fill}
             style={[styles.waveform, padSize === 'small' && styles.smallWaveform]}

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '@/src/components/Text';
 import { isAudible } from '@/src/audio/mixRules';
+import { Text } from '@/src/components/Text';
 import { useProject } from '@/src/hooks/useSession';
 import { CATEGORIES } from '@/src/music/categories';
 import { usePalette } from '@/src/theme/usePalette';

@@ -52,10 +52,15 @@ test('a tap on a failed pad tries again', async () => {
   expect(stateOf('pad-2-0')).toBe('Loaded');
 });
 
-test('touch-down gives the haptic, and only release acts', async () => {
+test('the haptic comes on touch-down', async () => {
   const { fakes } = await showGrid();
   await touchAndSlideOff('pad-2-0');
   expect(fakes.playedHaptics).toEqual(['light']);
+});
+
+test('a finger that slides off a pad does nothing', async () => {
+  await showGrid();
+  await touchAndSlideOff('pad-2-0');
   expect(stateOf('pad-2-0')).toBe('Empty');
 });
 
@@ -83,6 +88,12 @@ test.each([
   await showPlayingGrid();
   await tapKey(key);
   expect(statesOfClips()).toEqual(states);
+});
+
+test('the button of an empty row says what to do', async () => {
+  await showGrid();
+  await tapKey('scene-5');
+  expect(screen.getByText(/^Tap this row’s pads/)).toBeOnTheScreen();
 });
 
 test('a double-tap opens the editor and leaves the sound as it was', async () => {
@@ -133,11 +144,20 @@ test('a pad tells its clip, its length and both of its badges', async () => {
   );
 });
 
-test('the rows that an APC40 shows are outlined while it is plugged in', async () => {
+async function plugInApc40() {
   const { fakes } = await showGrid();
   await act(async () => fakes.midi.replay({ plugIn: 'usb-1', name: 'APC40 mkII' }));
   await passMs(100);
+  return fakes.midi;
+}
+
+test('the five rows that an APC40 shows are outlined', async () => {
+  await plugInApc40();
   expect(screen.getByTestId('controller-rows-from-0')).toHaveStyle({ flex: 5 });
-  await act(async () => fakes.midi.replay({ unplug: 'usb-1' }));
+});
+
+test('the outline goes when the APC40 is unplugged', async () => {
+  const midi = await plugInApc40();
+  await act(async () => midi.replay({ unplug: 'usb-1' }));
   expect(screen.queryByTestId('controller-rows-from-0')).toBeNull();
 });

@@ -39,7 +39,7 @@ export function GridScreen(): ReactNode {
           </View>
         ))}
         <ControllerRows layout={layout} />
-        <GridHint />
+        <GridHint layout={layout} />
       </View>
       <View style={[styles.line, { gap, height: stopsHeight }]}>
         <StopButtons layout={layout} />

@@ -6,6 +6,7 @@ import { launchScene } from '@/src/actions/launchScene';
 import { Icon } from '@/src/components/Icon';
 import { Text } from '@/src/components/Text';
 import { STYLE_LABELS, type StyleId } from '@/src/composer/styleNames';
+import { useCore } from '@/src/hooks/useCore';
 import { usePads } from '@/src/hooks/usePadView';
 import { useProject, useSession } from '@/src/hooks/useSession';
 import { CATEGORIES } from '@/src/music/categories';
@@ -28,14 +29,17 @@ const SHORT_STYLE_LABELS: Record<StyleId, string> = {
   reggaeton: 'Regg.',
 };
 
+const EMPTY_ROW_ADVICE = 'Tap this row’s pads to fill it, or hold its button to choose a style.';
+
 interface SceneButtonProps {
   row: number;
   layout: GridLayout;
 }
 
 export const SceneButton = memo(function SceneButton({ row, layout }: SceneButtonProps): ReactNode {
-  const { padSize, sceneShare, cornerRadius } = layout;
+  const { padSize, nameLines, sceneShare, cornerRadius } = layout;
   const session = useSession();
+  const { notices } = useCore();
   const router = useRouter();
   const palette = usePalette();
   const { name, style } = useProject(({ scenes }) => scenes[row]);
@@ -43,7 +47,10 @@ export const SceneButton = memo(function SceneButton({ row, layout }: SceneButto
     sceneView(CATEGORIES.map((_, col) => viewOf({ row, col }))),
   );
 
-  const launch = (): void => launchScene(session, row);
+  function launch(): void {
+    launchScene(session, row);
+    if (state === 'empty') notices.show({ tone: 'info', message: EMPTY_ROW_ADVICE });
+  }
   const edit = (): void => router.navigate(`/scene?row=${row}`);
 
   return (
@@ -77,7 +84,7 @@ export const SceneButton = memo(function SceneButton({ row, layout }: SceneButto
           </Text>
         ) : (
           <View style={styles.words}>
-            <Text variant="strongLabel" fitted>
+            <Text variant="strongLabel" fitted numberOfLines={nameLines}>
               {name}
             </Text>
             <Text

@@ -15,7 +15,12 @@ test('nothing changes until Apply', async () => {
   await typeInto('BPM', ' 128,5 ');
   await press('D', 'radio');
   expect(project.getState().project).toMatchObject({ bpm: 120, keyRoot: 'A' });
+});
 
+test('Apply takes the key and the tempo as typed', async () => {
+  const project = await openSheet();
+  await typeInto('BPM', ' 128,5 ');
+  await press('D', 'radio');
   await press('Apply');
   expect(project.getState().project).toMatchObject({ bpm: 128.5, keyRoot: 'D' });
 });
@@ -47,14 +52,21 @@ test.each([
   expect(screen.getByLabelText('BPM')).toHaveDisplayValue(shown);
 });
 
-test('a change leaves the clips alone and lists the affected row', async () => {
+test('a change leaves the clips alone', async () => {
   const project = await openSheet(0, 1);
   const { clips } = project.getState();
   await typeInto('BPM', '128');
   await press('Apply');
 
-  expect(screen.getByText('2 clips at 120 BPM')).toBeOnTheScreen();
   expect(project.getState().clips).toBe(clips);
+});
+
+test('a change lists the affected row', async () => {
+  await openSheet(0, 1);
+  await typeInto('BPM', '128');
+  await press('Apply');
+
+  expect(screen.getByText('2 clips at 120 BPM')).toBeOnTheScreen();
 });
 
 test('Regenerate row brings the row into the new key and off the list', async () => {

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import { changeBpm } from '@/src/actions/changeBpm';
 import { changeKey } from '@/src/actions/changeKey';
@@ -14,19 +14,15 @@ import { KeyPicker } from '@/src/components/KeyPicker';
 import { Sheet } from '@/src/components/Sheet';
 import { useGoBack } from '@/src/hooks/useGoBack';
 import { useProject, useSession } from '@/src/hooks/useSession';
-import { KEY_MODES, KEY_ROOTS, keyName } from '@/src/music/key';
+import { keyName } from '@/src/music/key';
 import { clamp } from '@/src/music/numbers';
 import { MAX_BPM, MIN_BPM } from '@/src/music/time';
 import { bpmInput } from '@/src/project/inputs';
 import { mismatchedRows } from '@/src/project/mismatch';
 import { keyOf, meterOf } from '@/src/project/queries';
 
+import { keyAndTempoForm } from './keyAndTempoForm';
 import { MismatchedRows } from './MismatchedRows';
-
-const keyAndTempoForm = z.object({
-  bpm: bpmInput,
-  key: z.object({ root: z.enum(KEY_ROOTS), mode: z.enum(KEY_MODES) }),
-});
 
 /** Nothing changes until Apply, so that a half-typed tempo is never heard in the middle of a set. */
 export function KeyAndTempoSheet(): ReactNode {
@@ -71,7 +67,7 @@ export function KeyAndTempoSheet(): ReactNode {
         control={control}
         name="bpm"
         label="BPM"
-        keyboardType="decimal-pad"
+        inputMode="decimal"
         returnKeyType="done"
         selectTextOnFocus
         accessory={

@@ -104,7 +104,8 @@ export function NewProjectSheet(): ReactNode {
               value={field.value}
               onChange={field.onChange}
               style={styles.half}
-              pillStyle={[styles.asTallAsField, styles.meter]}
+              fillsLine
+              pillStyle={styles.asTallAsField}
             />
           )}
         />
@@ -122,5 +123,4 @@ const styles = StyleSheet.create({
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: 16 },
   half: { flexGrow: 1, flexBasis: 240 },
   asTallAsField: { minHeight: TOUCH_TARGET },
-  meter: { flexGrow: 1 },
 });

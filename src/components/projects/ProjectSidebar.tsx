@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useTopBarInset } from '@/src/components/TopBar';
+import { useTopBarInset } from '@/src/hooks/useTopBarInset';
 import { themedStyles } from '@/src/theme/themedStyles';
 
 import { NewProjectButton } from './NewProjectButton';

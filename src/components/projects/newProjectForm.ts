@@ -1,22 +1,16 @@
 import { z } from 'zod';
 
+import { keyAndTempoForm } from '@/src/components/keyAndTempo/keyAndTempoForm';
 import { STYLE_IDS } from '@/src/composer/styleNames';
-import { KEY_MODES, KEY_ROOTS } from '@/src/music/key';
 import { METERS } from '@/src/music/meter';
-import { bpmInput, nameInput } from '@/src/project/inputs';
+import { nameInput } from '@/src/project/inputs';
 import type { ProjectChoices } from '@/src/project/newProject';
 import type { LibraryEntry } from '@/src/storage/library';
 
 const DEFAULT_BPM = 120;
 
-export const newProjectForm = z
-  .object({
-    name: nameInput,
-    bpm: bpmInput,
-    key: z.object({ root: z.enum(KEY_ROOTS), mode: z.enum(KEY_MODES) }),
-    meter: z.enum(METERS),
-    defaultStyle: z.enum(STYLE_IDS),
-  })
+export const newProjectForm = keyAndTempoForm
+  .extend({ name: nameInput, meter: z.enum(METERS), defaultStyle: z.enum(STYLE_IDS) })
   .transform(({ key, ...choices }): ProjectChoices => ({
     ...choices,
     keyRoot: key.root,

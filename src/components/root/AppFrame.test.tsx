@@ -1,6 +1,6 @@
 import { act, screen, within } from '@testing-library/react-native';
 import { hide } from 'expo-splash-screen';
-import { AccessibilityInfo, Modal, Platform } from 'react-native';
+import { AccessibilityInfo, Dimensions, Modal, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
 import { PALETTES } from '@/src/theme/palettes';
@@ -10,11 +10,16 @@ import { startTestCore } from '@/test/startTestCore';
 
 jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
 
-async function showNotice(notice) {
+const PHONE = { width: 390, height: 844, scale: 3, fontScale: 1 };
+const TABLET = { width: 1194, height: 834, scale: 2, fontScale: 1 };
+
+async function showNotice(notice, window = PHONE) {
+  Dimensions.set({ window });
   const app = await startTestCore();
   await renderApp(app);
   act(() => app.core.notices.show({ message: 'Something happened.', ...notice }));
   await passMs(0);
+  return app.core.notices;
 }
 
 const isNoticeShowing = () => screen.queryByText('Something happened.') !== null;
@@ -46,6 +51,28 @@ test('a problem stays until it is dismissed', async () => {
   expect(isNoticeShowing()).toBe(false);
 });
 
+test('of two problems the newer shows first, with a count', async () => {
+  const notices = await showNotice({ tone: 'problem' });
+  act(() => notices.show({ tone: 'problem', message: 'So did this.' }));
+  expect(
+    screen.getAllByText(/^(Something|So did|1\/2)/).map(({ props }) => props.children),
+  ).toEqual(['1/2', 'So did this.']);
+});
+
+test('dismissing a problem shows the one before it', async () => {
+  const notices = await showNotice({ tone: 'problem' });
+  act(() => notices.show({ tone: 'problem', message: 'So did this.' }));
+  await press('Dismiss');
+  expect(isNoticeShowing()).toBe(true);
+});
+
+test("a problem takes room inside a phone's sheet, and so covers no field", async () => {
+  await showNotice({ tone: 'problem' });
+  await press('Create project');
+  const sheet = screen.getByLabelText('New project');
+  expect(within(sheet).getByText('Something happened.')).toBeOnTheScreen();
+});
+
 test("a notice's button can still be pressed after nine seconds", async () => {
   const run = jest.fn();
   await showNotice({ tone: 'info', action: { label: 'Undo', run } });
@@ -54,8 +81,8 @@ test("a notice's button can still be pressed after nine seconds", async () => {
   expect(run).toHaveBeenCalledTimes(1);
 });
 
-test('a notice is drawn in front of an open dialog', async () => {
-  await showNotice({ tone: 'problem' });
+test('a floating notice is drawn in front of an open dialog', async () => {
+  await showNotice({ tone: 'problem' }, TABLET);
   await press('Create project');
   await typeInto('Name', 'Night Drive');
   await press('Close');
@@ -71,7 +98,7 @@ test('a notice is not spoken again when a sheet opens', async () => {
 });
 
 test('a notice outlasts a sheet that it was drawn on', async () => {
-  await showNotice({ tone: 'problem' });
+  await showNotice({ tone: 'problem' }, TABLET);
   await press('Create project');
   await press('Close');
   expect(isNoticeShowing()).toBe(true);
@@ -94,4 +121,14 @@ test('a screen that throws offers the way back', async () => {
   expect(screen.getByText('This screen stopped working')).toBeOnTheScreen();
   await press('Back to projects');
   expect(screen.getByText('1 project')).toBeOnTheScreen();
+});
+
+test('when Projects itself throws, the one offer is to try again', async () => {
+  const app = await startTestCore();
+  jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  jest.spyOn(app.core.workspace.projects, 'getState').mockImplementation(() => {
+    throw new Error('Broken');
+  });
+  await renderApp(app);
+  expect(screen.getByRole('button')).toHaveAccessibleName('Try again');
 });

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { usePathname, useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -13,20 +13,20 @@ interface DeadEndProps {
   onRetry?(): void;
 }
 
-/** Stands in for a screen that cannot be shown, and offers the way back. */
+/** Stands in for a screen that cannot be shown, and offers the way back if there is one. */
 export function DeadEnd({ title, message, onRetry }: DeadEndProps): ReactNode {
   const styles = useStyles();
   const router = useRouter();
+  const goHome = { label: 'Back to projects', run: () => router.dismissTo('/') };
+  const retry = onRetry && { label: 'Try again', run: onRetry };
+  const [action, otherAction] = usePathname() === '/' ? [retry] : [goHome, retry];
   return (
     <SafeAreaView style={styles.page}>
       <ScrollView contentContainerStyle={styles.content}>
-        <EmptyState
-          icon="warning"
-          title={title}
-          message={message}
-          action={{ label: 'Back to projects', run: () => router.dismissTo('/') }}
-        >
-          {onRetry && <Button kind="plain" label="Try again" onPress={onRetry} />}
+        <EmptyState icon="warning" title={title} message={message} action={action}>
+          {otherAction && (
+            <Button kind="plain" label={otherAction.label} onPress={otherAction.run} />
+          )}
         </EmptyState>
       </ScrollView>
     </SafeAreaView>

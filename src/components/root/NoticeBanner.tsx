@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { Icon } from '@/src/components/Icon';
@@ -8,26 +8,38 @@ import { Touchable } from '@/src/components/Touchable';
 import { useCore } from '@/src/hooks/useCore';
 import { useEntrance } from '@/src/hooks/useEntrance';
 import type { Notice } from '@/src/notices/notices';
-import { RADIUS, SHADOW, TOUCH_TARGET } from '@/src/theme/sizes';
-import { themedStyles } from '@/src/theme/themedStyles';
+import { GUTTER, TOUCH_TARGET } from '@/src/theme/sizes';
 import { LARGE_FONT_SCALE } from '@/src/theme/typography';
 import { usePalette } from '@/src/theme/usePalette';
 
-export function NoticeBanner({ notice }: { notice: Notice }): ReactNode {
+interface NoticeBannerProps {
+  notice: Notice;
+  /** How many there are to read, this one included. */
+  outOf?: number;
+  style: StyleProp<ViewStyle>;
+}
+
+export function NoticeBanner({ notice, outOf = 1, style }: NoticeBannerProps): ReactNode {
   const { message, action } = notice;
   const isProblem = notice.tone === 'problem';
   const { notices } = useCore();
-  const styles = useStyles();
   const palette = usePalette();
   const fadingIn = useEntrance();
 
   return (
-    <Animated.View accessibilityRole="alert" style={[styles.banner, fadingIn]}>
-      <Icon
-        name={isProblem ? 'warning' : 'info'}
-        size={18}
-        color={isProblem ? palette.danger : palette.accent}
-      />
+    <Animated.View accessibilityRole="alert" style={[styles.banner, style, fadingIn]}>
+      <View style={styles.mark}>
+        <Icon
+          name={isProblem ? 'warning' : 'info'}
+          size={18}
+          color={isProblem ? palette.danger : palette.accent}
+        />
+        {outOf > 1 && (
+          <Text aria-label={`1 of ${outOf}`} variant="small" tone="secondary" fitted>
+            {`1/${outOf}`}
+          </Text>
+        )}
+      </View>
       <Text variant="caption" maxFontSizeMultiplier={LARGE_FONT_SCALE} style={styles.message}>
         {message}
       </Text>
@@ -51,24 +63,14 @@ export function NoticeBanner({ notice }: { notice: Notice }): ReactNode {
   );
 }
 
-const useStyles = themedStyles((palette) => ({
-  banner: {
-    width: '100%',
-    maxWidth: 480,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: 14,
-    borderRadius: RADIUS.dialog,
-    borderWidth: StyleSheet.hairlineWidth,
-    borderColor: palette.track,
-    backgroundColor: palette.floating,
-    boxShadow: SHADOW.floating,
-  },
-  message: { flex: 1, padding: 10 },
+const styles = StyleSheet.create({
+  banner: { flexDirection: 'row', alignItems: 'center', paddingLeft: GUTTER },
+  mark: { alignItems: 'center', gap: 2 },
+  message: { flex: 1, paddingLeft: 10, paddingRight: 4, paddingVertical: 6 },
   button: {
     minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
   },
-}));
+});

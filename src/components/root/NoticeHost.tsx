@@ -14,7 +14,7 @@ import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import { useCore } from '@/src/hooks/useCore';
 import type { Notice } from '@/src/notices/notices';
 
-import { NoticeBanners, type NoticeBannersProps } from './NoticeBanners';
+import { FloatingNotices, type FloatingNoticesProps } from './FloatingNotices';
 
 const READING_MS = 5000;
 const DECIDING_MS = 10_000;
@@ -40,7 +40,7 @@ function NoticeLifetime({ notice }: { notice: Notice }): null {
 }
 
 /**
- * Speaks and times each notice, and draws them while no sheet or dialog is open. Phones put those
+ * Speaks and times each notice, and floats them while no sheet or dialog is open. Phones put those
  * over the whole app, so the one in front takes the drawing over, with `LayerNotices`.
  */
 export function NoticeHost({ children }: { children: ReactNode }): ReactNode {
@@ -49,7 +49,7 @@ export function NoticeHost({ children }: { children: ReactNode }): ReactNode {
   return (
     <LayersContext value={[layerIds, setLayerIds]}>
       {children}
-      {layerIds.length === 0 && <NoticeBanners />}
+      {layerIds.length === 0 && <FloatingNotices />}
       {shown.map((notice) => (
         <NoticeLifetime key={notice.message} notice={notice} />
       ))}
@@ -57,7 +57,7 @@ export function NoticeHost({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-export function LayerNotices(props: NoticeBannersProps): ReactNode {
+export function LayerNotices(props: FloatingNoticesProps): ReactNode {
   const id = useId();
   const [layerIds, setLayerIds] = use(LayersContext);
 
@@ -66,5 +66,5 @@ export function LayerNotices(props: NoticeBannersProps): ReactNode {
     return () => setLayerIds((ids) => ids.filter((other) => other !== id));
   }, [id, setLayerIds]);
 
-  return layerIds.at(-1) === id && <NoticeBanners {...props} />;
+  return layerIds.at(-1) === id && <FloatingNotices {...props} />;
 }

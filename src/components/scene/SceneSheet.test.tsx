@@ -10,14 +10,21 @@ async function openSheet(prepare = () => undefined) {
   return app.session.project;
 }
 
-test('Save keeps the name and style, and regenerates nothing', async () => {
-  const project = await openSheet((app) => app.fill(1, 1));
-  const { clips } = project.getState();
+test('Save keeps the name and style', async () => {
+  const project = await openSheet();
   await typeInto('Name', ' Drop 🔥 ');
   await press('Techno', 'radio');
   await press('Save');
 
   expect(project.getState().scenes[1]).toMatchObject({ name: 'Drop 🔥', style: 'techno' });
+});
+
+test('saving another style regenerates nothing', async () => {
+  const project = await openSheet((app) => app.fill(1, 1));
+  const { clips } = project.getState();
+  await press('Techno', 'radio');
+  await press('Save');
+
   expect(project.getState().clips).toBe(clips);
 });
 

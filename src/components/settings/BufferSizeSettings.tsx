@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { GroupedList } from '@/src/components/GroupedList';
+import { ListRow } from '@/src/components/ListRow';
+import { PillGroup } from '@/src/components/PillGroup';
 import { useCore } from '@/src/hooks/useCore';
 import { BUFFER_SIZES_FRAMES } from '@/src/storage/settings';
-
-import { GroupedList } from '../GroupedList';
-import { ListRow } from '../ListRow';
-import { PillGroup } from '../PillGroup';
 
 export function BufferSizeSettings(): ReactNode {
   const { services, settings, grantedBufferFrames } = useCore();
@@ -33,6 +32,7 @@ export function BufferSizeSettings(): ReactNode {
         <PillGroup
           label="Buffer size in frames"
           hideLabel
+          fillsLine
           options={BUFFER_SIZES_FRAMES}
           value={chosenFrames}
           onChange={(bufferSizeFrames) => void settings.change({ bufferSizeFrames })}

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { GroupedList } from '../GroupedList';
-import { ListRow } from '../ListRow';
-import { Page } from '../Page';
+import { GroupedList } from '@/src/components/GroupedList';
+import { ListRow } from '@/src/components/ListRow';
+import { Page } from '@/src/components/Page';
 
 import { MUSIC_CREDITS, SOFTWARE_CREDITS } from './credits';
 

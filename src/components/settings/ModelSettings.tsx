@@ -1,16 +1,15 @@
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { ConfirmDialog } from '@/src/components/ConfirmDialog';
+import { formatBytes, joinDetails } from '@/src/components/format';
+import { GroupedList } from '@/src/components/GroupedList';
+import { ListRow } from '@/src/components/ListRow';
+import { DownloadStatusRow } from '@/src/components/setup/DownloadStatusRow';
+import { isUnfinished, useDownload } from '@/src/components/setup/useDownload';
+import { useDownloadAction } from '@/src/components/setup/useDownloadAction';
 import { useCore } from '@/src/hooks/useCore';
 import { explain } from '@/src/notices/explain';
-
-import { ConfirmDialog } from '../ConfirmDialog';
-import { formatBytes, joinDetails } from '../format';
-import { GroupedList } from '../GroupedList';
-import { ListRow } from '../ListRow';
-import { DownloadStatusRow } from '../setup/DownloadStatusRow';
-import { isUnfinished, useDownload } from '../setup/useDownload';
-import { useDownloadAction } from '../setup/useDownloadAction';
 
 export function ModelSettings(): ReactNode {
   const { downloader, engineStatus, notices } = useCore();

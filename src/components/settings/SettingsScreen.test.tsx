@@ -51,6 +51,14 @@ test('the buffer size shown is the one that the system granted', async () => {
   expect(screen.getByText('256 in use')).toBeOnTheScreen();
 });
 
+test('the title moves into the top bar once the large one has scrolled away', async () => {
+  await renderApp(await startTestCore(), '/settings');
+
+  fireEvent.scroll(screen.getByText('Settings'), { nativeEvent: { contentOffset: { y: 200 } } });
+
+  expect(screen.getAllByRole('header', { name: 'Settings' })).toHaveLength(2);
+});
+
 test('Credits names the music that the model learned from', async () => {
   await renderApp(await startTestCore(), '/settings');
 

@@ -2,14 +2,14 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import appConfig from '@/app.json';
+import { GroupedList } from '@/src/components/GroupedList';
+import { ListRow } from '@/src/components/ListRow';
+import { Page } from '@/src/components/Page';
+import { PillGroup } from '@/src/components/PillGroup';
+import { Toggle } from '@/src/components/Toggle';
 import { useCore } from '@/src/hooks/useCore';
 import { APPEARANCES } from '@/src/storage/settings';
-
-import { GroupedList } from '../GroupedList';
-import { ListRow } from '../ListRow';
-import { Page } from '../Page';
-import { PillGroup } from '../PillGroup';
-import { Toggle } from '../Toggle';
 
 import { BufferSizeSettings } from './BufferSizeSettings';
 import { ModelSettings } from './ModelSettings';
@@ -43,11 +43,12 @@ export function SettingsScreen(): ReactNode {
       </GroupedList>
       <BufferSizeSettings />
       <StorageSettings />
-      <GroupedList heading="App">
+      <GroupedList heading="App" footnote={`Padbloom ${appConfig.expo.version}`}>
         <ListRow icon="appearance" title="Appearance">
           <PillGroup
             label="Appearance"
             hideLabel
+            fillsLine
             options={APPEARANCES}
             value={appearance}
             labelOf={(option) => APPEARANCE_LABELS[option]}
@@ -57,9 +58,9 @@ export function SettingsScreen(): ReactNode {
         <ListRow
           icon="controller"
           title="Controllers"
-          onPress={() => router.push('/controllers')}
+          onPress={() => router.navigate('/controllers')}
         />
-        <ListRow icon="credits" title="Credits" onPress={() => router.push('/credits')} />
+        <ListRow icon="credits" title="Credits" onPress={() => router.navigate('/credits')} />
       </GroupedList>
     </Page>
   );

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { formatBytes } from '@/src/components/format';
+import { GroupedList } from '@/src/components/GroupedList';
+import { ListRow } from '@/src/components/ListRow';
 import { useCore } from '@/src/hooks/useCore';
 import { useStorageUsed } from '@/src/hooks/useStorageUsed';
-
-import { formatBytes } from '../format';
-import { GroupedList } from '../GroupedList';
-import { ListRow } from '../ListRow';
 
 export function StorageSettings(): ReactNode {
   const storage = useStorageUsed();

@@ -1,11 +1,18 @@
 import type { ReactNode } from 'react';
 import { Image, StyleSheet } from 'react-native';
 
-const SIZE = 88;
-
 /** The app's icon. */
-export function Bloom(): ReactNode {
-  return <Image aria-hidden source={require('@/assets/icon.png')} style={styles.icon} />;
+export function Bloom({ small = false }: { small?: boolean }): ReactNode {
+  return (
+    <Image
+      aria-hidden
+      source={require('@/assets/icon.png')}
+      style={small ? styles.small : styles.large}
+    />
+  );
 }
 
-const styles = StyleSheet.create({ icon: { width: SIZE, height: SIZE, borderRadius: 20 } });
+const styles = StyleSheet.create({
+  large: { width: 88, height: 88, borderRadius: 20 },
+  small: { width: 56, height: 56, borderRadius: 13 },
+});

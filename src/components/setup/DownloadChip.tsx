@@ -1,25 +1,18 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { wholePercent } from '@/src/components/format';
+import { Icon } from '@/src/components/Icon';
+import { Text } from '@/src/components/Text';
+import { Touchable } from '@/src/components/Touchable';
 import { useIsWide } from '@/src/hooks/useIsWide';
 import { TOUCH_TARGET } from '@/src/theme/sizes';
 import { themedStyles } from '@/src/theme/themedStyles';
 import { usePalette } from '@/src/theme/usePalette';
 
-import { wholePercent } from '../format';
-import { Icon } from '../Icon';
-import type { IconName } from '../icons';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
-
-import { isUnfinished, STAGE_LABELS, useDownload, type DownloadStage } from './useDownload';
+import { isUnfinished, STAGE_ICONS, STAGE_LABELS, useDownload } from './useDownload';
 
 const HEIGHT = 36;
-const ICONS: Partial<Record<DownloadStage, IconName>> = {
-  waiting: 'offline',
-  paused: 'pause',
-  failed: 'warning',
-};
 
 /** The model's progress in a top bar, for as long as its download is unfinished. */
 export function DownloadChip(): ReactNode {
@@ -38,11 +31,7 @@ export function DownloadChip(): ReactNode {
       onPress={() => router.navigate('/settings')}
       style={styles.chip}
     >
-      <Icon
-        name={ICONS[stage] ?? 'download'}
-        size={18}
-        color={stage === 'failed' ? danger : accent}
-      />
+      <Icon name={STAGE_ICONS[stage]} size={18} color={stage === 'failed' ? danger : accent} />
       <Text variant="label" fitted style={styles.figures}>
         {isWide || stage === 'failed' ? `Model ${progress}` : progress}
       </Text>

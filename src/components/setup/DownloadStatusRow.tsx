@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatBytes, joinDetails, wholePercent } from '../format';
-import { ListRow } from '../ListRow';
-import { ProblemText } from '../ProblemText';
-import { ProgressBar } from '../ProgressBar';
-import { Text } from '../Text';
+import { formatBytes, joinDetails, wholePercent } from '@/src/components/format';
+import { ListRow } from '@/src/components/ListRow';
+import { ProblemText } from '@/src/components/ProblemText';
+import { ProgressBar } from '@/src/components/ProgressBar';
+import { Text } from '@/src/components/Text';
 
-import { isUnfinished, STAGE_LABELS, useDownload } from './useDownload';
+import { isUnfinished, STAGE_ICONS, STAGE_LABELS, useDownload } from './useDownload';
 
 /** Where the model's download stands, as a row of a grouped list. */
 export function DownloadStatusRow(): ReactNode {
@@ -28,7 +28,11 @@ export function DownloadStatusRow(): ReactNode {
     </>
   );
   return (
-    <ListRow icon={stage === 'ready' ? 'checkCircle' : 'model'} title={STAGE_LABELS[stage]}>
+    <ListRow
+      icon={STAGE_ICONS[stage]}
+      tone={stage === 'failed' ? 'danger' : 'primary'}
+      title={STAGE_LABELS[stage]}
+    >
       {(progress || problem !== null) && (
         <>
           {progress}

@@ -1,25 +1,26 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { Button } from '@/src/components/Button';
+import { formatBytes } from '@/src/components/format';
+import { GroupedList } from '@/src/components/GroupedList';
+import { ListRow } from '@/src/components/ListRow';
+import { DockedProblem } from '@/src/components/root/DockedProblem';
+import { Text } from '@/src/components/Text';
 import { useCore } from '@/src/hooks/useCore';
 import { useStorageUsed } from '@/src/hooks/useStorageUsed';
 import { GUTTER } from '@/src/theme/sizes';
 import { themedStyles } from '@/src/theme/themedStyles';
 
-import { Button } from '../Button';
-import { formatBytes } from '../format';
-import { GroupedList } from '../GroupedList';
-import { ListRow } from '../ListRow';
-import { Text } from '../Text';
-
 import { Bloom } from './Bloom';
 import { DownloadStatusRow } from './DownloadStatusRow';
-import { useDownload, type DownloadStage } from './useDownload';
+import { isUnfinished, useDownload, type DownloadStage } from './useDownload';
 import { useDownloadAction } from './useDownloadAction';
 
 const COLUMN_WIDTH = 460;
+const ROOMY_FROM_HEIGHT = 720;
 const ON_ITS_WAY: DownloadStage[] = ['downloading', 'waiting', 'verifying', 'ready'];
 
 function footnoteFor(stage: DownloadStage): string {
@@ -39,6 +40,7 @@ export function SetupScreen(): ReactNode {
   const action = useDownloadAction();
   const storage = useStorageUsed();
   const isOnItsWay = ON_ITS_WAY.includes(stage);
+  const isShort = useWindowDimensions().height < ROOMY_FROM_HEIGHT;
 
   function leave(): void {
     void settings.change({ hasSeenModelSetup: true });
@@ -47,25 +49,28 @@ export function SetupScreen(): ReactNode {
 
   return (
     <SafeAreaView style={styles.page}>
+      <DockedProblem />
       <View style={styles.column}>
         <ScrollView
           alwaysBounceVertical={false}
           style={styles.scroller}
-          contentContainerStyle={styles.content}
+          contentContainerStyle={[styles.content, isShort && styles.shortContent]}
         >
           <View style={styles.welcome}>
-            <Bloom />
+            <Bloom small={isShort} />
             <Text accessibilityRole="header" variant="sidebarTitle" style={styles.centred}>
               Welcome to Padbloom
             </Text>
-            <Text tone="secondary" style={styles.centred}>
+            <Text variant={isShort ? 'caption' : 'body'} tone="secondary" style={styles.centred}>
               Tap a pad and a loop is made on this device, in key and in time. No cloud, no account
               and no tracking.
             </Text>
           </View>
           <GroupedList heading="Note model" footnote={footnoteFor(stage)}>
             <DownloadStatusRow />
-            <ListRow icon="download" title="Size" value={formatBytes(bundle.sizeBytes)} />
+            {!isUnfinished(stage) && (
+              <ListRow icon="download" title="Size" value={formatBytes(bundle.sizeBytes)} />
+            )}
             <ListRow
               icon="storage"
               title="Free space"
@@ -79,6 +84,7 @@ export function SetupScreen(): ReactNode {
               kind={isOnItsWay ? 'secondary' : 'primary'}
               label={action.label}
               onPress={action.run}
+              style={isOnItsWay && styles.onCanvas}
             />
           )}
           <Button
@@ -97,7 +103,9 @@ const useStyles = themedStyles((palette) => ({
   column: { flex: 1, justifyContent: 'center', width: '100%', maxWidth: COLUMN_WIDTH },
   scroller: { flexGrow: 0 },
   content: { gap: 24, padding: GUTTER },
+  shortContent: { gap: GUTTER, paddingVertical: 8 },
   welcome: { alignItems: 'center', gap: 12 },
   centred: { textAlign: 'center' },
+  onCanvas: { backgroundColor: palette.sheet },
   buttons: { gap: 8, paddingHorizontal: GUTTER, paddingVertical: 8 },
 }));

@@ -1,5 +1,6 @@
 import { useStore } from 'zustand';
 
+import type { IconName } from '@/src/components/icons';
 import type { DownloadState } from '@/src/download/downloader';
 import type { ModelBundle } from '@/src/download/modelBundle';
 import { useCore } from '@/src/hooks/useCore';
@@ -15,6 +16,17 @@ export const STAGE_LABELS: Record<DownloadStage, string> = {
   verifying: 'Verifying',
   ready: 'Ready',
   failed: 'Failed',
+};
+
+export const STAGE_ICONS: Record<DownloadStage, IconName> = {
+  unavailable: 'model',
+  absent: 'model',
+  waiting: 'offline',
+  downloading: 'download',
+  paused: 'pause',
+  verifying: 'download',
+  ready: 'checkCircle',
+  failed: 'warning',
 };
 
 interface DownloadView extends DownloadState {

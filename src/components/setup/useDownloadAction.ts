@@ -1,6 +1,5 @@
+import type { IconName } from '@/src/components/icons';
 import { useCore } from '@/src/hooks/useCore';
-
-import type { IconName } from '../icons';
 
 import { useDownload } from './useDownload';
 

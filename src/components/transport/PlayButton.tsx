@@ -3,23 +3,34 @@ import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/src/components/Icon';
 import { LiveTouchable } from '@/src/components/LiveTouchable';
+import { useCore } from '@/src/hooks/useCore';
 import { useHaptics } from '@/src/hooks/useHaptics';
 import { usePlayback } from '@/src/hooks/usePlayback';
 import { useSession } from '@/src/hooks/useSession';
 import { TOUCH_TARGET } from '@/src/theme/sizes';
 import { usePalette } from '@/src/theme/usePalette';
 
+import { isGridSilent } from './isGridSilent';
+
 export function PlayButton({ playsSong }: { playsSong: boolean }): ReactNode {
   const { playback } = useSession();
+  const { notices } = useCore();
   const { text } = usePalette();
   const haptics = useHaptics();
   const isRunning = usePlayback((state) => state.isRunning);
+
+  function playGrid(): void {
+    playback.play();
+    if (isGridSilent(playback.store.getState())) {
+      notices.show({ tone: 'info', message: 'Launch a clip or a scene to hear it.' });
+    }
+  }
 
   function toggle(): void {
     haptics('light');
     if (isRunning) playback.stop();
     else if (playsSong) playback.playSong();
-    else playback.play();
+    else playGrid();
   }
 
   return (

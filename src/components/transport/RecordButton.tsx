@@ -11,6 +11,8 @@ import { useSession } from '@/src/hooks/useSession';
 import { TOUCH_TARGET } from '@/src/theme/sizes';
 import { themedStyles } from '@/src/theme/themedStyles';
 
+import { isGridSilent } from './isGridSilent';
+
 const LABELS = { off: 'Record', armed: 'Cancel recording', on: 'Finish recording' };
 
 /** A dot when off, a blinking square while it waits for a clip, and a steady one while recording. */
@@ -26,8 +28,7 @@ export function RecordButton(): ReactNode {
   function toggle(): void {
     haptics('medium');
     playback.setRecording(isOff);
-    const isGridSilent = Object.keys(playback.store.getState().clips).length === 0;
-    if (isOff && isGridSilent) {
+    if (isOff && isGridSilent(playback.store.getState())) {
       notices.show({ tone: 'info', message: 'Launch a clip or a scene to start recording.' });
     }
   }

@@ -28,14 +28,37 @@ test.each([
   expect(screen.getByRole('timer')).toHaveAccessibleName(reading);
 });
 
-test('Stop silences the clips and puts the counter back', async () => {
-  const { fakes } = await showTransport();
+async function launchAndStop() {
   await tapKey('scene-0');
   await passMs(500);
   await press('Stop');
   await passMs(200);
+}
+
+test('Stop silences the clips', async () => {
+  const { fakes } = await showTransport();
+  await launchAndStop();
   expect(fakes.audio.sounding()).toEqual([]);
+});
+
+test('Stop puts the counter back', async () => {
+  await showTransport();
+  await launchAndStop();
   expect(screen.getByRole('timer')).toHaveAccessibleName('Bar 1, beat 1');
+});
+
+test('Play with no clips to bring back says how to hear one', async () => {
+  const { messages } = await showTransport();
+  await press('Play');
+  expect(messages()).toEqual(['Launch a clip or a scene to hear it.']);
+});
+
+test('Play that brings clips back says nothing', async () => {
+  const { messages } = await showTransport();
+  await launchAndStop();
+  await passMs(60_000);
+  await press('Play');
+  expect(messages()).toEqual([]);
 });
 
 test('Record on a silent grid says what starts the recording', async () => {
@@ -53,14 +76,22 @@ test('on the Arrange tab, Play plays what Record took', async () => {
   expect(session.playback.store.getState().song).toBe('playing');
 });
 
-test('nothing reads the clock while another screen covers the project', async () => {
+async function playBehindSettings() {
   const { session } = await showTransport();
   await press('Play');
   await press('More');
   await press('Settings');
-  const position = jest.spyOn(session.playback, 'position');
+  return jest.spyOn(session.playback, 'position');
+}
+
+test('nothing reads the clock while another screen covers the project', async () => {
+  const position = await playBehindSettings();
   await passMs(200);
   expect(position).not.toHaveBeenCalled();
+});
+
+test('the clock is read again once the project is back in sight', async () => {
+  const position = await playBehindSettings();
   await press('Back');
   expect(position).toHaveBeenCalled();
 });

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useCore } from '@/src/hooks/useCore';
+import { useIsWide } from '@/src/hooks/useIsWide';
+import { useTopBarInset } from '@/src/hooks/useTopBarInset';
+import { RADIUS, SHADOW } from '@/src/theme/sizes';
+import { themedStyles } from '@/src/theme/themedStyles';
+
+import { NewestProblem } from './NewestProblem';
+import { NoticeBanner } from './NoticeBanner';
+
+export interface FloatingNoticesProps {
+  /** Room to leave above them, for buttons that must stay within reach. */
+  headroom?: number;
+}
+
+/** News, and on a tablet a problem too, which there covers only the title and moves no pad. */
+export function FloatingNotices({ headroom = 0 }: FloatingNoticesProps): ReactNode {
+  const styles = useStyles();
+  const isWide = useIsWide();
+  const news = useStore(useCore().notices.store).filter(({ tone }) => tone === 'info');
+  const top = useTopBarInset() + headroom;
+  return (
+    <View style={[styles.notices, { top }]}>
+      {isWide && <NewestProblem style={styles.floating} />}
+      {news.map((notice) => (
+        <NoticeBanner key={notice.message} notice={notice} style={styles.floating} />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  notices: {
+    position: 'absolute',
+    left: 12,
+    right: 12,
+    alignItems: 'center',
+    gap: 6,
+    pointerEvents: 'box-none',
+  },
+  floating: {
+    width: '100%',
+    maxWidth: 480,
+    borderRadius: RADIUS.dialog,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: palette.track,
+    backgroundColor: palette.floating,
+    boxShadow: SHADOW.floating,
+  },
+}));
