@@ -1,12 +1,13 @@
 import * as fc from 'fast-check';
 
 import { CATEGORIES, CLIP_LENGTHS_BARS, isPitched } from '@/src/music/categories';
+import { METERS } from '@/src/music/meter';
 import { buildContext } from '@/test/buildContext';
 import { describeBassAndKick } from '@/test/composing/describeBassAndKick';
 import { describePrompts } from '@/test/composing/describePrompts';
 import { describeRows, isInKey, isPlayable } from '@/test/composing/describeRows';
 import { describeStyleMarks } from '@/test/composing/describeStyleMarks';
-import { describeVariety } from '@/test/composing/describeVariety';
+import { countRepeats, describeVariety, MOST_REPEATS } from '@/test/composing/describeVariety';
 import { sampleFields } from '@/test/composing/sampleRows';
 
 import { composeByRules } from './composeByRules';
@@ -19,6 +20,19 @@ describeBassAndKick(composeByRules);
 describeStyleMarks(composeByRules);
 describeVariety(composeByRules);
 describePrompts(composeByRules);
+
+describe.each(METERS)('in half time, which plays half as many written bars of %s', (meter) => {
+  test.each([
+    ['trap', 'Bass'],
+    ['boom-bap', 'Bass'],
+    ['uk-garage', 'Bass'],
+    ['boom-bap', 'Melody'],
+    ['lo-fi', 'Melody'],
+  ])('fifty seeds of %s still give forty different %s clips', async (style, category) => {
+    const context = buildContext({ style, category, meter, bpm: 240 });
+    expect(await countRepeats(composeByRules, context)).toBeLessThanOrEqual(MOST_REPEATS);
+  });
+});
 
 describe('with any prompt, length, style, meter, key and tempo', () => {
   const word = fc.constantFrom(...VOCABULARY.flatMap(({ words }) => words));

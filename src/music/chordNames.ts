@@ -1,39 +1,26 @@
-import type { Chord, ChordShape, Progression } from './chords';
-import {
-  DEGREES_PER_SCALE,
-  SEMITONES_PER_OCTAVE,
-  scaleNoteNames,
-  scalePitchClasses,
-  type Key,
-} from './key';
-import { wrap } from './numbers';
+import { Chord as TonalChord, Mode } from 'tonal';
 
-type Quality = 'major' | 'dominant' | 'minor' | 'diminished';
+import type { Chord, ChordShape, Progression } from './chords';
+import { scaleNoteNames, type Key } from './key';
+
+/** A degree's quality goes by the seventh chord that the key builds on it. */
+type Quality = 'maj7' | '7' | 'm7' | 'm7b5';
 
 const SUFFIXES: Record<ChordShape, Record<Quality, string>> = {
-  fifth: { major: '5', dominant: '5', minor: '5', diminished: '(♭5)' },
-  triad: { major: '', dominant: '', minor: 'm', diminished: 'dim' },
-  sus2: { major: 'sus2', dominant: 'sus2', minor: 'sus2', diminished: 'sus2♭5' },
-  sus4: { major: 'sus4', dominant: 'sus4', minor: 'sus4', diminished: 'sus4♭5' },
-  add9: { major: 'add9', dominant: 'add9', minor: 'm(add9)', diminished: 'dim(add9)' },
-  seventh: { major: 'maj7', dominant: '7', minor: 'm7', diminished: 'm7♭5' },
-  ninth: { major: 'maj9', dominant: '9', minor: 'm9', diminished: 'm9♭5' },
-  eleventh: { major: 'maj11', dominant: '11', minor: 'm11', diminished: 'm11♭5' },
-  thirteenth: { major: 'maj13', dominant: '13', minor: 'm13', diminished: 'm13♭5' },
+  fifth: { maj7: '5', 7: '5', m7: '5', m7b5: '(♭5)' },
+  triad: { maj7: '', 7: '', m7: 'm', m7b5: 'dim' },
+  sus2: { maj7: 'sus2', 7: 'sus2', m7: 'sus2', m7b5: 'sus2♭5' },
+  sus4: { maj7: 'sus4', 7: 'sus4', m7: 'sus4', m7b5: 'sus4♭5' },
+  add9: { maj7: 'add9', 7: 'add9', m7: 'm(add9)', m7b5: 'dim(add9)' },
+  seventh: { maj7: 'maj7', 7: '7', m7: 'm7', m7b5: 'm7♭5' },
+  ninth: { maj7: 'maj9', 7: '9', m7: 'm9', m7b5: 'm9♭5' },
+  eleventh: { maj7: 'maj11', 7: '11', m7: 'm11', m7b5: 'm11♭5' },
+  thirteenth: { maj7: 'maj13', 7: '13', m7: 'm13', m7b5: 'm13♭5' },
 };
 
-const MINOR_THIRD_SEMITONES = 3;
-const DIMINISHED_FIFTH_SEMITONES = 6;
-const MINOR_SEVENTH_SEMITONES = 10;
-
-function qualityOf(degree: number, key: Key): Quality {
-  const scale = scalePitchClasses(key);
-  const [third, fifth, seventh] = [2, 4, 6].map((above) =>
-    wrap(scale[(degree + above) % DEGREES_PER_SCALE] - scale[degree], SEMITONES_PER_OCTAVE),
-  );
-  if (fifth === DIMINISHED_FIFTH_SEMITONES) return 'diminished';
-  if (third === MINOR_THIRD_SEMITONES) return 'minor';
-  return seventh === MINOR_SEVENTH_SEMITONES ? 'dominant' : 'major';
+function qualityOf(degree: number, { root, mode }: Key): Quality {
+  const [usualSymbol] = TonalChord.get(Mode.seventhChords(mode, root)[degree]).aliases;
+  return usualSymbol as Quality;
 }
 
 /** The chord as a lead sheet prints it: the seventh on the sixth degree of A minor is "Fmaj7". */

@@ -1,11 +1,12 @@
 import type { Composition } from '@/src/composer/clipContext';
-import { STYLE_IDS } from '@/src/composer/styleNames';
-import { CATEGORIES, isPitched, type Category } from '@/src/music/categories';
-import { buildContext } from '@/test/buildContext';
+import { endOf } from '@/src/composer/rhythm/hits';
+import { CATEGORIES, DEFAULT_BARS, isPitched, type Category } from '@/src/music/categories';
+import { stepsPerBar } from '@/src/music/meter';
+import { average, share } from '@/src/music/statistics';
 
 import type { Compose } from './composeRow';
-import { hitsOn, mean, pitchesOf, shareOf } from './noteMeasures';
-import { atUsualTempo, inTurn, seedsUpTo } from './sampleRows';
+import { hitsOn, pitchesOf } from './noteMeasures';
+import { composeAcrossStyles } from './sampleRows';
 
 interface Opposites {
   less: string;
@@ -27,21 +28,21 @@ const OPPOSITES: readonly Opposites[] = [
     less: 'low',
     more: 'high',
     quantity: 'pitch',
-    measure: (clip) => mean(pitchesOf(clip)),
+    measure: (clip) => average(pitchesOf(clip)),
     columns: CATEGORIES.filter(isPitched),
   },
   {
     less: 'straight',
     more: 'syncopated',
     quantity: 'share of notes between eighths',
-    measure: ({ notes }) => shareOf(notes, ({ step }) => step % 2 !== 0),
+    measure: ({ notes }) => share(notes, ({ step }) => step % 2 !== 0),
     columns: ['Drums', 'Bass', 'Lead', 'Melody', 'Perc'],
   },
   {
     less: 'staccato',
     more: 'legato',
     quantity: 'note length',
-    measure: ({ notes }) => mean(notes.map(({ lengthSteps }) => lengthSteps)),
+    measure: ({ notes }) => average(notes.map(({ lengthSteps }) => lengthSteps)),
     columns: ['Bass', 'Lead'],
   },
   {
@@ -60,19 +61,6 @@ const OPPOSITES: readonly Opposites[] = [
   },
 ];
 
-/** Clips from one prompt, a style after another. */
-export function composeAcrossStyles(
-  compose: Compose,
-  category: Category,
-  prompt: string,
-  count: number,
-): Promise<Composition[]> {
-  return inTurn(seedsUpTo(count), (seed) => {
-    const style = STYLE_IDS[seed % STYLE_IDS.length];
-    return compose(buildContext({ ...atUsualTempo(style), category, prompt }, seed), seed);
-  });
-}
-
 export function describePrompts(compose: Compose, { clipsPerPrompt = 12 } = {}): void {
   const composeAll = (category: Category, prompt: string): Promise<Composition[]> =>
     composeAcrossStyles(compose, category, prompt, clipsPerPrompt);
@@ -81,8 +69,8 @@ export function describePrompts(compose: Compose, { clipsPerPrompt = 12 } = {}):
     '"$more" against "$less"',
     ({ less, more, quantity, measure, columns }) => {
       test.each(columns)(`raises the ${quantity} of %s`, async (category) => {
-        const lower = mean((await composeAll(category, less)).map(measure));
-        const higher = mean((await composeAll(category, more)).map(measure));
+        const lower = average((await composeAll(category, less)).map(measure));
+        const higher = average((await composeAll(category, more)).map(measure));
         expect(higher).toBeGreaterThan(lower * 1.1);
       });
     },
@@ -97,6 +85,21 @@ export function describePrompts(compose: Compose, { clipsPerPrompt = 12 } = {}):
     test('that names an instrument gets it', async () => {
       const voices = (await composeAll('Bass', 'acid')).map(({ sound }) => sound.voice);
       expect(new Set(voices)).toEqual(new Set(['acidBass']));
+    });
+
+    test.each(['Bass', 'Lead'] as const)(
+      'that says "gliding" slides every %s that changes pitch',
+      async (category) => {
+        const clips = await composeAll(category, 'gliding');
+        const moving = clips.filter((clip) => new Set(pitchesOf(clip)).size > 1);
+        expect(share(moving, ({ notes }) => notes.some(({ glide }) => glide))).toBe(1);
+      },
+    );
+
+    test('that says "reverse" swells right up to the top of the loop', async () => {
+      const clips = await composeAll('FX', 'reverse');
+      const ends = clips.map(({ notes }) => Math.max(...notes.map(endOf)));
+      expect(new Set(ends)).toEqual(new Set([DEFAULT_BARS.FX * stepsPerBar('4/4')]));
     });
 
     test('of words that mean nothing gives the clip of a plain tap', async () => {

@@ -1,5 +1,6 @@
 import { DEGREES_PER_SCALE, SEMITONES_PER_OCTAVE, scalePitchClasses } from '@/src/music/key';
 import { stepsPerBar } from '@/src/music/meter';
+import { average, share } from '@/src/music/statistics';
 
 import type { Compose, ComposedClip, ComposedRow } from './composeRow';
 import {
@@ -8,10 +9,8 @@ import {
   isSounding,
   label,
   looped,
-  mean,
   pitchedClips,
   pitchesOf,
-  shareOf,
 } from './noteMeasures';
 import { sampleRows } from './sampleRows';
 
@@ -55,6 +54,12 @@ export function describeRows(compose: Compose, { rowCount = 96 } = {}): void {
       expect(failing(rows.flatMap(Object.values), isPlayable)).toEqual([]);
     });
 
+    test('nothing on the first step is played early, which would put it at the end of the loop', () => {
+      const startsOnTime = ({ notes }: ComposedClip): boolean =>
+        notes.every(({ step, lateSteps = 0 }) => step > 0 || lateSteps >= 0);
+      expect(failing(rows.flatMap(Object.values), startsOnTime)).toEqual([]);
+    });
+
     test('the same context and seed give the same clip', async () => {
       for (const { context } of Object.values(rows[0])) {
         expect(await compose(context, 0)).toEqual(await compose(context, 0));
@@ -83,7 +88,7 @@ export function describeRows(compose: Compose, { rowCount = 96 } = {}): void {
         });
 
         test('fits its own chords clearly better than others in the key', () => {
-          const others = mean([1, 3, 4].map(shareWithChordsMovedBy));
+          const others = average([1, 3, 4].map(shareWithChordsMovedBy));
           expect(shareWithChordsMovedBy(0) - others).toBeGreaterThan(0.25);
         });
       },
@@ -109,7 +114,7 @@ export function describeRows(compose: Compose, { rowCount = 96 } = {}): void {
     test('the Lead lies above the Melody and the Pad, and the Bass below them', () => {
       const isLayered = (row: ComposedRow): boolean => {
         const [bass, lead, ...chords] = [row.Bass, row.Lead, row.Melody, row.Pad].map((clip) =>
-          mean(pitchesOf(clip)),
+          average(pitchesOf(clip)),
         );
         return chords.every((middle) => bass < middle && middle < lead);
       };
@@ -119,9 +124,9 @@ export function describeRows(compose: Compose, { rowCount = 96 } = {}): void {
     test("the Vocal comes in during the Lead's gaps", () => {
       const inGaps = rows.map((row) => {
         const lead = looped(row.Lead);
-        return shareOf(row.Vocal.notes, ({ step }) => !lead.some((note) => isSounding(note, step)));
+        return share(row.Vocal.notes, ({ step }) => !lead.some((note) => isSounding(note, step)));
       });
-      expect(mean(inGaps)).toBeGreaterThan(0.85);
+      expect(average(inGaps)).toBeGreaterThan(0.85);
     });
   });
 }

@@ -1,4 +1,4 @@
-import type { Composition } from '@/src/composer/clipContext';
+import type { ClipContext, Composition } from '@/src/composer/clipContext';
 import { STYLE_IDS, type StyleId } from '@/src/composer/styleNames';
 import { CATEGORIES, type Category } from '@/src/music/categories';
 import { buildContext } from '@/test/buildContext';
@@ -7,7 +7,7 @@ import type { Compose } from './composeRow';
 import { atUsualTempo, inTurn, seedsUpTo } from './sampleRows';
 
 const SEEDS = 50;
-const MOST_REPEATS = 10;
+export const MOST_REPEATS = 10;
 
 /** Their Bass is a drone, or the one figure that makes the style what it is. */
 const STYLES_WITH_A_FIXED_BASS: readonly StyleId[] = [
@@ -24,13 +24,7 @@ function fingerprint({ notes, sound }: Composition): string {
 }
 
 /** How many of fifty seeds repeat an earlier one's onsets, pitches and voice. */
-async function countRepeats(
-  compose: Compose,
-  style: StyleId,
-  category: Category,
-  feelSeed = 1,
-): Promise<number> {
-  const context = buildContext({ ...atUsualTempo(style), category }, feelSeed);
+export async function countRepeats(compose: Compose, context: ClipContext): Promise<number> {
   const clips = await inTurn(seedsUpTo(SEEDS), (seed) => compose(context, seed));
   const patterns = clips.filter(({ sound }) => !DRONING_EFFECTS.includes(sound.voice));
   return patterns.length - new Set(patterns.map(fingerprint)).size;
@@ -51,7 +45,8 @@ export function describeVariety(
     );
 
     test.each(varied)('give at least forty different %s clips', async (category) => {
-      expect(await countRepeats(compose, style, category)).toBeLessThanOrEqual(MOST_REPEATS);
+      const context = buildContext({ ...atUsualTempo(style), category });
+      expect(await countRepeats(compose, context)).toBeLessThanOrEqual(MOST_REPEATS);
     });
   });
 }

@@ -5,18 +5,11 @@ import { KIT_PIECES, type KitPiece } from '@/src/music/drumPieces';
 import { SEMITONES_PER_OCTAVE } from '@/src/music/key';
 import { beatStartSteps, stepsPerBar } from '@/src/music/meter';
 import type { Note } from '@/src/music/note';
+import { share } from '@/src/music/statistics';
 
 import type { ComposedClip, ComposedRow } from './composeRow';
 
 const LONGEST_CLIP_BARS = 8;
-
-export function mean(values: readonly number[]): number {
-  return values.reduce((total, value) => total + value, 0) / values.length;
-}
-
-export function shareOf<Item>(items: readonly Item[], isCounted: (item: Item) => boolean): number {
-  return items.filter(isCounted).length / items.length;
-}
 
 /** Says which clip failed a check. */
 export function label({
@@ -67,7 +60,7 @@ export function chordToneShare(
         return chordPitchClasses(chord, key).includes(pitch % SEMITONES_PER_OCTAVE);
       });
   });
-  return shareOf(verdicts, Boolean);
+  return share(verdicts, Boolean);
 }
 
 /** How often two notes sound together a semitone and one or more octaves apart. */

@@ -1,10 +1,12 @@
-import type { ClipContext } from '@/src/composer/clipContext';
+import type { ClipContext, Composition } from '@/src/composer/clipContext';
 import { STYLE_IDS, type StyleId } from '@/src/composer/styleNames';
 import { STYLES } from '@/src/composer/styles/styles';
+import type { Category } from '@/src/music/categories';
 import { KEY_MODES, KEY_ROOTS } from '@/src/music/key';
 import { METERS } from '@/src/music/meter';
 import { createRandom } from '@/src/music/random';
 import { MAX_BPM, MIN_BPM } from '@/src/music/time';
+import { buildContext } from '@/test/buildContext';
 
 import { composeRow, type Compose, type ComposedRow } from './composeRow';
 
@@ -46,4 +48,17 @@ export function sampleRows(
   return inTurn(seedsUpTo(count), (seed) =>
     composeRow(compose, { ...sampleFields(seed), ...fields }, seed),
   );
+}
+
+/** Clips from one prompt, a style after another. */
+export function composeAcrossStyles(
+  compose: Compose,
+  category: Category,
+  prompt: string,
+  count: number,
+): Promise<Composition[]> {
+  return inTurn(seedsUpTo(count), (seed) => {
+    const style = STYLE_IDS[seed % STYLE_IDS.length];
+    return compose(buildContext({ ...atUsualTempo(style), category, prompt }, seed), seed);
+  });
 }

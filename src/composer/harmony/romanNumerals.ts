@@ -1,6 +1,6 @@
-import type { Chord, ChordShape, Progression } from '@/src/music/chords';
+import { RomanNumeral } from 'tonal';
 
-const NUMERALS = ['I', 'II', 'III', 'IV', 'V', 'VI', 'VII'];
+import type { Chord, ChordShape, Progression } from '@/src/music/chords';
 
 /** The key decides whether a third or a seventh is major, so "7" and "maj7" are one shape. */
 const SHAPE_BY_SUFFIX: Record<string, ChordShape | undefined> = {
@@ -18,11 +18,10 @@ const SHAPE_BY_SUFFIX: Record<string, ChordShape | undefined> = {
 };
 
 function readChord(symbol: string): Chord {
-  const suffix = symbol.replace(/^[iv]+/i, '');
-  const degree = NUMERALS.indexOf(symbol.slice(0, symbol.length - suffix.length).toUpperCase());
-  const shape = SHAPE_BY_SUFFIX[suffix];
-  if (degree < 0 || !shape) throw new Error(`"${symbol}" is not a chord symbol.`);
-  return { degree, shape };
+  const numeral = RomanNumeral.get(symbol);
+  const shape = SHAPE_BY_SUFFIX[numeral.chordType];
+  if (numeral.empty || !shape) throw new Error(`"${symbol}" is not a chord symbol.`);
+  return { degree: numeral.step, shape };
 }
 
 /** Reads one chord a bar, as in "i9 iv7 VImaj7 v7". */

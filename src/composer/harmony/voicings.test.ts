@@ -1,6 +1,6 @@
 import { KEY_ROOTS } from '@/src/music/key';
+import { average } from '@/src/music/statistics';
 import { buildContext } from '@/test/buildContext';
-import { mean } from '@/test/composing/noteMeasures';
 
 import { harmonizeBars } from './barHarmony';
 import { registerOf } from './registers';
@@ -35,7 +35,7 @@ test('voices move about a step from chord to chord', () => {
     .flatMap(({ voicing, previous }) =>
       voicing.map((pitch, voice) => Math.abs(pitch - previous[voice])),
     );
-  expect(mean(moves)).toBeLessThan(2);
+  expect(average(moves)).toBeLessThan(2);
 });
 
 test('keys always play the third, which says whether a chord is major or minor', () => {

@@ -1,4 +1,4 @@
-import { cheapest, nearest } from '@/src/music/statistics';
+import { cheapest, nearest, total } from '@/src/music/statistics';
 
 import { isSameChord, type BarHarmony } from './barHarmony';
 import { pitchClassOf } from './registers';
@@ -24,7 +24,7 @@ const SEMITONES = { second: 2, minorThird: 3, majorThird: 4, fourth: 5, fifth: 7
 const COST_OF_MISSING = { root: 3, fifth: 2.5, third: 10, colour: 6 };
 const COST_PER_SEMITONE = { ofSpacing: 0.3, ofTopNote: 0.6, ofMotion: 0.45 };
 
-function narrowestGapAbove(pitch: number): number {
+export function narrowestGapAbove(pitch: number): number {
   if (pitch < LOWEST_PITCH_FOR_A_THIRD) return SEMITONES.fourth;
   return pitch < LOWEST_PITCH_FOR_A_SECOND ? SEMITONES.minorThird : SEMITONES.second;
 }
@@ -67,11 +67,8 @@ function costOfShape(voicing: Voicing, { tones, root }: BarHarmony, wish: Voicin
 
 function costOfMotion(from: Voicing | undefined, to: Voicing): number {
   if (!from) return 0;
-  const semitones = to.reduce(
-    (total, pitch, voice) => total + Math.abs(pitch - (from[voice] ?? nearest(from, pitch))),
-    0,
-  );
-  return semitones * COST_PER_SEMITONE.ofMotion;
+  const moves = to.map((pitch, voice) => Math.abs(pitch - (from[voice] ?? nearest(from, pitch))));
+  return total(moves) * COST_PER_SEMITONE.ofMotion;
 }
 
 export function topOf(voicing: Voicing): number {

@@ -2,7 +2,7 @@ import type { ClipPlan } from '@/src/composer/plan/clipPlan';
 import { isOnBeat } from '@/src/composer/rhythm/grid';
 import type { Category } from '@/src/music/categories';
 import type { Note } from '@/src/music/note';
-import { share } from '@/src/music/statistics';
+import { average, share } from '@/src/music/statistics';
 
 /** What a listener would notice first about a part. Lengths and rates count felt sixteenths. */
 interface Traits {
@@ -52,14 +52,13 @@ const DESCRIPTIONS: readonly [name: string, fits: (traits: Traits) => boolean][]
 function measure(plan: ClipPlan, notes: Note[]): Traits {
   const { stepScale, loopSteps, passSteps } = plan;
   const onsets = [...new Set(notes.map(({ step }) => step))];
-  const totalSteps = notes.reduce((total, { lengthSteps }) => total + lengthSteps, 0);
   const opening = notes
     .filter(({ step }) => step < onsets[0] + passSteps)
     .map(({ pitch }) => pitch);
   return {
     category: plan.context.category,
     isChordal: notes.length >= onsets.length * 1.5,
-    meanLength: totalSteps / notes.length / stepScale,
+    meanLength: average(notes.map(({ lengthSteps }) => lengthSteps)) / stepScale,
     onsetsPerStep: (onsets.length * stepScale) / loopSteps,
     offbeatShare: share(onsets, (step) => !isOnBeat(step, plan)),
     sixteenthShare: share(onsets, (step) => (step / stepScale) % 2 === 1),

@@ -1,19 +1,17 @@
-import { BASS_FIGURES, type BassFigure } from '@/src/composer/figures/bassFigures';
 import type { BarHarmony } from '@/src/composer/harmony/barHarmony';
 import { pitchClassOf } from '@/src/composer/harmony/registers';
 import type { ClipPlan } from '@/src/composer/plan/clipPlan';
 import { barAt } from '@/src/composer/rhythm/grid';
 import { endOf, letGoEarly, toNote, type Hit } from '@/src/composer/rhythm/hits';
 import { isSoft } from '@/src/composer/rhythm/notation';
-import { STYLES } from '@/src/composer/styles/styles';
 import { SEMITONES_PER_OCTAVE } from '@/src/music/key';
 import type { Note } from '@/src/music/note';
 import { createRandom } from '@/src/music/random';
 import { nearest } from '@/src/music/statistics';
 
 import { writeBassRhythm } from './bassRhythm';
-import { chooseFigure } from './chooseFigure';
-import { addGlides, harmonyAt, needsChordTone } from './phrasing';
+import { figureFor } from './figureFor';
+import { harmonyAt, needsChordTone } from './phrasing';
 
 /** A breath before the next note keeps a line from smearing; a muted note is mostly breath. */
 const BREATH_STEPS = 0.25;
@@ -64,11 +62,7 @@ function withBreath(hit: Hit, { stepScale, barSteps }: ClipPlan): Hit {
 
 /** A two-bar riff that follows the chords and minds the row's kicks. */
 export function writeBass(plan: ClipPlan): Note[] {
-  const figure: BassFigure = chooseFigure(
-    BASS_FIGURES,
-    STYLES[plan.context.style].Bass.plays,
-    plan,
-  );
+  const figure = figureFor('Bass', plan);
   const random = createRandom(plan.seed, 'bass leaps');
   const favourites = [random.pick(figure.leaps), random.pick(figure.leaps)];
   const leaps = Array.from({ length: plan.barSteps * PASSES_PER_RIFF }, () =>
@@ -79,5 +73,5 @@ export function writeBass(plan: ClipPlan): Note[] {
     const leap = leaps[Math.floor(hit.step / plan.stepScale) % leaps.length];
     notes.push(toNote(withBreath(hit, plan), choosePitch(hit, notes.at(-1), leap, plan)));
   }
-  return addGlides(notes, figure.glideChance ?? 0, plan);
+  return notes;
 }

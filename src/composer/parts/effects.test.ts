@@ -1,6 +1,6 @@
 import { composeByRules } from '@/src/composer/composeByRules';
 import { buildContext } from '@/test/buildContext';
-import { composeAcrossStyles } from '@/test/composing/describePrompts';
+import { composeAcrossStyles } from '@/test/composing/sampleRows';
 
 test('a plain tap never makes a riser or an impact, which would wear thin in a loop', async () => {
   const clips = await composeAcrossStyles(composeByRules, 'FX', '', 60);

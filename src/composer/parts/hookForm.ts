@@ -7,7 +7,7 @@ import { createRandom } from '@/src/music/random';
 import type { Sketch } from './motif';
 
 const USUAL_REST_SHARES = [0.5, 0.375];
-const PASSES_PER_PHRASE = 4;
+const PASSES_PER_HOOK = 4;
 /** The last statement of an eight-bar hook reaches a step higher than the others. */
 const PEAK_PASS = 6;
 
@@ -41,7 +41,7 @@ export function developMotif(motif: Sketch[], figure: HookFigure, plan: ClipPlan
     const isStatement = pass % 2 === 0;
     if (figure.isOstinato) return isStatement ? motif : opening;
     if (isStatement) return pass === PEAK_PASS ? reachHigher(motif) : motif;
-    const endsPhrase = (pass + 1) % PASSES_PER_PHRASE === 0 || pass === plan.passes - 1;
-    return reply(opening, restStep, endsPhrase ? 'closed' : 'open');
+    const endsHook = (pass + 1) % PASSES_PER_HOOK === 0 || pass === plan.passes - 1;
+    return reply(opening, restStep, endsHook ? 'closed' : 'open');
   });
 }

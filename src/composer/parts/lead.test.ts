@@ -1,7 +1,8 @@
 import { composeByRules } from '@/src/composer/composeByRules';
 import { readProgression } from '@/src/composer/harmony/romanNumerals';
+import { share } from '@/src/music/statistics';
 import { buildContext } from '@/test/buildContext';
-import { isSounding, onsetsOf, shareOf } from '@/test/composing/noteMeasures';
+import { isSounding, onsetsOf } from '@/test/composing/noteMeasures';
 import { seedsUpTo } from '@/test/composing/sampleRows';
 
 const A = 9;
@@ -29,11 +30,11 @@ test('over the same chord, it repeats the pitches too', () => {
 
 test('the answer ends on another note than the question', () => {
   const endsAnew = (hook) => bar(hook, 1).at(-1).pitch !== bar(hook, 3).at(-1).pitch;
-  expect(shareOf(hooksOver('i7 iv7'), endsAnew)).toBeGreaterThan(0.8);
+  expect(share(hooksOver('i7 iv7'), endsAnew)).toBeGreaterThan(0.8);
 });
 
 test('most answers come home to the tonic', () => {
-  expect(shareOf(hooks, (hook) => hook.at(-1).pitch % 12 === A)).toBeGreaterThan(0.6);
+  expect(share(hooks, (hook) => hook.at(-1).pitch % 12 === A)).toBeGreaterThan(0.6);
 });
 
 test('no phrase leaps as far as an octave', () => {

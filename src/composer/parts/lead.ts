@@ -1,15 +1,13 @@
-import { LEAD_FIGURES, type HookFigure } from '@/src/composer/figures/hookFigures';
 import type { ClipPlan } from '@/src/composer/plan/clipPlan';
 import { endOf, inTimeOrder } from '@/src/composer/rhythm/hits';
-import { STYLES } from '@/src/composer/styles/styles';
 import type { Note } from '@/src/music/note';
 import { cheapest } from '@/src/music/statistics';
 
-import { chooseFigure } from './chooseFigure';
+import { figureFor } from './figureFor';
+import { fitToChords } from './fitToChords';
 import { developMotif } from './hookForm';
 import { listenTo } from './listen';
-import { fitToChords, inventMotif, type Sketch } from './motif';
-import { addGlides } from './phrasing';
+import { inventMotif, type Sketch } from './motif';
 
 /** If the row's Vocal came first, the hook may start a bar later, so that they take turns. */
 function makeRoomForVocal(hook: Sketch[], plan: ClipPlan): Sketch[] {
@@ -25,11 +23,7 @@ function makeRoomForVocal(hook: Sketch[], plan: ClipPlan): Sketch[] {
 
 /** The hook: one note at a time, on top of the row. */
 export function writeLead(plan: ClipPlan): Note[] {
-  const figure: HookFigure = chooseFigure(
-    LEAD_FIGURES,
-    STYLES[plan.context.style].Lead.plays,
-    plan,
-  );
+  const figure = figureFor('Lead', plan);
   const hook = makeRoomForVocal(developMotif(inventMotif(figure, plan), figure, plan), plan);
-  return addGlides(fitToChords(hook, plan), figure.glideChance ?? 0, plan);
+  return fitToChords(hook, plan);
 }

@@ -1,14 +1,13 @@
-import { KEYS_FIGURES, type KeysFigure } from '@/src/composer/figures/chordFigures';
+import type { KeysFigure } from '@/src/composer/figures/chordFigures';
 import { leadVoices, type Voicing } from '@/src/composer/harmony/voicings';
 import type { ClipPlan } from '@/src/composer/plan/clipPlan';
 import { barAt, passAt, ringOn } from '@/src/composer/rhythm/grid';
 import { toNote, type Hit } from '@/src/composer/rhythm/hits';
 import { isSoft } from '@/src/composer/rhythm/notation';
-import { STYLES } from '@/src/composer/styles/styles';
 import type { Note } from '@/src/music/note';
 import { createRandom } from '@/src/music/random';
 
-import { chooseFigure } from './chooseFigure';
+import { figureFor } from './figureFor';
 import { playFigure, restrikeOnChanges } from './phrasing';
 
 /** The order in which an arpeggio takes a chord's notes, counted from the bottom. */
@@ -58,11 +57,7 @@ function strikeChord(hit: Hit, voicing: Voicing): Note[] {
 
 /** Keys, stabs or an arpeggio, in close voicings under the Lead. */
 export function writeMelody(plan: ClipPlan): Note[] {
-  const figure: KeysFigure = chooseFigure(
-    KEYS_FIGURES,
-    STYLES[plan.context.style].Melody.plays,
-    plan,
-  );
+  const figure = figureFor('Melody', plan);
   const voicings = voiceChords(figure, plan);
   const hits = playFigure(figure.lines, plan);
   if (figure.touch === 'arpeggio') return arpeggiate(hits, voicings, plan);

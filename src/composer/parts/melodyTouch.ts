@@ -1,11 +1,11 @@
-import { KEYS_FIGURES, type KeysFigure } from '@/src/composer/figures/chordFigures';
+import type { KeysFigure } from '@/src/composer/figures/chordFigures';
+import { groupBy } from '@/src/composer/groupBy';
 import type { ClipPlan } from '@/src/composer/plan/clipPlan';
 import { letGoEarly } from '@/src/composer/rhythm/hits';
-import { STYLES } from '@/src/composer/styles/styles';
 import type { Note } from '@/src/music/note';
 import { secondsPerStep } from '@/src/music/time';
 
-import { chooseFigure } from './chooseFigure';
+import { figureFor } from './figureFor';
 import { harmonyAt } from './phrasing';
 
 const ROLL_SECONDS_PER_NOTE = 0.018;
@@ -15,8 +15,7 @@ const INNER_VOICE_LEVEL = 0.85;
 
 /** The notes that start together, each group from the bottom up. */
 function chordsIn(notes: Note[]): Note[][] {
-  const chords = new Map<number, Note[]>();
-  for (const note of notes) chords.set(note.step, [...(chords.get(note.step) ?? []), note]);
+  const chords = groupBy(notes, ({ step }) => step);
   return [...chords.values()].map((chord) => chord.sort((low, high) => low.pitch - high.pitch));
 }
 
@@ -37,11 +36,7 @@ function pedal(note: Note, { ringSteps = 1 }: KeysFigure, plan: ClipPlan): Note 
 
 /** Plays plain notes as the Melody's figure has them: stabbed, rolled or left to ring. */
 export function addMelodyTouch(plan: ClipPlan, notes: Note[]): Note[] {
-  const figure: KeysFigure = chooseFigure(
-    KEYS_FIGURES,
-    STYLES[plan.context.style].Melody.plays,
-    plan,
-  );
+  const figure = figureFor('Melody', plan);
   if (figure.touch === 'arpeggio') return notes.map((note) => pedal(note, figure, plan));
   return chordsIn(notes).flatMap((chord) => playChord(chord, figure, plan));
 }

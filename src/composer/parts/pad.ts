@@ -1,18 +1,16 @@
-import { PAD_FIGURES, type PadFigure } from '@/src/composer/figures/chordFigures';
 import type { BarHarmony } from '@/src/composer/harmony/barHarmony';
 import { pitchClassOf } from '@/src/composer/harmony/registers';
 import { leadVoices, topOf, type Voicing } from '@/src/composer/harmony/voicings';
 import type { ClipPlan } from '@/src/composer/plan/clipPlan';
 import { barAt } from '@/src/composer/rhythm/grid';
 import { newHit, toNote } from '@/src/composer/rhythm/hits';
-import { STYLES } from '@/src/composer/styles/styles';
 import { scalePitchClasses, type Key } from '@/src/music/key';
 import { beatStartSteps } from '@/src/music/meter';
 import type { Note } from '@/src/music/note';
 import { clamp } from '@/src/music/numbers';
 import { createRandom } from '@/src/music/random';
 
-import { chooseFigure } from './chooseFigure';
+import { figureFor } from './figureFor';
 import { playFigure, restrikeOnChanges } from './phrasing';
 
 const VOICES = { fewest: 2, usual: 4, most: 5 };
@@ -77,7 +75,7 @@ function holdChord(voicing: Voicing, bar: number, plan: ClipPlan): Note[] {
 
 /** The chords as a bed under everything else: held, or chopped by a gate. */
 export function writePad(plan: ClipPlan): Note[] {
-  const figure: PadFigure = chooseFigure(PAD_FIGURES, STYLES[plan.context.style].Pad.plays, plan);
+  const figure = figureFor('Pad', plan);
   const voicings = voiceChords(plan).map((voicing) =>
     figure.isTopNoteOnly ? [topOf(voicing)] : voicing,
   );

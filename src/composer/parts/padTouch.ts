@@ -1,20 +1,18 @@
-import { PAD_FIGURES, type PadFigure } from '@/src/composer/figures/chordFigures';
 import type { ClipPlan } from '@/src/composer/plan/clipPlan';
 import { endOf, inTimeOrder, letGoEarly } from '@/src/composer/rhythm/hits';
-import { STYLES } from '@/src/composer/styles/styles';
 import type { Note } from '@/src/music/note';
 import { createRandom } from '@/src/music/random';
 
-import { chooseFigure } from './chooseFigure';
+import { figureFor } from './figureFor';
 
 const GATE_CLOSED_STEPS = 0.35;
 
 /** Joins each note to one of the same pitch that ends where it starts. */
-function tie(notes: Note[]): Note[] {
+function tie(notes: Note[], canTieAt: (step: number) => boolean): Note[] {
   const tied: Note[] = [];
   for (const note of inTimeOrder(notes)) {
     const held = tied.find((other) => other.pitch === note.pitch && endOf(other) === note.step);
-    if (held) held.lengthSteps += note.lengthSteps;
+    if (held && canTieAt(note.step)) held.lengthSteps += note.lengthSteps;
     else tied.push({ ...note });
   }
   return tied;
@@ -38,9 +36,9 @@ function hideLoopPoint(notes: Note[], { loopSteps, barSteps, context, seed }: Cl
 
 /** Plays plain block chords as the Pad's figure has them: gated, tied or seamless. */
 export function addPadTouch(plan: ClipPlan, notes: Note[]): Note[] {
-  const figure: PadFigure = chooseFigure(PAD_FIGURES, STYLES[plan.context.style].Pad.plays, plan);
+  const figure = figureFor('Pad', plan);
   if (figure.lines)
     return notes.map((note) => letGoEarly(note, GATE_CLOSED_STEPS * plan.stepScale));
-  if (!figure.tiesSharedTones) return notes;
-  return figure.isSeamless ? hideLoopPoint(tie(notes), plan) : tie(notes);
+  const tied = tie(notes, (step) => figure.tiesSharedTones || step % plan.barSteps !== 0);
+  return figure.isSeamless ? hideLoopPoint(tied, plan) : tied;
 }

@@ -1,7 +1,7 @@
 import { composeByRules } from '@/src/composer/composeByRules';
 import { PERCUSSION_PIECES } from '@/src/music/drumPieces';
-import { composeAcrossStyles } from '@/test/composing/describePrompts';
 import { pitchesOf } from '@/test/composing/noteMeasures';
+import { composeAcrossStyles } from '@/test/composing/sampleRows';
 
 async function piecesPlayed(prompt) {
   const clips = await composeAcrossStyles(composeByRules, 'Perc', prompt, 24);

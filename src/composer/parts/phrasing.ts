@@ -4,12 +4,9 @@ import { barAt, isOnBeat } from '@/src/composer/rhythm/grid';
 import { endOf, newHit, type Hit } from '@/src/composer/rhythm/hits';
 import type { Line } from '@/src/composer/rhythm/notation';
 import { playLines } from '@/src/composer/rhythm/playLines';
-import type { Note } from '@/src/music/note';
 import { createRandom } from '@/src/music/random';
 
-const LONGEST_PASSING_NOTE_STEPS = 2;
-/** A prompt that asks for slides gets them even in a line of short notes with rests between. */
-const WIDEST_GAP_TO_GLIDE_STEPS = { usual: 1, whenAsked: 4 };
+export const LONGEST_PASSING_NOTE_STEPS = 2;
 
 export function harmonyAt(step: number, plan: ClipPlan): BarHarmony {
   return plan.harmony[barAt(step, plan) % plan.harmony.length];
@@ -40,23 +37,5 @@ export function restrikeOnChanges(hits: readonly Hit[], plan: ClipPlan): Hit[] {
       { ...hit, lengthSteps: ends[0] - hit.step },
       ...starts.map((step, index) => newHit(step, ends[index + 1] - step)),
     ];
-  });
-}
-
-/** Slides into some notes from the one before. A phrase that repeats slides in the same places. */
-export function addGlides(notes: readonly Note[], usualChance: number, plan: ClipPlan): Note[] {
-  const { glide } = plan.controls.dials;
-  const chance = usualChance + glide;
-  const widestGapSteps = WIDEST_GAP_TO_GLIDE_STEPS[glide > 0 ? 'whenAsked' : 'usual'];
-  const glides = notes.map((note, index) => {
-    const previous = notes[index - 1];
-    if (!previous || previous.pitch === note.pitch) return false;
-    if (note.step - endOf(previous) > widestGapSteps * plan.stepScale) return false;
-    const place = note.step % plan.passSteps;
-    return place > 0 && createRandom(plan.seed, `glide ${place}`).chance(chance);
-  });
-  return notes.map((note, index) => {
-    const lengthSteps = glides[index + 1] ? notes[index + 1].step - note.step : note.lengthSteps;
-    return glides[index] ? { ...note, lengthSteps, glide: true } : { ...note, lengthSteps };
   });
 }

@@ -1,14 +1,13 @@
-import { VOCAL_FIGURES, type HookFigure } from '@/src/composer/figures/hookFigures';
+import type { HookFigure } from '@/src/composer/figures/hookFigures';
 import type { ClipPlan } from '@/src/composer/plan/clipPlan';
 import { passAt } from '@/src/composer/rhythm/grid';
-import { STYLES } from '@/src/composer/styles/styles';
 import type { Note } from '@/src/music/note';
 
 import { answerLead, gapsInLead } from './answerLead';
-import { chooseFigure } from './chooseFigure';
+import { figureFor } from './figureFor';
+import { fitToChords } from './fitToChords';
 import { developMotif } from './hookForm';
-import { fitToChords, inventMotif, type Sketch } from './motif';
-import { addGlides } from './phrasing';
+import { inventMotif, type Sketch } from './motif';
 
 const PASSES_PER_PHRASE = 2;
 /** Which idea each phrase sings: A B A C. */
@@ -43,10 +42,5 @@ function sketchPhrases(figure: HookFigure, plan: ClipPlan): Sketch[] {
 
 /** A wordless phrase every two bars: in the gaps of the row's Lead, or else a hook of its own. */
 export function writeVocal(plan: ClipPlan): Note[] {
-  const figure: HookFigure = chooseFigure(
-    VOCAL_FIGURES,
-    STYLES[plan.context.style].Vocal.plays,
-    plan,
-  );
-  return addGlides(fitToChords(sketchPhrases(figure, plan), plan), figure.glideChance ?? 0, plan);
+  return fitToChords(sketchPhrases(figureFor('Vocal', plan), plan), plan);
 }

@@ -1,5 +1,6 @@
 import type { Composition } from '@/src/composer/clipContext';
 import { nameClip } from '@/src/composer/naming/nameClip';
+import { addGlides } from '@/src/composer/parts/addGlides';
 import { addMelodyTouch } from '@/src/composer/parts/melodyTouch';
 import { addPadTouch } from '@/src/composer/parts/padTouch';
 import { addVocalTouch } from '@/src/composer/parts/vocalTouch';
@@ -10,13 +11,17 @@ import type { ClipPlan } from './clipPlan';
 import { tidyNotes } from './tidyNotes';
 
 function addTouch(plan: ClipPlan, notes: Note[]): Note[] {
-  switch (plan.context.category) {
+  const { category } = plan.context;
+  switch (category) {
+    case 'Bass':
+    case 'Lead':
+      return addGlides(category, plan, notes);
     case 'Melody':
       return addMelodyTouch(plan, notes);
     case 'Pad':
       return addPadTouch(plan, notes);
     case 'Vocal':
-      return addVocalTouch(plan, notes);
+      return addVocalTouch(plan, addGlides(category, plan, notes));
     default:
       return notes;
   }

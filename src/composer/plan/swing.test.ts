@@ -7,12 +7,15 @@ import { planClip } from './planClip';
 const noteAt = (step) => ({ step, lengthSteps: 1, pitch: 33, velocity: 0.8 });
 const swungDrums = { category: 'Drums', prompt: 'swung hats', bars: 2, notes: [] };
 
+function frameHeard(step, context) {
+  const [played] = finishClip(planClip(context, 1), [noteAt(step)]).notes;
+  return noteStartFrame(played, context);
+}
+
 /** How far into its eighth a Bass plays the second sixteenth, which is so many steps long. */
 function swingHeard(fields, sixteenthSteps = 1) {
   const context = buildContext({ category: 'Bass', ...fields });
-  const [played] = finishClip(planClip(context, 1), [noteAt(sixteenthSteps)]).notes;
-  const straight = { ...context, swing: 0.5 };
-  return noteStartFrame(played, context) / noteStartFrame(noteAt(sixteenthSteps * 2), straight);
+  return frameHeard(sixteenthSteps, context) / frameHeard(sixteenthSteps * 2, context);
 }
 
 test.each([
@@ -34,6 +37,15 @@ test('a later clip takes the swing that the row asked for, even with a prompt of
 
 test("a clip's own word on swing beats the row's", () => {
   expect(swingHeard({ prompt: 'straight', rowParts: [swungDrums] })).toBeCloseTo(0.5, 2);
+});
+
+test.each([
+  ['half time', 240, 2],
+  ['double time', 60, 0.5],
+])('%s swings exactly as the tempo that it stands for', (_, bpm, step) => {
+  const context = buildContext({ category: 'Bass', bpm, swing: 0.58 });
+  const atUsualTempo = noteStartFrame(noteAt(1), { bpm: 120, swing: 0.58 });
+  expect(frameHeard(step, context)).toBe(atUsualTempo);
 });
 
 test('in half time a prompt swings the sixteenths that are felt', () => {

@@ -1,3 +1,4 @@
+import { groupBy } from '@/src/composer/groupBy';
 import { barAt } from '@/src/composer/rhythm/grid';
 import { endOf } from '@/src/composer/rhythm/hits';
 import { isPitched, type Category } from '@/src/music/categories';
@@ -57,8 +58,7 @@ function stopAtNext(voice: Note[], loopSteps: number): Note[] {
 function tidyPitches(plan: ClipPlan, written: Note[]): Note[] {
   const notes = sorted(written).map((note) => stopAtClash(plan, articulate(plan, note)));
   if (ONE_NOTE_AT_A_TIME.includes(plan.context.category)) return stopAtNext(notes, plan.loopSteps);
-  const pitches = [...new Set(notes.map(({ pitch }) => pitch))];
-  const voices = pitches.map((pitch) => notes.filter((note) => note.pitch === pitch));
+  const voices = [...groupBy(notes, ({ pitch }) => pitch).values()];
   return sorted(voices.flatMap((voice) => stopAtNext(voice, plan.loopSteps)));
 }
 

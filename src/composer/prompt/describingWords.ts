@@ -115,7 +115,7 @@ const DENSITY_WORDS: readonly Term[] = [
     words: ['busy', 'busier', 'dense', 'complex', 'full', 'fast', 'faster'],
     dials: { density: 1 },
   },
-  { words: ['more notes', 'many notes', 'lots of notes'], dials: { density: 1 }, isNoun: true },
+  { words: ['more notes', 'lots of notes'], dials: { density: 1 }, isNoun: true },
   { words: ['ghost notes'], columns: ['Drums', 'Perc'], dials: { density: 0.8 }, isNoun: true },
   { words: ['rolling', 'roller'], columns: ['Drums', 'Perc'], dials: { density: 0.7 } },
   { words: ['frantic', 'wild', 'hectic'], dials: { density: 1.5, syncopation: 0.5 } },
@@ -123,7 +123,18 @@ const DENSITY_WORDS: readonly Term[] = [
     words: ['sparse', 'sparser', 'simple', 'simpler', 'basic', 'slow', 'slower'],
     dials: { density: -1 },
   },
-  { words: ['fewer notes', 'few notes', 'less notes'], dials: { density: -1 }, isNoun: true },
+  {
+    words: [
+      'fewer notes',
+      'few notes',
+      'less notes',
+      'not many notes',
+      'too many notes',
+      'not too many notes',
+    ],
+    dials: { density: -1 },
+    isNoun: true,
+  },
   { words: ['minimal', 'stripped', 'bare'], dials: { density: -1.4 } },
 ];
 

@@ -1,3 +1,4 @@
+import { groupBy } from '@/src/composer/groupBy';
 import type { Category } from '@/src/music/categories';
 
 import { MODIFIERS, type Modifier } from './modifiers';
@@ -20,12 +21,6 @@ const PHRASES: readonly Phrase[] = [
 ]
   .map((phrase) => ({ ...phrase, tokens: tokenize(plainText(phrase.word)) }))
   .sort((first, second) => second.tokens.length - first.tokens.length);
-
-function groupBy<Item>(items: Iterable<Item>, keyOf: (item: Item) => string): Map<string, Item[]> {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) groups.set(keyOf(item), [...(groups.get(keyOf(item)) ?? []), item]);
-  return groups;
-}
 
 const PHRASES_BY_FIRST_TOKEN = groupBy(PHRASES, ({ tokens }) => tokens[0]);
 const TOKENS_BY_INITIAL = groupBy(

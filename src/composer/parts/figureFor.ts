@@ -1,6 +1,7 @@
-import type { FigureName } from '@/src/composer/figures/figureNames';
+import { FIGURES, type FigureByColumn, type FigureName } from '@/src/composer/figures/figureNames';
 import type { ClipPlan } from '@/src/composer/plan/clipPlan';
 import type { Repertoire } from '@/src/composer/styles/style';
+import { STYLES } from '@/src/composer/styles/styles';
 import { createRandom } from '@/src/music/random';
 import type { VoiceName } from '@/src/synth/score';
 
@@ -20,12 +21,13 @@ const SIGNATURE_FIGURES: Partial<Record<VoiceName, FigureName>> = {
 };
 
 /** The prompt's figure, or else one that the style plays on the planned voice. */
-export function chooseFigure<Name extends FigureName, Figure>(
-  figures: Record<Name, Figure>,
-  repertoire: Repertoire<Name>,
+export function figureFor<Column extends keyof FigureByColumn>(
+  column: Column,
   { controls, sound, seed, context }: ClipPlan,
-): Figure {
-  const names = Object.keys(figures) as Name[];
+): FigureByColumn[Column] {
+  const figures: Record<string, FigureByColumn[Column]> = FIGURES[column];
+  const repertoire: Repertoire<FigureName> = STYLES[context.style][column].plays;
+  const names = Object.keys(figures) as FigureName[];
   const allowed = names.filter((name) => !controls.avoidedFigures.includes(name));
   const bestFirst = [
     allowed.filter((name) => name === controls.figure),
@@ -35,5 +37,5 @@ export function chooseFigure<Name extends FigureName, Figure>(
     allowed,
   ];
   const choices = bestFirst.find(({ length }) => length > 0) ?? names;
-  return figures[createRandom(seed, `${context.category} figure`).pick(choices)];
+  return figures[createRandom(seed, `${column} figure`).pick(choices)];
 }
