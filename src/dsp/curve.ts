@@ -56,6 +56,11 @@ export function blend(from: number, to: number, amount: number): number {
   return from + (to - from) * amount;
 }
 
+/** The point `progress` of the way through a range of frequencies or times, by equal ratios. */
+export function along({ from, to }: { from: number; to: number }, progress: number): number {
+  return from * (to / from) ** progress;
+}
+
 export function inControlBlocks(
   frames: number,
   processBlock: (startFrame: number, endFrame: number, endSeconds: number) => void,

@@ -1,6 +1,6 @@
 import type { Work } from '@/src/work/work';
 
-/** About a millisecond of the synthesiser's usual sample loop, without a JIT. */
+/** About a millisecond of a usual sample loop, without a JIT. */
 export const BLOCK_FRAMES = 4096;
 
 /** Runs a sample loop over `frames` frames, one block between each yield. */

@@ -6,7 +6,6 @@ import type { StereoAudio } from './stereoAudio';
 export type BitDepth = 16 | 24;
 
 export const CHANNELS = 2;
-export const PCM_BLOCK_FRAMES = 8192;
 
 const BITS_PER_BYTE = 8;
 const FULL_SCALE_16 = 2 ** 15 - 1;

@@ -18,9 +18,14 @@ const decode = (bytes) => runToEnd(decodeClipWav(bytes));
 
 describe('a clip’s file', () => {
   it('opens in another reader as 16-bit stereo at 48 kHz', () => {
-    const file = new WaveFile(encode(stereo([1, 0], [-1, 0.25])));
+    const file = new WaveFile(encode(stereo([0], [0])));
 
     expect(file.fmt).toMatchObject({ numChannels: 2, sampleRate: 48_000, bitsPerSample: 16 });
+  });
+
+  it('gives another reader its samples', () => {
+    const file = new WaveFile(encode(stereo([1, 0], [-1, 0.25])));
+
     expect([...file.getSamples(true)]).toEqual([32_767, -32_767, 0, 8192]);
   });
 

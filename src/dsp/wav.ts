@@ -2,15 +2,8 @@ import { SAMPLE_RATE_HZ } from '@/src/music/time';
 import { ExplainedError } from '@/src/notices/explain';
 import type { Work } from '@/src/work/work';
 
-import { inFrameBlocks } from './frameBlocks';
-import {
-  bytesPerFrame,
-  CHANNELS,
-  PCM_BLOCK_FRAMES,
-  readPcm16,
-  writePcm16,
-  type BitDepth,
-} from './pcm';
+import { BLOCK_FRAMES, inFrameBlocks } from './frameBlocks';
+import { bytesPerFrame, CHANNELS, readPcm16, writePcm16, type BitDepth } from './pcm';
 import { createSilence, type StereoAudio } from './stereoAudio';
 
 /** Every WAV that Padbloom writes is stereo integer PCM. */
@@ -73,9 +66,7 @@ export function* encodeClipWav(audio: StereoAudio): Work<Uint8Array<ArrayBuffer>
   const bytes = new Uint8Array(clipWavBytes(frames));
   bytes.set(wavHeader(frames, CLIP_FORMAT));
   const words = new Int32Array(bytes.buffer, WAV_HEADER_BYTES);
-  yield* inFrameBlocks(frames, PCM_BLOCK_FRAMES, (start, end) =>
-    writePcm16(audio, words, start, end),
-  );
+  yield* inFrameBlocks(frames, BLOCK_FRAMES, (start, end) => writePcm16(audio, words, start, end));
   return bytes;
 }
 
@@ -99,8 +90,6 @@ export function* decodeClipWav(bytes: Uint8Array): Work<StereoAudio> {
   const firstSampleByte = aligned.byteOffset + WAV_HEADER_BYTES;
   const words = new Int32Array(aligned.buffer, firstSampleByte, frames);
   const audio = createSilence(frames);
-  yield* inFrameBlocks(frames, PCM_BLOCK_FRAMES, (start, end) =>
-    readPcm16(words, audio, start, end),
-  );
+  yield* inFrameBlocks(frames, BLOCK_FRAMES, (start, end) => readPcm16(words, audio, start, end));
   return audio;
 }

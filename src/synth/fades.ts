@@ -1,5 +1,5 @@
 import { ease, secondsToFrames } from '@/src/dsp/curve';
-import type { GainPoint } from '@/src/dsp/shaping/gain';
+import type { GainPoint } from '@/src/dsp/mixLoop';
 import { clamp } from '@/src/music/numbers';
 
 import type { Phrase } from './phrases';

@@ -8,7 +8,7 @@ import type { Score } from './score';
 import type { Tone } from './voice';
 
 const RUMBLE_CUT_HZ = 22;
-const LOW_CUT_HZ = 140;
+export const LOW_CUT_HZ = 140;
 /** The two stages of a 24 dB an octave Butterworth filter. */
 const STEEP_RESONANCES = [0.541, 1.307] as const;
 

@@ -1,7 +1,6 @@
+import { STEPS_PER_EIGHTH } from '@/src/music/meter';
 import type { Note } from '@/src/music/note';
 import { SAMPLE_RATE_HZ, secondsPerStep } from '@/src/music/time';
-
-const STEPS_PER_EIGHTH = 2;
 
 /** The tempo and swing that turn steps into time. */
 interface Groove {

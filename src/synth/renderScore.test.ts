@@ -136,13 +136,15 @@ describe('playing', () => {
 });
 
 describe('any score', () => {
-  test('sounds the same for the same seed, and differs for another', () => {
-    const [first, again, other] = [1, 1, 2].map(
-      (seed) => renderNotes({ voice: 'choir', ...EVERY_EFFECT }, [note(0, 8, 64)], { seed }).left,
-    );
+  const sungWith = (seed) =>
+    renderNotes({ voice: 'choir', ...EVERY_EFFECT }, [note(0, 8, 64)], { seed }).left;
 
-    expect(difference(first, again)).toBe(0);
-    expect(difference(first, other)).toBeGreaterThan(0.01);
+  test('sounds the same for the same seed', () => {
+    expect(difference(sungWith(1), sungWith(1))).toBe(0);
+  });
+
+  test('sounds different for another seed', () => {
+    expect(difference(sungWith(1), sungWith(2))).toBeGreaterThan(0.01);
   });
 
   test('is silent when it has no notes', () => {
@@ -192,15 +194,23 @@ describe('any score', () => {
     bpm: fc.integer({ min: 200, max: 240 }),
   });
 
-  test.each(Object.keys(VOICES))('played by %s stays whole and in range', (voice) => {
-    fc.assert(
-      fc.property(anySound, anyNotes, anyBar, (sound, notes, bar) => {
-        const audio = renderNotes({ ...sound, voice }, notes, bar);
+  describe.each(Object.keys(VOICES))('played by %s', (voice) => {
+    const seed = Object.keys(VOICES).indexOf(voice);
+    const scores = fc.sample(fc.tuple(anySound, anyNotes, anyBar), { seed, numRuns: 3 });
+    let loops;
 
-        expect(audio.right.length).toBe(barsToFrames(1, bar));
-        expect(peak(audio)).toBeLessThan(0.35);
-      }),
-      { seed: Object.keys(VOICES).indexOf(voice), numRuns: 3 },
-    );
+    beforeAll(() => {
+      loops = scores.map(([sound, notes, bar]) => renderNotes({ ...sound, voice }, notes, bar));
+    });
+
+    test('is exactly a bar long', () => {
+      const barFrames = scores.map(([, , bar]) => barsToFrames(1, bar));
+
+      expect(loops.map(({ right }) => right.length)).toEqual(barFrames);
+    });
+
+    test('stays in range', () => {
+      expect(Math.max(...loops.map(peak))).toBeLessThan(0.35);
+    });
   });
 });

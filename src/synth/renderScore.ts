@@ -62,8 +62,9 @@ export function* renderScore(score: Score): Work<StereoAudio> {
 
   const loop = yield* playNotes(score, voice, studio);
   yield* cutRumble(loop.mid, score);
-  if (voice.animate) yield* voice.animate(loop, studio);
+  // Tape comes first, while most loops still have only one channel.
   if (sound.tape > 0) yield* addTape(loop, score);
+  if (voice.animate) yield* voice.animate(loop, studio);
   const isMono = category === 'Bass';
   yield* addChorus(loop, sound, isMono ? 0 : (voice.width ?? 0));
   yield* addDelayAndReverb(loop, sound, studio);

@@ -43,9 +43,9 @@ export interface Voice {
   chokeGroupOf?(pitch: number): string | undefined;
   /** From -1 (left) to 1 (right). */
   panOf?(pitch: number): number;
-  /** The level of a second rendering of each tone, which makes the difference between the speakers. */
-  doubling?: number;
-  /** The level of a drifting copy of the whole loop: the same job, done more cheaply. */
+  /** Whether a note has nothing for the low cut to take out. */
+  hasNoLows?(pitch: number): boolean;
+  /** The level of a drifting copy of the whole loop, which makes the speakers differ. */
   width?: number;
   /** Sets it above or below its category's usual loudness. */
   trimDb?: number;

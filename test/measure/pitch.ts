@@ -1,7 +1,8 @@
+import { CENTS_PER_OCTAVE } from '@/src/dsp/cents';
+
 import type { Signal } from './level';
 import { powerSpectrum } from './spectrum';
 
-const CENTS_PER_OCTAVE = 1200;
 const WINDOW_FRAMES = 32_768;
 
 interface PitchOptions {

@@ -4,6 +4,7 @@ import { decibelsToGain } from '@/src/dsp/decibels';
 import { createSilence, type StereoAudio } from '@/src/dsp/stereoAudio';
 import type { Category } from '@/src/music/categories';
 import { barsToFrames } from '@/src/music/time';
+import { DEFAULT_DUCK_DB } from '@/src/project/newProject';
 import { renderScore } from '@/src/synth/renderScore';
 import type { Score, VoiceName } from '@/src/synth/score';
 import { runToEnd } from '@/src/work/work';
@@ -31,7 +32,7 @@ export interface MeasuredRow {
 }
 
 const DUCKED: readonly Category[] = ['Bass', 'Pad'];
-const DUCK_DEPTH = 1 - decibelsToGain(-6);
+const DUCK_DEPTH = 1 - decibelsToGain(-DEFAULT_DUCK_DB);
 
 function measureClip(score: Score, audio: StereoAudio): MeasuredClip {
   return {

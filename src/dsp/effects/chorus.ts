@@ -4,7 +4,11 @@ import { addDriftingCopy } from './driftingCopy';
 import { sideOf, type MidSide } from './midSide';
 
 /** A slow sweep and a light shiver in each copy, as in a string machine's ensemble. */
-const SIDE_COPY = { delaySeconds: 0.013, slowHz: 0.47, slowCents: 11, fastHz: 5.3, fastCents: 3 };
+const SIDE_COPY = {
+  delaySeconds: 0.013,
+  slow: { hz: 0.47, cents: 11 },
+  fast: { hz: 5.3, cents: 3 },
+};
 const MID_COPY = {
   delaySeconds: 0.021,
   slow: { hz: 0.71, cents: -9 },
@@ -13,15 +17,10 @@ const MID_COPY = {
 
 /** Spreads a loop between the speakers without changing its mono sum. `drift` runs from 0 to 1. */
 export function widen(loop: MidSide, gain: number, drift: number): Work<void> {
-  return addDriftingCopy(sideOf(loop), loop.mid, {
-    gain,
-    delaySeconds: SIDE_COPY.delaySeconds,
-    slow: { hz: SIDE_COPY.slowHz, cents: SIDE_COPY.slowCents * drift },
-    fast: { hz: SIDE_COPY.fastHz, cents: SIDE_COPY.fastCents * drift },
-  });
+  return addDriftingCopy(sideOf(loop), loop.mid, { ...SIDE_COPY, gain, drift });
 }
 
 /** The half of a chorus that one speaker can play: a second, wandering voice in the centre. */
 export function thicken({ mid }: MidSide, gain: number): Work<void> {
-  return addDriftingCopy(mid, mid, { ...MID_COPY, gain });
+  return addDriftingCopy(mid, mid.slice(), { ...MID_COPY, gain, drift: 1 });
 }

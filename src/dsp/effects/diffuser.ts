@@ -3,7 +3,7 @@
  * and the next: a head reads what one stage has delayed, and writes the next stage's input over it.
  */
 import { BLOCK_FRAMES, inFrameBlocks } from '@/src/dsp/frameBlocks';
-import { isSilent } from '@/src/dsp/shaping/probe';
+import { isSilent } from '@/src/dsp/silence';
 import { viewOf } from '@/src/dsp/viewOf';
 import { total } from '@/src/music/statistics';
 import type { Work } from '@/src/work/work';

@@ -1,6 +1,6 @@
 import { createDelayLine, type DelayLine } from '@/src/dsp/delayLine';
 import { BLOCK_FRAMES, inFrameBlocks } from '@/src/dsp/frameBlocks';
-import { isSilent } from '@/src/dsp/shaping/probe';
+import { isSilent } from '@/src/dsp/silence';
 import { viewOf } from '@/src/dsp/viewOf';
 import type { Work } from '@/src/work/work';
 

@@ -2,7 +2,7 @@
 import { secondsToFrames } from '@/src/dsp/curve';
 import { BLOCK_FRAMES, inFrameBlocks } from '@/src/dsp/frameBlocks';
 import { addRamp } from '@/src/dsp/shaping/gain';
-import { isSilent, SILENT_LEVEL } from '@/src/dsp/shaping/probe';
+import { isSilent, SILENT_LEVEL } from '@/src/dsp/silence';
 import { viewOf } from '@/src/dsp/viewOf';
 import { SAMPLE_RATE_HZ } from '@/src/music/time';
 import type { Work } from '@/src/work/work';

@@ -6,6 +6,7 @@ import { DIED_AWAY, fitToLoop, sway } from '@/src/dsp/curve';
 import { createDelayLine, type DelayLine } from '@/src/dsp/delayLine';
 import { inStrides } from '@/src/dsp/frameBlocks';
 import { clamp } from '@/src/music/numbers';
+import { average } from '@/src/music/statistics';
 import type { Work } from '@/src/work/work';
 
 import { diffuse } from './diffuser';
@@ -100,7 +101,7 @@ export function* reverberate(
   loopSeconds: number,
 ): Work<Required<MidSide>> {
   const lines = createLines(send.length, seconds);
-  const keptPerTrip = lines.reduce((total, line) => total + line.gain ** 2, 0) / lines.length;
+  const keptPerTrip = average(lines.map((line) => line.gain ** 2));
   const input = yield* diffuse(send, gain * Math.sqrt(1 - keptPerTrip));
 
   const turnAt = sway(fitToLoop(TURN_HZ, loopSeconds));

@@ -31,3 +31,14 @@ test('filtering as a loop avoids the click that starting from rest leaves', () =
   expect(seamKinkRatio(asLoop)).toBeLessThan(1.1);
   expect(seamKinkRatio(fromRest)).toBeGreaterThan(10);
 });
+
+test('a low filter holds nothing of one sound back for the next, however long the first', () => {
+  const afterRest = (firstFrames) => {
+    const samples = new Float32Array(24_000).fill(1, 0, firstFrames).fill(1, 20_000);
+    runToEnd(applyFilter(samples, { kind: 'highPass', cutoffAt: steady(22) }));
+    return samples[20_000];
+  };
+  const levels = Array.from({ length: 100 }, (_, index) => afterRest(100 + 7 * index));
+
+  expect(Math.max(...levels) - Math.min(...levels)).toBeLessThan(2e-4);
+});

@@ -1,9 +1,9 @@
 import { inControlBlocks, steady, type Curve } from '@/src/dsp/curve';
 import { BLOCK_FRAMES, inFrameBlocks } from '@/src/dsp/frameBlocks';
+import { isSilent } from '@/src/dsp/silence';
 import { SAMPLE_RATE_HZ } from '@/src/music/time';
 import type { Work } from '@/src/work/work';
 
-import { isSilent } from './probe';
 import {
   createSpring,
   isAtRest,

@@ -1,16 +1,6 @@
 import { inControlBlocks, type Curve } from '@/src/dsp/curve';
-import { BLOCK_FRAMES } from '@/src/dsp/frameBlocks';
-import { viewOf } from '@/src/dsp/viewOf';
-import { wrap } from '@/src/music/numbers';
+import { isSilent } from '@/src/dsp/silence';
 import type { Work } from '@/src/work/work';
-
-import { isSilent } from './probe';
-
-/** A corner of a gain line that runs straight from one corner to the next. */
-export interface GainPoint {
-  frame: number;
-  gain: number;
-}
 
 /** Scales a stretch by a gain that runs straight on from `fromGain`, to end on `toGain`. */
 export function applyRamp(
@@ -62,36 +52,4 @@ export function mixInto(target: Float32Array, source: Float32Array, gainAt: Curv
     addRamp(target, source, start, end, gain, endGain);
     gain = endGain;
   });
-}
-
-/**
- * Adds the part of `source` that the gain line covers to a loop, with the source's first frame at
- * `startFrame`. What runs past the end of the loop comes round to its start.
- */
-export function* mixAroundLoop(
-  loop: Float32Array,
-  source: Float32Array,
-  startFrame: number,
-  gainLine: readonly GainPoint[],
-): Work<void> {
-  for (let corner = 1; corner < gainLine.length; corner++) {
-    const from = gainLine[corner - 1];
-    const to = gainLine[corner];
-    const step = (to.gain - from.gain) / (to.frame - from.frame);
-    for (let frame = from.frame; frame < to.frame;) {
-      const loopFrame = wrap(startFrame + frame, loop.length);
-      const frames = Math.min(BLOCK_FRAMES, to.frame - frame, loop.length - loopFrame);
-      const gain = from.gain + step * (frame - from.frame);
-      addRamp(
-        viewOf(loop, loopFrame),
-        viewOf(source, frame),
-        0,
-        frames,
-        gain,
-        gain + step * frames,
-      );
-      frame += frames;
-      yield;
-    }
-  }
 }

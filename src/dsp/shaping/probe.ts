@@ -1,8 +1,3 @@
-/** 100 dB under a tone as the voices render it. */
-export const SILENT_LEVEL = 1e-5;
-
-/** Shorter than any sound that a voice makes. */
-const SILENCE_STRIDE_FRAMES = 31;
 /** Enough samples to put a level within about half a decibel. */
 const PROBES = 384;
 /** Steps of the golden ratio cover a stretch evenly and never fall in step with a tone. */
@@ -28,13 +23,4 @@ export function probeLevel(samples: Float32Array): Level {
     if (power > highestPower) highestPower = power;
   }
   return { rms: Math.sqrt(energy / PROBES), peak: Math.sqrt(highestPower) };
-}
-
-/** Whether a stretch is a rest, which an effect can skip. */
-export function isSilent(samples: Float32Array, start: number, end: number): boolean {
-  for (let frame = start; frame < end; frame += SILENCE_STRIDE_FRAMES) {
-    const sample = samples[frame];
-    if (sample > SILENT_LEVEL || sample < -SILENT_LEVEL) return false;
-  }
-  return Math.abs(samples[end - 1]) < SILENT_LEVEL;
 }

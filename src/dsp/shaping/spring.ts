@@ -3,9 +3,8 @@
  * low-pass, its speed the band-pass and the force on it the high-pass. That takes half the
  * arithmetic of a biquad, and stays stable while the cutoff sweeps.
  */
+import { SILENT_LEVEL } from '@/src/dsp/silence';
 import { SAMPLE_RATE_HZ } from '@/src/music/time';
-
-import { SILENT_LEVEL } from './probe';
 
 export interface Spring {
   stiffness: number;
@@ -34,8 +33,9 @@ export function tuneSpring(spring: Spring, hz: number, resonance: number): void 
   spring.bandGain = (1 - spring.momentum) / spring.stiffness;
 }
 
-export function isAtRest({ position, speed }: Spring): boolean {
-  return Math.abs(position) < SILENT_LEVEL && Math.abs(speed) < SILENT_LEVEL;
+/** On a soft spring even a slow mass swings far, so its speed is weighed against the stiffness. */
+export function isAtRest({ position, speed, stiffness }: Spring): boolean {
+  return Math.abs(position) < SILENT_LEVEL && speed ** 2 <= stiffness * SILENT_LEVEL ** 2;
 }
 
 /** Scales the force to a high-pass that leaves the highest frequency as it is. */

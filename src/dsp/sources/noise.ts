@@ -9,7 +9,7 @@ export type NoiseSource = (frames: number) => Work<Float32Array>;
 const STOCK_FRAMES = 32_768;
 /** Cuts this short, from random places in the stock, are never heard to repeat. */
 const CUT_FRAMES = 512;
-const BLOCK_FRAMES = 8192;
+const FRAMES_PER_SEED = 8192;
 const INT32_RANGE = 2 ** 31;
 
 /** Marsaglia's 32-bit xorshift, inline because a call for each sample would cost far more. */
@@ -26,7 +26,7 @@ function fillWithNoise(samples: Float32Array, seed: number): void {
 
 function* drawStock(random: Random): Work<Float32Array> {
   const stock = new Float32Array(STOCK_FRAMES);
-  yield* inFrameBlocks(STOCK_FRAMES, BLOCK_FRAMES, (start, end) =>
+  yield* inFrameBlocks(STOCK_FRAMES, FRAMES_PER_SEED, (start, end) =>
     fillWithNoise(viewOf(stock, start, end), random.integer(1, INT32_RANGE - 1)),
   );
   return stock;

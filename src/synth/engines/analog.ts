@@ -2,13 +2,13 @@
 import { centsToRatio } from '@/src/dsp/cents';
 import { blend, fall, rise, steady, type Curve } from '@/src/dsp/curve';
 import { applyFilter } from '@/src/dsp/shaping/filter';
-import { applyGain } from '@/src/dsp/shaping/gain';
 import { addOscillator } from '@/src/dsp/sources/oscillator';
 import type { Studio } from '@/src/synth/studio';
 import type { Tone } from '@/src/synth/voice';
 import type { Wave } from '@/src/synth/waves';
 import type { Work } from '@/src/work/work';
 
+import { amplify, type Amplifier } from './amplifier';
 import { addDrive } from './drive';
 import { addUnison, withVibrato, type Vibrato } from './motion';
 
@@ -22,12 +22,6 @@ interface EnvelopeFilter {
   resonance: number;
   /** 24 dB an octave instead of 12. */
   isSteep?: boolean;
-}
-
-export interface Amplifier {
-  attackSeconds: number;
-  decaySeconds: number;
-  sustain: number;
 }
 
 export interface AnalogPatch {
@@ -69,16 +63,6 @@ function cutoffOf(filter: EnvelopeFilter, tone: Tone, { brightness, ring }: Stud
   const fallAt = fall(filter.decaySeconds * ring, attackSeconds);
   return (seconds) =>
     Math.max(lowestHz, restingHz * 2 ** (octaves * riseAt(seconds) * fallAt(seconds)));
-}
-
-export function amplify(
-  samples: Float32Array,
-  { attackSeconds, decaySeconds, sustain }: Amplifier,
-  { ring }: Studio,
-): Work<void> {
-  const riseAt = rise(attackSeconds);
-  const fallAt = fall(decaySeconds * ring, attackSeconds);
-  return applyGain(samples, (seconds) => riseAt(seconds) * blend(sustain, 1, fallAt(seconds)));
 }
 
 export function* playAnalog(patch: AnalogPatch, tone: Tone, studio: Studio): Work<Float32Array> {

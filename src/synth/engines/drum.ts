@@ -102,6 +102,10 @@ function touchOf(velocity: number, { brightness, ring }: Studio): Touch {
   };
 }
 
+export function lowestHz({ tones = [], noises = [] }: Drum): number {
+  return Math.min(...tones.map(({ hz }) => hz), ...noises.map(({ lowHz }) => lowHz));
+}
+
 export function* playDrum(drum: Drum, velocity: number, studio: Studio): Work<Float32Array> {
   const { tones = [], noises = [], drive = 0 } = drum;
   const touch = touchOf(velocity, studio);

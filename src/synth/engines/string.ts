@@ -3,7 +3,8 @@
  * its own, so that the high ones can die first and run sharp for the price of a few oscillators.
  */
 import { centsToRatio } from '@/src/dsp/cents';
-import { blend, fall, rise, type Curve } from '@/src/dsp/curve';
+import { along, blend, fall, rise, type Curve } from '@/src/dsp/curve';
+import type { Mode } from '@/src/dsp/sources/modes';
 import { addOscillator } from '@/src/dsp/sources/oscillator';
 import { createWavetable, HIGHEST_PARTIAL_HZ } from '@/src/dsp/sources/wavetable';
 import type { Studio } from '@/src/synth/studio';
@@ -27,7 +28,7 @@ export interface StringPatch {
   stiffness: number;
   /** The detune of a second string, which beats against the first. */
   unisonCents?: number;
-  knock: { hz: number; level: number; decaySeconds: number };
+  knock: Mode;
 }
 
 /** The harmonic on which each band starts. The last entry ends the last band. */
@@ -64,8 +65,8 @@ function harmonicsOf(patch: StringPatch, tone: Tone, { brightness }: Studio): nu
 
 function decaySecondsAt(patch: StringPatch, hz: number): number {
   const towardsTreble = Math.log(hz / BASS_HZ) / Math.log(TREBLE_HZ / BASS_HZ);
-  const ratio = patch.trebleDecaySeconds / patch.bassDecaySeconds;
-  return Math.min(LONGEST_DECAY_SECONDS, patch.bassDecaySeconds * ratio ** towardsTreble);
+  const decays = { from: patch.bassDecaySeconds, to: patch.trebleDecaySeconds };
+  return Math.min(LONGEST_DECAY_SECONDS, along(decays, towardsTreble));
 }
 
 function dyingAway(decaySeconds: number, promptShare: number, level: number): Curve {

@@ -1,6 +1,6 @@
 /** Modal synthesis, for bars and bells: a handful of dying sines that need not be harmonic. */
 import { blend } from '@/src/dsp/curve';
-import { addModes } from '@/src/dsp/sources/modes';
+import { addModes, type Mode } from '@/src/dsp/sources/modes';
 import type { Studio } from '@/src/synth/studio';
 import type { Tone } from '@/src/synth/voice';
 import type { Work } from '@/src/work/work';
@@ -10,7 +10,7 @@ import { addKnock, softenStrike } from './layers';
 export interface StruckPatch {
   /** Frequencies are multiples of the note's. Decays are those of a note at 440 Hz. */
   modes: readonly { ratio: number; level: number; decaySeconds: number }[];
-  knock: { hz: number; level: number; decaySeconds: number };
+  knock: Mode;
 }
 
 const REFERENCE_HZ = 440;

@@ -1,5 +1,7 @@
 /** What the FX voices share: noises that last exactly as long as their note. */
 import { rise, secondsToFrames, type Curve } from '@/src/dsp/curve';
+import type { MidSide } from '@/src/dsp/effects/midSide';
+import { mixLoop } from '@/src/dsp/mixLoop';
 import { applyGain } from '@/src/dsp/shaping/gain';
 import { viewOf } from '@/src/dsp/viewOf';
 import { clamp } from '@/src/music/numbers';
@@ -11,21 +13,13 @@ import type { Work } from '@/src/work/work';
 /** Fills `samples`. `progressAt` runs from 0 at the note's start to 1 at its end. */
 type Paint = (samples: Float32Array, studio: Studio, progressAt: Curve) => Work<void>;
 
-interface Range {
-  from: number;
-  to: number;
-}
-
 const EDGE_SECONDS = 0.008;
 const CROSSFADE_SECONDS = 0.25;
 /** A noise that never stops belongs further back than one that comes and goes. */
 const BED_TRIM_DB = -5;
 const SIDE_LEVEL = 0.7;
-
-/** The point `progress` of the way through a range of frequencies or times, by equal ratios. */
-export function along({ from, to }: Range, progress: number): number {
-  return from * (to / from) ** progress;
-}
+/** The golden section of the loop, which is on no beat. */
+const SIDE_LAG_SHARE = 0.382;
 
 function paintedVoice(paint: Paint, fadeSeconds: number): Voice {
   return {
@@ -47,9 +41,17 @@ export function gesture(paint: Paint): Voice {
   return { ...paintedVoice(paint, EDGE_SECONDS), width: SIDE_LEVEL };
 }
 
+/** Two far-apart moments of a noise have nothing in common, so one can be the side of the other. */
+function* spreadBed(loop: MidSide): Work<void> {
+  const frames = loop.mid.length;
+  const gainLine = [0, frames].map((frame) => ({ frame, gain: SIDE_LEVEL }));
+  const startFrame = Math.round(frames * SIDE_LAG_SHARE);
+  loop.side = yield* mixLoop([{ samples: loop.mid, startFrame, gainLine }], frames);
+}
+
 /** A bed of sound, whose end fades into the next note's start, or round into its own. */
 export function texture(paint: Paint): Voice {
-  return { ...paintedVoice(paint, CROSSFADE_SECONDS), doubling: SIDE_LEVEL, trimDb: BED_TRIM_DB };
+  return { ...paintedVoice(paint, CROSSFADE_SECONDS), animate: spreadBed, trimDb: BED_TRIM_DB };
 }
 
 /** Calls `addGrain` at random moments, with the samples from that moment on. */

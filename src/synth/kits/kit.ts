@@ -4,7 +4,9 @@ import {
   type KitPiece,
   type PercussionPiece,
 } from '@/src/music/drumPieces';
-import { playDrum, type Drum } from '@/src/synth/engines/drum';
+import { cheapest } from '@/src/music/statistics';
+import { lowestHz, playDrum, type Drum } from '@/src/synth/engines/drum';
+import { LOW_CUT_HZ } from '@/src/synth/lowCut';
 import type { Voice } from '@/src/synth/voice';
 
 import { HAND_PERCUSSION } from './handPercussion';
@@ -49,11 +51,12 @@ const CHOKE_GROUPS: Partial<Record<Piece, string>> = {
 /** Pieces that are played in quick runs, where one repeated recording would sound like a machine. */
 const ROUND_ROBIN_PIECES: readonly Piece[] = ['closedHat', 'shaker', 'tambourine'];
 const ROUND_ROBINS = 3;
+/** Two octaves above the low cut. */
+const CLEAR_OF_LOWS_HZ = 4 * LOW_CUT_HZ;
 
 /** A note number that is no piece's plays the nearest piece. */
 function pieceAt(pitch: number): Piece {
-  const distance = (piece: Piece): number => Math.abs(PITCHES[piece] - pitch);
-  return PIECES.reduce((nearest, piece) => (distance(piece) < distance(nearest) ? piece : nearest));
+  return cheapest(PIECES, (piece) => Math.abs(PITCHES[piece] - pitch));
 }
 
 /** A voice that plays a kit, with the hand percussion beside it. */
@@ -62,6 +65,7 @@ export function kitVoice(kit: Kit): Voice {
   return {
     render: ({ pitch, velocity }, studio) => playDrum(drums[pieceAt(pitch)], velocity, studio),
     panOf: (pitch) => PANS[pieceAt(pitch)] ?? 0,
+    hasNoLows: (pitch) => lowestHz(drums[pieceAt(pitch)]) >= CLEAR_OF_LOWS_HZ,
     chokeGroupOf: (pitch) => CHOKE_GROUPS[pieceAt(pitch)],
     variantOf: ({ pitch, step }) =>
       ROUND_ROBIN_PIECES.includes(pieceAt(pitch)) ? Math.floor(step) % ROUND_ROBINS : 0,

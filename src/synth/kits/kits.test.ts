@@ -38,11 +38,14 @@ describe.each(DRUM_KITS)('%s', (voice) => {
     expect(rmsDb(during(choked, 0.28, 0.4))).toBeLessThan(rmsDb(during(ringing, 0.28, 0.4)) - 20);
   });
 
-  test('plays a ghost note duller and shorter than an accent', () => {
-    const [ghost, accent] = [0.3, 1].map((velocity) => hit(voice, snare, velocity));
+  test('plays a ghost note duller than an accent', () => {
+    expect(centroidHz(hit(voice, snare, 0.3))).toBeLessThan(
+      0.95 * centroidHz(hit(voice, snare, 1)),
+    );
+  });
 
-    expect(centroidHz(ghost)).toBeLessThan(0.95 * centroidHz(accent));
-    expect(decaySeconds(ghost)).toBeLessThan(decaySeconds(accent));
+  test('plays a ghost note shorter than an accent', () => {
+    expect(decaySeconds(hit(voice, snare, 0.3))).toBeLessThan(decaySeconds(hit(voice, snare, 1)));
   });
 });
 

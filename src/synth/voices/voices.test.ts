@@ -1,5 +1,6 @@
 import { Midi } from 'tonal';
 
+import { total } from '@/src/music/statistics';
 import { DRUM_KITS, EFFECT_VOICES, PITCHED_VOICES } from '@/src/synth/score';
 import { rms, rmsDb } from '@/test/measure/level';
 import { centsBetween, pitchHz } from '@/test/measure/pitch';
@@ -28,11 +29,15 @@ function centsFrom(pitch, audio) {
   return centsBetween(pitchHz(audio, { lowHz: hz * 0.7, highHz: hz * 1.4 }), hz);
 }
 
+/** How much the speakers differ, against the level in one. */
+function width({ left, right }) {
+  return rms(left.map((sample, frame) => sample - right[frame])) / rms(left);
+}
+
 /** The power that lies between the harmonics of `hz`, against all the power. */
 function offHarmonicDb(audio, hz) {
   const { power, binHz } = powerSpectrum(audio);
   const isOff = (bin) => Math.abs(bin * binHz - Math.round((bin * binHz) / hz) * hz) > hz / 8;
-  const total = (bins) => bins.reduce((sum, value) => sum + value, 0);
   return 10 * Math.log10(total(power.filter((_, bin) => isOff(bin))) / total(power));
 }
 
@@ -88,11 +93,7 @@ describe.each(PADS)('%s', (voice) => {
     );
 
   test('is wide', () => {
-    const { left, right } = chord();
-
-    expect(rms(left.map((sample, frame) => sample - right[frame]))).toBeGreaterThan(
-      0.7 * rms(left),
-    );
+    expect(width(chord())).toBeGreaterThan(0.7);
   });
 
   test('changes its tone as it plays', () => {
@@ -145,4 +146,8 @@ test.each(['rain', 'vinyl'])('%s keeps its level across the seam', (voice) => {
   const audio = renderNotes({ voice }, [note(0, 16, 60)], { category: 'FX' });
 
   expect(Math.abs(rmsDb(during(audio, 0, 0.25)) - rmsDb(audio))).toBeLessThan(2);
+});
+
+test.each(['rain', 'vinyl', 'wind', 'shimmer'])('%s is wide', (voice) => {
+  expect(width(renderNotes({ voice }, [note(0, 16, 60)], { category: 'FX' }))).toBeGreaterThan(1);
 });

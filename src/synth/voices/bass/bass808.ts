@@ -1,6 +1,6 @@
 import { fall, steady } from '@/src/dsp/curve';
 import { addOscillator } from '@/src/dsp/sources/oscillator';
-import { amplify, type Amplifier } from '@/src/synth/engines/analog';
+import { amplify, type Amplifier } from '@/src/synth/engines/amplifier';
 import { addDrive } from '@/src/synth/engines/drive';
 import { addKnock } from '@/src/synth/engines/layers';
 import type { Voice } from '@/src/synth/voice';

@@ -1,7 +1,7 @@
 import { blend, fall, steady, type Curve } from '@/src/dsp/curve';
 import { addFmPair, addOscillator } from '@/src/dsp/sources/oscillator';
 import { HIGHEST_PARTIAL_HZ } from '@/src/dsp/sources/wavetable';
-import { amplify, type Amplifier } from '@/src/synth/engines/analog';
+import { amplify, type Amplifier } from '@/src/synth/engines/amplifier';
 import type { Voice } from '@/src/synth/voice';
 import type { Wave } from '@/src/synth/waves';
 

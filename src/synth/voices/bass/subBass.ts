@@ -1,7 +1,7 @@
 import { blend, steady } from '@/src/dsp/curve';
 import { lowPass } from '@/src/dsp/shaping/filter';
 import { addOscillator } from '@/src/dsp/sources/oscillator';
-import { amplify, type Amplifier } from '@/src/synth/engines/analog';
+import { amplify, type Amplifier } from '@/src/synth/engines/amplifier';
 import type { Voice } from '@/src/synth/voice';
 import type { Wave } from '@/src/synth/waves';
 

@@ -1,7 +1,7 @@
-import type { Curve } from '@/src/dsp/curve';
+import { along, type Curve } from '@/src/dsp/curve';
 import { addOscillator } from '@/src/dsp/sources/oscillator';
 import { addNoiseBand } from '@/src/synth/engines/layers';
-import { along, gesture } from '@/src/synth/engines/texture';
+import { gesture } from '@/src/synth/engines/texture';
 
 const NOISE_HZ = { from: 7500, to: 300 };
 const NOISE_RESONANCE = 1.8;

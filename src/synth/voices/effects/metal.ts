@@ -1,6 +1,5 @@
-import { secondsToFrames } from '@/src/dsp/curve';
+import { along, secondsToFrames } from '@/src/dsp/curve';
 import { playStruck, type StruckPatch } from '@/src/synth/engines/struck';
-import { along } from '@/src/synth/engines/texture';
 import type { Voice } from '@/src/synth/voice';
 
 /** Far from any harmonic series, so that the clang belongs to no key. */

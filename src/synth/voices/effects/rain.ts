@@ -1,7 +1,7 @@
-import { steady } from '@/src/dsp/curve';
+import { along, steady } from '@/src/dsp/curve';
 import { addModes } from '@/src/dsp/sources/modes';
 import { addNoiseBand } from '@/src/synth/engines/layers';
-import { along, scatter, texture } from '@/src/synth/engines/texture';
+import { scatter, texture } from '@/src/synth/engines/texture';
 
 const WASH = { hz: 3600, resonance: 0.55, level: 0.09 };
 /** Fine patter on a hard surface, and fat drops that ring in a puddle. */

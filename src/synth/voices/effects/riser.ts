@@ -1,8 +1,8 @@
-import { steady, sway, type Curve } from '@/src/dsp/curve';
+import { along, steady, sway, type Curve } from '@/src/dsp/curve';
 import { applyGain } from '@/src/dsp/shaping/gain';
 import { addNoiseBand } from '@/src/synth/engines/layers';
 import { addUnison } from '@/src/synth/engines/motion';
-import { along, gesture } from '@/src/synth/engines/texture';
+import { gesture } from '@/src/synth/engines/texture';
 import { SAW } from '@/src/synth/waves';
 
 const NOISE_HZ = { from: 350, to: 8000 };

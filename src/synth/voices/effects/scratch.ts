@@ -1,7 +1,7 @@
-import { sway, type Curve } from '@/src/dsp/curve';
+import { along, sway, type Curve } from '@/src/dsp/curve';
 import { addOscillator } from '@/src/dsp/sources/oscillator';
 import { addNoiseBand } from '@/src/synth/engines/layers';
-import { along, gesture } from '@/src/synth/engines/texture';
+import { gesture } from '@/src/synth/engines/texture';
 import type { Voice } from '@/src/synth/voice';
 import type { Wave } from '@/src/synth/waves';
 

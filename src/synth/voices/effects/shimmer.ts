@@ -1,7 +1,7 @@
-import { steady, sway } from '@/src/dsp/curve';
+import { along, steady, sway } from '@/src/dsp/curve';
 import { addOscillator } from '@/src/dsp/sources/oscillator';
 import { addNoiseBand, firstSeconds } from '@/src/synth/engines/layers';
-import { along, scatter, texture } from '@/src/synth/engines/texture';
+import { scatter, texture } from '@/src/synth/engines/texture';
 
 const AIR = { hz: 8500, resonance: 1.5, level: 0.12 };
 /** So high, and so many, that the ear gives them no key. */

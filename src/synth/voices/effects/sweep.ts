@@ -1,6 +1,6 @@
-import type { Curve } from '@/src/dsp/curve';
+import { along, type Curve } from '@/src/dsp/curve';
 import { addNoiseBand } from '@/src/synth/engines/layers';
-import { along, gesture } from '@/src/synth/engines/texture';
+import { gesture } from '@/src/synth/engines/texture';
 
 const BAND_HZ = { from: 450, to: 5000 };
 /** A broad whoosh, and a narrow whistle riding above it. */

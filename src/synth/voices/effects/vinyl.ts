@@ -1,6 +1,6 @@
-import { steady, sway, type Curve } from '@/src/dsp/curve';
+import { along, steady, sway, type Curve } from '@/src/dsp/curve';
 import { addKnock, addNoiseBand } from '@/src/synth/engines/layers';
-import { along, scatter, texture } from '@/src/synth/engines/texture';
+import { scatter, texture } from '@/src/synth/engines/texture';
 
 const HISS = { hz: 2600, resonance: 0.6, level: 0.012 };
 /** The hiss swells once a turn, at 33⅓ turns a minute. */

@@ -1,7 +1,6 @@
-import { blend, fall, secondsToFrames, steady } from '@/src/dsp/curve';
+import { along, blend, fall, secondsToFrames, steady } from '@/src/dsp/curve';
 import { addOscillator } from '@/src/dsp/sources/oscillator';
-import { amplify, type Amplifier } from '@/src/synth/engines/analog';
-import { along } from '@/src/synth/engines/texture';
+import { amplify, type Amplifier } from '@/src/synth/engines/amplifier';
 import type { Voice } from '@/src/synth/voice';
 import type { Wave } from '@/src/synth/waves';
 
