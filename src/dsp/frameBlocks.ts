@@ -14,16 +14,3 @@ export function* inFrameBlocks(
     yield;
   }
 }
-
-/** The same for a loop that is set up afresh for each short stride, which is too little to yield for. */
-export function inStrides(
-  frames: number,
-  strideFrames: number,
-  processStride: (startFrame: number, endFrame: number) => void,
-): Work<void> {
-  return inFrameBlocks(frames, BLOCK_FRAMES, (firstFrame, lastFrame) => {
-    for (let start = firstFrame; start < lastFrame; start += strideFrames) {
-      processStride(start, Math.min(lastFrame, start + strideFrames));
-    }
-  });
-}

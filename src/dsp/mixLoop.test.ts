@@ -28,6 +28,12 @@ test('a sound longer than the loop comes round onto itself', () => {
   expect(mix([placement([1, 2, 10, 20, 100], 0)], 2)).toEqual([111, 22]);
 });
 
+test('a sound shorter than its gain line is repeated', () => {
+  const held = { ...placement([0, 0, 0, 0, 0], 0), samples: Float32Array.of(1, 2) };
+
+  expect(mix([held], 6)).toEqual([1, 2, 1, 2, 1, 0]);
+});
+
 test('any number of sounds mix to the sum of each one alone', () => {
   const level = fc.integer({ min: 1, max: 8 }).map((eighths) => eighths / 8);
   const anyPlacement = fc

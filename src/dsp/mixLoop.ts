@@ -11,7 +11,7 @@ export interface GainPoint {
   gain: number;
 }
 
-/** The part of `samples` that the gain line covers, with their first frame at `startFrame`. */
+/** Samples that play from `startFrame` until their gain line ends, over and over if they run out. */
 export interface Placement {
   samples: Float32Array;
   startFrame: number;
@@ -39,12 +39,17 @@ function fileRamps(
     const gainStep = (to.gain - from.gain) / (to.frame - from.frame);
     for (let frame = from.frame; frame < to.frame;) {
       const loopFrame = wrap(startFrame + frame, loopFrames);
-      const end = Math.min(to.frame, frame + loopFrames - loopFrame);
+      const first = frame % samples.length;
+      const played = viewOf(
+        samples,
+        first,
+        first + Math.min(to.frame - frame, loopFrames - loopFrame),
+      );
       const gain = from.gain + gainStep * (frame - from.frame);
       const ramps = rampsByFrame.get(loopFrame) ?? [];
-      ramps.push({ samples: viewOf(samples, frame, end), gain, gainStep });
+      ramps.push({ samples: played, gain, gainStep });
       rampsByFrame.set(loopFrame, ramps);
-      frame = end;
+      frame += played.length;
     }
   }
 }

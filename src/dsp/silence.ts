@@ -5,7 +5,7 @@ export const SILENT_LEVEL = 3e-5;
 const STRIDE_FRAMES = 31;
 
 /** Whether a stretch is a rest, which an effect can skip. It reads only a few of the samples. */
-export function isSilent(samples: Float32Array, start: number, end: number): boolean {
+export function isSilent(samples: Float32Array, start = 0, end = samples.length): boolean {
   for (let frame = start; frame < end; frame += STRIDE_FRAMES) {
     const sample = samples[frame];
     if (sample > SILENT_LEVEL || sample < -SILENT_LEVEL) return false;

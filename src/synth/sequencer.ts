@@ -3,38 +3,46 @@ import { mixLoop, type Placement } from '@/src/dsp/mixLoop';
 import { barsToFrames } from '@/src/music/time';
 import type { Work } from '@/src/work/work';
 
-import { groupCues, toneFor, type Cue } from './cues';
+import { groupCues, toneFor } from './cues';
 import { addDrive } from './engines/drive';
 import { gainLine } from './fades';
 import { cutLows } from './lowCut';
 import type { Score } from './score';
 import type { Studio } from './studio';
-import { renderSustained } from './sustainLoop';
-import type { Voice } from './voice';
+import { isLooped, recordLoop } from './sustainLoop';
+import type { Tone, Voice } from './voice';
 
 /** Half velocity is about 8 dB down. */
 const VELOCITY_CURVE = 1.4;
 
-function place(samples: Float32Array, { fades, note, startFrame }: Cue, gain: number): Placement {
-  const level = gain * note.velocity ** VELOCITY_CURVE;
-  return { samples, startFrame, gainLine: gainLine(fades, level, samples.length) };
-}
-
 /** Plays a score's notes into a dry loop, rendering each distinct tone only once. */
 export function* playNotes(score: Score, voice: Voice, studio: Studio): Work<MidSide> {
+  function* record(tone: Tone): Work<Float32Array> {
+    const samples = yield* voice.render(tone, studio);
+    // Driven one note at a time, a chord gains overtones and no mud.
+    yield* addDrive(samples, score.sound.drive, tone.topHz);
+    if (!voice.hasNoLows?.(tone.pitch)) yield* cutLows(samples, tone, score);
+    return samples;
+  }
+
   const inMid: Placement[] = [];
   const inSide: Placement[] = [];
   for (const cues of yield* groupCues(score, voice, studio)) {
     const tone = toneFor(cues, voice, studio.loopSeconds);
-    const samples = yield* renderSustained(voice, tone, studio);
-    // Driven one note at a time, a chord gains overtones and no mud.
-    yield* addDrive(samples, score.sound.drive, tone.topHz);
-    if (!voice.hasNoLows?.(tone.pitch)) yield* cutLows(samples, tone, score);
-
+    const loops = isLooped(voice, tone);
+    const samples = yield* loops ? recordLoop(tone, record, studio) : record(tone);
     const pan = voice.panOf?.(tone.pitch) ?? 0;
-    for (const cue of cues) {
-      inMid.push(place(samples, cue, 1));
-      if (pan !== 0) inSide.push(place(samples, cue, -pan));
+    for (const { fades, note, startFrame } of cues) {
+      const line = gainLine(
+        fades,
+        note.velocity ** VELOCITY_CURVE,
+        loops ? Infinity : samples.length,
+      );
+      inMid.push({ samples, startFrame, gainLine: line });
+      if (pan !== 0) {
+        const panned = line.map(({ frame, gain }) => ({ frame, gain: -pan * gain }));
+        inSide.push({ samples, startFrame, gainLine: panned });
+      }
       yield;
     }
   }

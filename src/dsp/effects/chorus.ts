@@ -22,5 +22,5 @@ export function widen(loop: MidSide, gain: number, drift: number): Work<void> {
 
 /** The half of a chorus that one speaker can play: a second, wandering voice in the centre. */
 export function thicken({ mid }: MidSide, gain: number): Work<void> {
-  return addDriftingCopy(mid, mid.slice(), { ...MID_COPY, gain, drift: 1 });
+  return addDriftingCopy(mid, mid, { ...MID_COPY, gain, drift: 1 });
 }

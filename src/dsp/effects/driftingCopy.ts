@@ -1,6 +1,8 @@
 import { centsToRatio } from '@/src/dsp/cents';
+import { copyInto } from '@/src/dsp/copyInto';
 import { fitToLoop, sway, type Curve } from '@/src/dsp/curve';
-import { inStrides } from '@/src/dsp/frameBlocks';
+import { advance, createDelayLine } from '@/src/dsp/delayLine';
+import { BLOCK_FRAMES, inFrameBlocks } from '@/src/dsp/frameBlocks';
 import { isSilent } from '@/src/dsp/silence';
 import { SAMPLE_RATE_HZ } from '@/src/music/time';
 import type { Work } from '@/src/work/work';
@@ -18,20 +20,14 @@ interface DriftingCopy {
   delaySeconds: number;
   slow: Sway;
   fast: Sway;
+  /** Takes the place of what the target held. */
+  replaces?: boolean;
 }
 
-/** Further than the read head ever strays past either end of the loop. */
-const SEAM_SIDE_FRAMES = 4096;
+/** Further than the read head ever strays from the frame that it writes. */
+const MARGIN_FRAMES = 4096;
 /** The read head keeps one speed for this long. */
 const STRIDE_FRAMES = 256;
-
-/** The end of a loop and then its start, in which to read across the seam. */
-function seamOf(loop: Float32Array): Float32Array {
-  const seam = new Float32Array(2 * SEAM_SIDE_FRAMES);
-  seam.set(loop.slice(-SEAM_SIDE_FRAMES));
-  seam.set(loop.slice(0, SEAM_SIDE_FRAMES), SEAM_SIDE_FRAMES);
-  return seam;
-}
 
 /** How far the read head must stray to bend the pitch that much. */
 function strayFrames(hz: number, cents: number, loopSeconds: number): Curve {
@@ -70,13 +66,12 @@ function addStride(
   }
 }
 
-/** Adds a copy of another loop, whose pitch wanders and is back where it began at the end. */
+/** Adds a copy of a loop, even to itself, whose pitch wanders and ends the loop where it began. */
 export function addDriftingCopy(
   target: Float32Array,
   loop: Float32Array,
-  { gain, drift, delaySeconds, slow, fast }: DriftingCopy,
+  { gain, drift, delaySeconds, slow, fast, replaces }: DriftingCopy,
 ): Work<void> {
-  const seam = seamOf(loop);
   const slowAt = strayFrames(slow.hz, slow.cents * drift, loop.length / SAMPLE_RATE_HZ);
   const fastAt = strayFrames(fast.hz, fast.cents * drift, loop.length / SAMPLE_RATE_HZ);
   const delayFrames = delaySeconds * SAMPLE_RATE_HZ;
@@ -85,15 +80,25 @@ export function addDriftingCopy(
     return frame - delayFrames + slowAt(seconds) + fastAt(seconds);
   };
 
-  let position = positionAt(0);
-  return inStrides(loop.length, STRIDE_FRAMES, (start, end) => {
-    const endPosition = positionAt(end);
-    if (position >= 0 && endPosition + 1 < loop.length) {
-      addStride(target, loop, start, end, position, endPosition, gain);
-    } else {
-      const shift = SEAM_SIDE_FRAMES - (position < 0 ? 0 : loop.length);
-      addStride(target, seam, start, end, position + shift, endPosition + shift, gain);
+  // The head reads a block and its margins as they were before anything was added to them.
+  const original = createDelayLine(BLOCK_FRAMES, 2 * MARGIN_FRAMES);
+  const opening = loop.slice(0, MARGIN_FRAMES);
+  original.delayed.set(loop.slice(-MARGIN_FRAMES));
+  original.delayed.set(opening, MARGIN_FRAMES);
+  return inFrameBlocks(loop.length, BLOCK_FRAMES, (firstFrame, lastFrame) => {
+    const aheadFrame = firstFrame + MARGIN_FRAMES;
+    copyInto(original.written, loop, -aheadFrame);
+    copyInto(original.written, opening, loop.length - aheadFrame);
+    if (replaces) target.fill(0, firstFrame, lastFrame);
+
+    const originFrame = firstFrame - MARGIN_FRAMES;
+    let position = positionAt(firstFrame) - originFrame;
+    for (let start = firstFrame; start < lastFrame; start += STRIDE_FRAMES) {
+      const end = Math.min(lastFrame, start + STRIDE_FRAMES);
+      const endPosition = positionAt(end) - originFrame;
+      addStride(target, original.delayed, start, end, position, endPosition, gain);
+      position = endPosition;
     }
-    position = endPosition;
+    advance(original);
   });
 }

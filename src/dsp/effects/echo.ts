@@ -1,10 +1,8 @@
-import { createDelayLine, type DelayLine } from '@/src/dsp/delayLine';
-import { BLOCK_FRAMES, inFrameBlocks } from '@/src/dsp/frameBlocks';
+import { advance, createDelayLine, type DelayLine } from '@/src/dsp/delayLine';
+import { BLOCK_FRAMES } from '@/src/dsp/frameBlocks';
 import { isSilent } from '@/src/dsp/silence';
-import { viewOf } from '@/src/dsp/viewOf';
-import type { Work } from '@/src/work/work';
 
-import { HALF_RATE_HZ, smoothingFor } from './halfRate';
+import { HALF_RATE_HZ, smoothingFor, type SendEffect } from './halfRate';
 import type { MidSide } from './midSide';
 
 export interface Echo {
@@ -18,6 +16,9 @@ export interface Echo {
 interface Repeater extends Echo {
   midLine: DelayLine;
   sideLine: DelayLine;
+  /** What was last written to each line. */
+  dullMid: number;
+  dullSide: number;
 }
 
 /** Each repeat is duller than the last, as on tape. */
@@ -33,44 +34,46 @@ export function echoTailSeconds({ seconds, gain, feedback }: Echo): number {
   return seconds * (1 + Math.max(1, laterRepeats));
 }
 
-/** The lines hold each repeat one delay before it is heard, which is where `later` starts. */
-function addRepeats(
-  later: Required<MidSide>,
-  send: Float32Array,
-  start: number,
-  end: number,
-  { midLine, sideLine, gain, feedback }: Repeater,
-): void {
-  const { mid: laterMid, side: laterSide } = later;
-  const { written: nextMid, delayed: lastMid } = midLine;
-  const { written: nextSide, delayed: lastSide } = sideLine;
+function addRepeats(send: Float32Array, wet: Required<MidSide>, repeater: Repeater): void {
+  const { mid: wetMid, side: wetSide } = wet;
+  const { written: writtenMid, delayed: delayedMid } = repeater.midLine;
+  const { written: writtenSide, delayed: delayedSide } = repeater.sideLine;
   const kept = 1 - DULLING;
-  const inputGain = gain * DULLING;
-  const returnGain = feedback * DULLING;
+  const inputGain = repeater.gain * DULLING;
+  const repeatGain = repeater.feedback * DULLING;
   const bounce = BOUNCE;
-  let mid = start > 0 ? nextMid[start - 1] : 0;
-  let side = start > 0 ? nextSide[start - 1] : 0;
-  for (let frame = start; frame < end; frame++) {
+  const frames = wetMid.length;
+  let { dullMid, dullSide } = repeater;
+  for (let frame = 0; frame < frames; frame++) {
     const input = inputGain * send[frame];
-    mid = mid * kept + (input + returnGain * lastMid[frame]);
+    const mid = delayedMid[frame];
+    const side = delayedSide[frame];
+    dullMid = dullMid * kept + (input + repeatGain * mid);
     // The side changes sign on every repeat, which swaps left and right.
-    side = side * kept + (input - returnGain * lastSide[frame]);
-    nextMid[frame] = mid;
-    nextSide[frame] = side;
-    laterMid[frame] += mid;
-    laterSide[frame] += side * bounce;
+    dullSide = dullSide * kept + (input - repeatGain * side);
+    writtenMid[frame] = dullMid;
+    writtenSide[frame] = dullSide;
+    wetMid[frame] += mid;
+    wetSide[frame] += side * bounce;
   }
+  repeater.dullMid = dullMid;
+  repeater.dullSide = dullSide;
 }
 
-/** Adds a ping-pong delay of a half-rate send to `wet`. */
-export function addEchoes(wet: Required<MidSide>, send: Float32Array, echo: Echo): Work<void> {
+/** A ping-pong delay, which adds to each block of `wet`. */
+export function createEcho(echo: Echo): SendEffect {
   const delayFrames = Math.round(echo.seconds * HALF_RATE_HZ);
-  const later = { mid: viewOf(wet.mid, delayFrames), side: viewOf(wet.side, delayFrames) };
-  const frames = later.mid.length;
-  const midLine = createDelayLine(frames, delayFrames);
-  const repeater = { ...echo, midLine, sideLine: createDelayLine(frames, delayFrames) };
-  return inFrameBlocks(frames, BLOCK_FRAMES, (start, end) => {
-    if (isSilent(send, start, end) && isSilent(midLine.delayed, start, end)) return;
-    addRepeats(later, send, start, end, repeater);
-  });
+  const midLine = createDelayLine(BLOCK_FRAMES, delayFrames);
+  const sideLine = createDelayLine(BLOCK_FRAMES, delayFrames);
+  const repeater = { ...echo, midLine, sideLine, dullMid: 0, dullSide: 0 };
+  return (send, wet) => {
+    if (isSilent(send) && isSilent(midLine.delayed, 0, BLOCK_FRAMES)) {
+      midLine.written.fill(0);
+      sideLine.written.fill(0);
+    } else {
+      addRepeats(send, wet, repeater);
+    }
+    advance(midLine);
+    advance(sideLine);
+  };
 }

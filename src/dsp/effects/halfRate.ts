@@ -1,4 +1,5 @@
 /** Echoes and reverb are darker than their source, so they run at half the rate and half the cost. */
+import { copyInto } from '@/src/dsp/copyInto';
 import { secondsToFrames } from '@/src/dsp/curve';
 import { BLOCK_FRAMES, inFrameBlocks } from '@/src/dsp/frameBlocks';
 import { addRamp } from '@/src/dsp/shaping/gain';
@@ -8,6 +9,15 @@ import { SAMPLE_RATE_HZ } from '@/src/music/time';
 import type { Work } from '@/src/work/work';
 
 import type { MidSide } from './midSide';
+
+/** Takes each block of a send in turn, and puts what comes of it in a block of `wet`. */
+export type SendEffect = (send: Float32Array, wet: Required<MidSide>) => void;
+
+/** The last full-rate sample, and the level of the lows, at the end of the block before. */
+interface SendMemory {
+  before: number;
+  lows: number;
+}
 
 export const HALF_RATE_HZ = SAMPLE_RATE_HZ / 2;
 
@@ -22,30 +32,11 @@ export function smoothingFor(cutoffHz: number): number {
   return 1 - Math.exp((-2 * Math.PI * cutoffHz) / HALF_RATE_HZ);
 }
 
-/** One pass of a loop with soft ends, which add up to the whole when they are wrapped together. */
-function onePass(loop: Float32Array, frames: number): Float32Array {
-  const pass = new Float32Array(frames);
-  pass.set(loop);
-  for (let frame = 0; frame < SEAM_CROSSFADE_FRAMES; frame++) {
-    pass[frame] *= frame / SEAM_CROSSFADE_FRAMES;
-    pass[loop.length + frame] = loop[frame] - pass[frame];
-  }
-  return pass;
-}
-
-/** Takes the level of the lows before the block, and gives their level after it. */
-function writeHalved(
-  send: Float32Array,
-  source: Float32Array,
-  start: number,
-  end: number,
-  startLows: number,
-): number {
+function writeHalved(send: Float32Array, source: Float32Array, memory: SendMemory): void {
   const smoothing = smoothingFor(SEND_LOW_CUT_HZ);
-  let lows = startLows;
-  let index = 2 * start - 1;
-  let before = start > 0 ? source[index] : 0;
-  for (let frame = start; frame < end; frame++) {
+  const frames = send.length;
+  let { before, lows } = memory;
+  for (let frame = 0, index = -1; frame < frames; frame++) {
     const centre = source[++index];
     const after = source[++index];
     const highs = 0.5 * (centre + 0.5 * (before + after)) - lows;
@@ -53,21 +44,38 @@ function writeHalved(
     send[frame] = highs;
     before = after;
   }
-  return lows;
+  memory.before = before;
+  memory.lows = lows;
 }
 
-/** One pass of a loop at half rate, without its lows, followed by room for a tail. */
-export function* createSend(loop: Float32Array, tailSeconds: number): Work<Float32Array> {
+/**
+ * One pass of a loop at half rate, without its lows, and then silence. Its ends are soft, and add up
+ * to the whole when they are wrapped together. Its blocks must be asked for in order.
+ */
+export function createSend(loop: Float32Array): (startFrame: number) => Float32Array {
+  const opening = loop.slice(0, SEAM_CROSSFADE_FRAMES);
+  const fadingIn = opening.map((sample, frame) => (sample * frame) / SEAM_CROSSFADE_FRAMES);
+  const fadingOut = opening.map((sample, frame) => sample - fadingIn[frame]);
+  const source = new Float32Array(2 * BLOCK_FRAMES);
+  const send = new Float32Array(BLOCK_FRAMES);
+  const memory = { before: 0, lows: 0 };
+  return (startFrame) => {
+    source.fill(0);
+    copyInto(source, loop, -2 * startFrame);
+    copyInto(source, fadingIn, -2 * startFrame);
+    copyInto(source, fadingOut, loop.length - 2 * startFrame);
+    if (Math.abs(memory.lows) < SILENT_LEVEL && isSilent(source)) return send.fill(0);
+    writeHalved(send, source, memory);
+    return send;
+  };
+}
+
+/** Room for all that comes back from a loop's send, with a tail after it. */
+export function createReturn(loopFrames: number, tailSeconds: number): Required<MidSide> {
   // The crossfade's length again lets the low cut settle.
-  const soundingFrames = Math.ceil(loop.length / 2) + SEAM_CROSSFADE_FRAMES;
-  const source = onePass(loop, 2 * soundingFrames);
-  const send = new Float32Array(soundingFrames + Math.ceil(tailSeconds * HALF_RATE_HZ));
-  let lows = 0;
-  yield* inFrameBlocks(soundingFrames, BLOCK_FRAMES, (start, end) => {
-    if (Math.abs(lows) < SILENT_LEVEL && isSilent(source, 2 * start, 2 * end)) return;
-    lows = writeHalved(send, source, start, end, lows);
-  });
-  return send;
+  const sentFrames = Math.ceil(loopFrames / 2) + SEAM_CROSSFADE_FRAMES;
+  const frames = sentFrames + Math.ceil(tailSeconds * HALF_RATE_HZ);
+  return { mid: new Float32Array(frames), side: new Float32Array(frames) };
 }
 
 /** Adds what lies past the end of the loop back onto its start, as many times round as it takes. */

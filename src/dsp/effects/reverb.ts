@@ -2,16 +2,15 @@
  * A feedback delay network: four damped delay lines, each fed a different mix of all four. The mix
  * turns slowly, which keeps a long tail from ringing like metal.
  */
+import { copyInto } from '@/src/dsp/copyInto';
 import { DIED_AWAY, fitToLoop, sway } from '@/src/dsp/curve';
-import { createDelayLine, type DelayLine } from '@/src/dsp/delayLine';
-import { inStrides } from '@/src/dsp/frameBlocks';
+import { advance, createDelayLine, type DelayLine } from '@/src/dsp/delayLine';
+import { BLOCK_FRAMES } from '@/src/dsp/frameBlocks';
 import { clamp } from '@/src/music/numbers';
 import { average } from '@/src/music/statistics';
-import type { Work } from '@/src/work/work';
 
-import { diffuse } from './diffuser';
-import { HALF_RATE_HZ, smoothingFor } from './halfRate';
-import type { MidSide } from './midSide';
+import { createDiffuser } from './diffuser';
+import { HALF_RATE_HZ, smoothingFor, type SendEffect } from './halfRate';
 
 export interface Reverb {
   /** The time to fall 60 dB. */
@@ -35,7 +34,7 @@ const DAMPING_HZ = 6500;
 const DAMPING = smoothingFor(DAMPING_HZ);
 const TURN_HZ = 0.37;
 const TURN_RADIANS = 0.5;
-const FRAMES_PER_TURN_STEP = 256;
+const FRAMES_PER_TURN_STEP = BLOCK_FRAMES / 16;
 /** The tail is followed until it is 45 dB under its source, and for at least this share of its time. */
 const FAINTEST_GAIN = 0.0056;
 const SHORTEST_TAIL = 0.4;
@@ -46,10 +45,10 @@ export function reverbTailSeconds({ seconds, gain }: Reverb): number {
   return BUILD_UP_SECONDS + seconds * Math.max(SHORTEST_TAIL, audibleShare);
 }
 
-function createLines(frames: number, decaySeconds: number): Line[] {
+function createLines(decaySeconds: number): Line[] {
   const size = clamp(Math.sqrt(decaySeconds / HALL_SECONDS), SMALLEST_ROOM, LARGEST_ROOM);
   return HALL_LINE_SECONDS.map((seconds) => ({
-    ...createDelayLine(frames, Math.round(seconds * size * HALF_RATE_HZ)),
+    ...createDelayLine(BLOCK_FRAMES, Math.round(seconds * size * HALF_RATE_HZ)),
     gain: DIED_AWAY ** ((seconds * size) / decaySeconds),
     damped: 0,
   }));
@@ -94,20 +93,23 @@ function circulate(
   lines[1].damped = second;
 }
 
-/** The reverb of a half-rate send, as long as the send. */
-export function* reverberate(
-  send: Float32Array,
-  { seconds, gain }: Reverb,
-  loopSeconds: number,
-): Work<Required<MidSide>> {
-  const lines = createLines(send.length, seconds);
+/** Overwrites each block of `wet`. */
+export function createReverb({ seconds, gain }: Reverb, loopSeconds: number): SendEffect {
+  const lines = createLines(seconds);
   const keptPerTrip = average(lines.map((line) => line.gain ** 2));
-  const input = yield* diffuse(send, gain * Math.sqrt(1 - keptPerTrip));
-
+  const diffuse = createDiffuser(gain * Math.sqrt(1 - keptPerTrip));
   const turnAt = sway(fitToLoop(TURN_HZ, loopSeconds));
-  yield* inStrides(send.length, FRAMES_PER_TURN_STEP, (start, end) => {
-    const radians = Math.PI / 4 + TURN_RADIANS * turnAt(start / HALF_RATE_HZ);
-    circulate(lines, input, start, end, radians);
-  });
-  return { side: lines[0].written, mid: lines[1].written };
+  let playedFrames = 0;
+
+  return (send, wet) => {
+    const input = diffuse(send);
+    for (let start = 0; start < BLOCK_FRAMES; start += FRAMES_PER_TURN_STEP) {
+      const radians = Math.PI / 4 + TURN_RADIANS * turnAt(playedFrames / HALF_RATE_HZ);
+      circulate(lines, input, start, start + FRAMES_PER_TURN_STEP, radians);
+      playedFrames += FRAMES_PER_TURN_STEP;
+    }
+    copyInto(wet.side, lines[0].written, 0);
+    copyInto(wet.mid, lines[1].written, 0);
+    lines.forEach(advance);
+  };
 }

@@ -11,8 +11,8 @@ const TOP_HZ = { from: 15_000, to: 3500 };
 
 /** The unsteady speed of a tape that is worn by an amount from 0 to 1. */
 export function addWobble(loop: Float32Array, wear: number): Work<void> {
-  const original = loop.slice();
-  return addDriftingCopy(loop.fill(0), original, {
+  return addDriftingCopy(loop, loop, {
+    replaces: true,
     gain: 1,
     drift: wear,
     delaySeconds: 0,
