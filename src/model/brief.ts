@@ -16,10 +16,12 @@ export interface Brief {
   /** How many of the clip's steps a frame lasts: half of one in double time. */
   stepsPerFrame: number;
   /**
-   * What the style's tables make of the plan. The network is never shown these notes. They are
-   * measured, which turns the style and any prompt into its controls and limits.
+   * What the style's tables make of the plan. These notes are not among the network's features.
+   * They are measured, which turns the style and any prompt into its controls and limits.
    */
   sketch: Part;
+  /** How long the sketch's last note rings, in the clip's steps. Frames stop at the loop's end. */
+  closingSteps: number;
   setting: Setting & { controls: Controls };
 }
 
@@ -47,7 +49,9 @@ export function writeBrief(plan: ClipPlan): Brief {
     return encodePart(column, scaleNotes(notes, 1 / stepsPerFrame), key, bars * plan.barSteps);
   }
 
-  const sketch = encode(category, writeNotes(plan));
+  const notes = writeNotes(plan);
+  const sketch = encode(category, notes);
+  const closingSteps = notes.at(-1)?.lengthSteps ?? 0;
   const row = Object.fromEntries(
     rowParts
       .filter((part) => part.category !== category)
@@ -56,5 +60,5 @@ export function writeBrief(plan: ClipPlan): Brief {
   const effect = EFFECT_VOICES.find((voice) => voice === plan.sound.voice);
   const controls = measureControls(sketch, meter, chords);
   const setting = { category, meter, bars, mode: key.mode, chords, row, effect, style, controls };
-  return { plan, stepsPerFrame, sketch, setting };
+  return { plan, stepsPerFrame, sketch, closingSteps, setting };
 }

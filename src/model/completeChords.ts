@@ -1,16 +1,14 @@
 import { bestOf } from '@/src/music/statistics';
 
 import type { Brief } from './brief';
-import { LANES, REST, type Frame } from './encoding/frame';
-import { countDegrees, degreeOfEvent, pitchEventsOf } from './encoding/pitchLadder';
+import { LANES, REST, TOP_LANE, type Frame } from './encoding/frame';
+import { CLEAR_GAP, countDegrees, degreeOfEvent, pitchEventsOf } from './encoding/pitchLadder';
 import { listBarEvents } from './limits/barEvents';
 
-/** In scale degrees: a third from its neighbours is as clear as a voice needs to be. */
-const CLEAR_GAP = 2;
-
-/** The chord without its doubled voices, and with missing tones added where there is most room. */
+/** A chord of under `size` tones loses its doubled voices, and gains tones where there is most room. */
 function complete(chord: number[], suitable: number[], size: number): number[] {
   const degrees = chord.map(degreeOfEvent);
+  if (new Set(degrees).size >= size) return chord;
   const voices = chord.filter((_, voice) => degrees.indexOf(degrees[voice]) === voice);
   const roomFor = (event: number): number =>
     Math.min(CLEAR_GAP, ...voices.map((voice) => Math.abs(voice - event))) -
@@ -25,23 +23,32 @@ function complete(chord: number[], suitable: number[], size: number): number[] {
   return voices.sort((low, high) => high - low);
 }
 
+function withVoices(frame: Frame, voices: number[]): Frame {
+  return [...LANES.map((lane) => voices[lane] ?? REST), ...frame.slice(LANES.length)];
+}
+
 /**
  * The corpus is mostly triads, so the network sometimes doubles a note where a style wants its
- * seventh or ninth. A bar's first chord gets all its tones; later ones keep their size.
+ * seventh or ninth. A bar's first chord gets all its tones. A Melody's later ones keep their size,
+ * and a Pad's keep the first one's lower voices.
  */
 export function completeChords(brief: Brief, frames: readonly Frame[]): Frame[] {
   const { plan, sketch } = brief;
   return listBarEvents(brief).flatMap(({ chord: suitable }, bar) => {
-    const inBar = (all: readonly Frame[]): Frame[] =>
-      all.slice(bar * plan.barSteps, (bar + 1) * plan.barSteps);
-    const fullSize = Math.max(...inBar(sketch.frames).map((frame) => countDegrees([frame])));
-    const first = inBar(frames).find((frame) => pitchEventsOf(frame).length > 0);
-    return inBar(frames).map((frame) => {
+    const [sketched, written] = [sketch.frames, frames].map((all) =>
+      all.slice(bar * plan.barSteps, (bar + 1) * plan.barSteps),
+    );
+    const first = written.find((frame) => pitchEventsOf(frame).length > 0);
+    if (!first) return written;
+    const fullSize = Math.max(...sketched.map((frame) => countDegrees([frame])));
+    const opening = complete(pitchEventsOf(first), suitable, fullSize);
+    return written.map((frame) => {
       const chord = pitchEventsOf(frame);
-      const size = frame === first ? fullSize : Math.min(fullSize, chord.length);
-      if (countDegrees([frame]) >= size) return frame;
-      const voices = complete(chord, suitable, size);
-      return [...LANES.map((lane) => voices[lane] ?? REST), ...frame.slice(LANES.length)];
+      if (chord.length === 0) return frame;
+      if (frame === first) return withVoices(frame, opening);
+      if (sketch.category === 'Pad')
+        return withVoices(frame, [frame[TOP_LANE], ...opening.slice(1)]);
+      return withVoices(frame, complete(chord, suitable, Math.min(fullSize, chord.length)));
     });
   });
 }

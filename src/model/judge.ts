@@ -1,10 +1,11 @@
-import { average, total } from '@/src/music/statistics';
+import { narrowestGapAbove } from '@/src/composer/harmony/voicings';
+import { average, share, total } from '@/src/music/statistics';
 
 import type { Brief } from './brief';
 import { measureControls, type Controls } from './encoding/controls';
-import { LANES, type Frame } from './encoding/frame';
+import { FIRST_PITCH, LANES, type Frame } from './encoding/frame';
 import { playsChords, playsHooks } from './encoding/pitchedFrames';
-import { countDegrees } from './encoding/pitchLadder';
+import { countDegrees, pitchEventsOf } from './encoding/pitchLadder';
 import { hearEnding } from './ending';
 
 /** The miss in each control that costs a candidate one point. */
@@ -15,10 +16,12 @@ const TOLERANCES = {
   register: 4,
   range: 8,
   leap: 3,
+  ornaments: 0.1,
 };
 const AMOUNTS = Object.keys(TOLERANCES) as (keyof typeof TOLERANCES)[];
 const DENSITY_TOLERANCE = 0.3;
 const ECHO_TOLERANCE = 0.25;
+const MUD_TOLERANCE = 0.5;
 const COLOUR_TOLERANCES = { chords: 0.4, line: 1 };
 const RESOLUTION_POINTS = { onTriad: 1.5, atHome: 0.4, held: 0.4 };
 
@@ -52,6 +55,18 @@ function missedColour({ plan: { barSteps }, setting, sketch }: Brief, frames: Fr
   return average(misses) / COLOUR_TOLERANCES[playsChords(setting.category) ? 'chords' : 'line'];
 }
 
+/** The share of chords with two voices closer together than their register can bear. */
+function muddiness({ sketch: { ladder } }: Brief, frames: Frame[]): number {
+  const chords = frames
+    .map((frame) => pitchEventsOf(frame).map((event) => ladder[event - FIRST_PITCH]))
+    .filter((pitches) => pitches.length > 1);
+  const isMuddy = (pitches: number[]): boolean =>
+    pitches.some((low) =>
+      pitches.some((high) => high > low && high - low < narrowestGapAbove(low)),
+    );
+  return share(chords, isMuddy) / MUD_TOLERANCE;
+}
+
 function scoreResolution({ setting }: Brief, frames: Frame[]): number {
   const { isOnTriad, isAtHome, isHeld } = hearEnding(setting, frames);
   const { onTriad, atHome, held } = RESOLUTION_POINTS;
@@ -69,6 +84,7 @@ export function judge(brief: Brief, frames: Frame[]): number {
     total(misses) -
     missedDensity(wanted, written) -
     missedEchoes(wanted, written) -
-    missedColour(brief, frames)
+    missedColour(brief, frames) -
+    muddiness(brief, frames)
   );
 }

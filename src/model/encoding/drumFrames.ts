@@ -49,6 +49,7 @@ export const KICK_LANE = 0;
 export const SNARE_LANE = 1;
 export const CLAP_LANE = 2;
 export const HAT_LANE = 3;
+export const RIDE_LANE = 4;
 
 const STROKES: Partial<Record<number, number>> = { [DOUBLE_STROKE]: 2, [TRIPLE_STROKE]: 3 };
 

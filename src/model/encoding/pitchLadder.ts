@@ -15,6 +15,9 @@ import { FIRST_PITCH, isPitch, LANES, PITCH_COUNT, TOP_LANE, type Frame } from '
  */
 export type PitchLadder = readonly number[];
 
+/** In scale degrees: a third from its neighbours is as clear as a voice needs to be. */
+export const CLEAR_GAP = 2;
+
 /** A ladder starts at least this far under the middle of its part, and under an octave more. */
 const SEMITONES_UNDER_MIDDLE = 18;
 

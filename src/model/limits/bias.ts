@@ -17,6 +17,8 @@ export function createBias(): Bias {
 }
 
 export function allowOnly(bias: Bias, field: number, values: readonly number[]): void {
+  // The same penalty on every value would rule none of them out.
+  if (values.length === 0) throw new Error('The model was left nothing to choose from.');
   const start = FIELD_STARTS[field];
   bias.fill(NEVER, start, start + FIELD_SIZES[field]);
   for (const value of values) bias[start + value] = 0;
@@ -24,7 +26,7 @@ export function allowOnly(bias: Bias, field: number, values: readonly number[]):
 
 /** Allows the values from `least` to `most`, both included. */
 export function allowBetween(bias: Bias, field: number, least: number, most: number): void {
-  allowOnly(bias, field, []);
+  allowOnly(bias, field, [least]);
   bias.fill(0, FIELD_STARTS[field] + least, FIELD_STARTS[field] + most + 1);
 }
 

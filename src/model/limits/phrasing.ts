@@ -1,23 +1,19 @@
-import { BASS_FIGURES, type BassFigure } from '@/src/composer/figures/bassFigures';
 import { kickSteps, writeBassRhythm } from '@/src/composer/parts/bassRhythm';
-import { chooseFigure } from '@/src/composer/parts/chooseFigure';
+import { figureFor } from '@/src/composer/parts/figureFor';
 import { isDefining } from '@/src/composer/rhythm/notation';
-import { STYLES } from '@/src/composer/styles/styles';
 import type { Brief } from '@/src/model/brief';
 import { listOnsets } from '@/src/model/encoding/controls';
 import { isOnset, REST, TOP_LANE } from '@/src/model/encoding/frame';
 import { STEPS_PER_QUARTER } from '@/src/music/meter';
+
+import { isHeldPad } from './voiceLeading';
 
 /** What a step demands of a part: a new note, silence, no new note, or nothing. */
 export type Demand = 'strike' | 'rest' | 'wait' | 'free';
 
 /** The figure's defining notes, and the kicks that it locks to or dodges. */
 function phraseBass({ plan, sketch, stepsPerFrame }: Brief): Demand[] {
-  const figure: BassFigure = chooseFigure(
-    BASS_FIGURES,
-    STYLES[plan.context.style].Bass.plays,
-    plan,
-  );
+  const figure = figureFor('Bass', plan);
   const kicks = kickSteps(plan);
   const struck = writeBassRhythm(figure, plan)
     .filter(({ step, symbol }) => isDefining(symbol) || (figure.kicks && kicks.includes(step)))
@@ -47,6 +43,14 @@ function phraseVocal(brief: Brief): Demand[] {
   return lead.map((frame) => (frame[TOP_LANE] === REST ? 'free' : 'wait'));
 }
 
+/** A held Pad's top voice turns where the style's form has it turn. Left alone, it never would. */
+function phrasePad(brief: Brief): Demand[] {
+  const isHeld = isHeldPad(brief);
+  return brief.sketch.frames.map((frame) =>
+    isHeld && isOnset(frame[TOP_LANE]) ? 'strike' : 'free',
+  );
+}
+
 /** What each step demands. The network decides the rest of the rhythm. */
 export function listDemands(brief: Brief): Demand[] {
   switch (brief.setting.category) {
@@ -54,6 +58,8 @@ export function listDemands(brief: Brief): Demand[] {
       return phraseBass(brief);
     case 'Lead':
       return phraseHook(brief);
+    case 'Pad':
+      return phrasePad(brief);
     case 'Vocal':
       return phraseVocal(brief);
     default:
