@@ -2,6 +2,8 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 
+import { runScript } from '@/scripts/runScript';
+
 import { isByPeople, readCorpus } from './corpus/sources';
 import { createExampleWriter } from './exampleFiles';
 import { LAYOUT } from './layout';
@@ -14,7 +16,7 @@ const RULE_ROWS = 4000;
 /** Clear of the seeds that tests and the evaluation compose with. */
 const FIRST_RULE_SEED = 1_000_000;
 
-function main(corpus: string, out: string): void {
+function buildExamples(corpus: string, out: string): void {
   const training = createExampleWriter(join(out, 'training'));
   const validation = createExampleWriter(join(out, 'validation'));
   for (const file of readCorpus(corpus)) {
@@ -32,10 +34,11 @@ function main(corpus: string, out: string): void {
   console.table(training.finish(shareOf));
 }
 
-const { values } = parseArgs({ options: { corpus: { type: 'string' }, out: { type: 'string' } } });
-if (values.corpus && values.out) {
-  main(values.corpus, values.out);
-} else {
-  console.error(USAGE);
-  process.exitCode = 1;
-}
+runScript(async (args) => {
+  const { values } = parseArgs({
+    args,
+    options: { corpus: { type: 'string' }, out: { type: 'string' } },
+  });
+  if (!values.corpus || !values.out) throw new Error(USAGE);
+  buildExamples(values.corpus, values.out);
+});

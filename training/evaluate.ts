@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { createNodeInference } from '@/scripts/nodeInference';
+import { runScript } from '@/scripts/runScript';
 import { composeByRules } from '@/src/composer/composeByRules';
 import { STYLE_IDS } from '@/src/composer/styleNames';
 import { composeByModel } from '@/src/model/composeByModel';
@@ -39,7 +40,7 @@ function savePianoRolls(rows: SideBySide<ComposedRow[]>): void {
   console.log(`Piano rolls of both engines are in ${ROLLS_FOLDER}.`);
 }
 
-async function main(corpus: string, bundle: string): Promise<void> {
+async function evaluate(corpus: string, bundle: string): Promise<void> {
   console.log('Reading the corpus, which takes a few minutes.');
   const splits = readSplits(corpus);
   console.log(
@@ -61,15 +62,14 @@ async function main(corpus: string, bundle: string): Promise<void> {
   savePianoRolls(rows);
 }
 
-const { values } = parseArgs({
-  options: {
-    corpus: { type: 'string' },
-    bundle: { type: 'string', default: RELEASED_BUNDLE_PATH },
-  },
+runScript(async (args) => {
+  const { values } = parseArgs({
+    args,
+    options: {
+      corpus: { type: 'string' },
+      bundle: { type: 'string', default: RELEASED_BUNDLE_PATH },
+    },
+  });
+  if (!values.corpus) throw new Error(USAGE);
+  await evaluate(values.corpus, values.bundle);
 });
-if (values.corpus) {
-  void main(values.corpus, values.bundle);
-} else {
-  console.error(USAGE);
-  process.exitCode = 1;
-}

@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 
 import { list as listArchive } from 'tar';
@@ -86,5 +86,9 @@ export function isByPeople(origin: Origin | undefined): boolean {
 
 export function readCorpus(corpus: string): CorpusFile[] {
   const folders = Object.keys(FOLDER_ORIGINS);
+  const missing = [...folders, CHORD_LOOP_ARCHIVE].filter(
+    (name) => !existsSync(join(corpus, name)),
+  );
+  if (missing.length > 0) throw new Error(`The corpus in ${corpus} lacks ${missing.join(', ')}.`);
   return [...folders.flatMap((folder) => readFolder(corpus, folder)), ...readChordLoops(corpus)];
 }

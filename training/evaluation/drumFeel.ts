@@ -10,29 +10,19 @@ import {
   VELOCITY_FIELD,
   type Frame,
 } from '@/src/model/encoding/frame';
-import { average } from '@/src/music/statistics';
 import type { ComposedRow } from '@/test/composing/composeRow';
 import type { Example } from '@/training/example';
 
 import { encodeClip, type SideBySide } from './clips';
+import { earthMoversDistance } from './distance';
 import type { Splits } from './splits';
 import type { Row } from './table';
 
 /** The styles that both our kits and the corpus's drummers play by hand. */
 const PLAYED_STYLES: (StyleId | undefined)[] = ['funk', 'boom-bap', 'lo-fi'];
-const QUANTILES = 200;
 
-/** The earth mover's distance: how far, on average, one set's values must move to become the other. */
 function distance(first: number[], second: number[]): string {
-  const [these, those] = [first, second].map((values) =>
-    [...values].sort((low, high) => low - high),
-  );
-  const at = (values: number[], index: number): number =>
-    values[Math.floor(((index + 0.5) / QUANTILES) * values.length)];
-  const moves = Array.from({ length: QUANTILES }, (_, index) =>
-    Math.abs(at(these, index) - at(those, index)),
-  );
-  return average(moves).toFixed(3);
+  return earthMoversDistance(first, second).toFixed(3);
 }
 
 function valuesOf(frames: Frame[], lane: number, field: number): number[] {

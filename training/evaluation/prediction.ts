@@ -69,14 +69,14 @@ export async function measureListening(network: Network, { test }: Splits): Prom
     const otherParts = swapFromOtherPieces(examples, ({ row }) => ({ row }));
     const otherRows = swapFromOtherPieces(examples, ({ row, chords }) => ({ row, chords }));
     const ownLoss = await measureLoss(network, examples);
-    const otherRowLoss = await measureLoss(network, otherRows);
+    const otherPartsLoss = await measureLoss(network, otherParts);
     rows.push({
       Column: category,
       Parts: examples.length,
       'Own row': perStep(ownLoss, examples),
-      'Other parts': perStep(await measureLoss(network, otherParts), examples),
-      'Other parts and chords': perStep(otherRowLoss, examples),
-      Higher: verdict(otherRowLoss > ownLoss),
+      'Other parts': perStep(otherPartsLoss, examples),
+      Higher: verdict(otherPartsLoss > ownLoss),
+      'Other parts and chords': perStep(await measureLoss(network, otherRows), examples),
     });
   }
   return rows;

@@ -1,14 +1,9 @@
-import { share } from '@/src/music/statistics';
 import { cutExamples } from '@/training/corpus/excerpts';
 import { isByPeople, readCorpus, type Split } from '@/training/corpus/sources';
 import type { Example } from '@/training/example';
 import { cutPhrases } from '@/training/mix';
 
-import { countPitches, describeLine } from './lines';
-
-/** A line with this many pitches is unlikely to turn up in another piece by chance. */
-const LEAST_TELLING_PITCHES = 4;
-const MOST_SHARED_LINES = 0.1;
+import { describeLine, sharesTunes } from './lines';
 
 export interface Splits extends Record<Split, Example[]> {
   /** Every four-bar line of the whole corpus, starting on any bar. */
@@ -38,9 +33,7 @@ export function readSplits(corpus: string): Splits {
 
   for (const file of files.filter(({ origin }) => isByPeople(origin))) {
     const examples = cutPhrases(file);
-    const telling = examples.filter(({ frames }) => countPitches(frames) >= LEAST_TELLING_PITCHES);
-    const shared = share(telling, ({ frames }) => trainingLines.has(describeLine(frames)));
-    if (file.split !== 'training' && shared > MOST_SHARED_LINES)
+    if (file.split !== 'training' && sharesTunes(examples, trainingLines))
       splits.leakedPieces.push(file.name);
     else splits[file.split].push(...examples);
   }
