@@ -1,0 +1,4 @@
+import { describeVariety } from '@/test/composing/describeVariety';
+import { setUpReleasedModel } from '@/test/composing/releasedModel';
+
+describeVariety(setUpReleasedModel());
