@@ -1,5 +1,6 @@
+import { inFrameBlocks } from '@/src/dsp/frameBlocks';
 import { resampleLoop } from '@/src/dsp/resample/resampleLoop';
-import type { StereoAudio } from '@/src/dsp/stereoAudio';
+import { createSilence, type StereoAudio } from '@/src/dsp/stereoAudio';
 import type { Rhythm } from '@/src/dsp/stretch/anchors';
 import { stretchLoop } from '@/src/dsp/stretch/stretchLoop';
 import { isPitched } from '@/src/music/categories';
@@ -22,6 +23,7 @@ type TakeNotes = Pick<TakeDetails, 'notes' | 'swing'>;
 const STRAIGHT_SWING = 0.5;
 /** Lengths are whole frames, so two that are the same in bars can be this far apart. */
 const ROUNDING_FRAMES = 2;
+const REVERSE_BLOCK_FRAMES = 32_768;
 
 /** How far the stretch alone moves a clip's pitch. */
 export function tapeSemitones({ stretch, stretchMode }: ClipShape): number {
@@ -73,11 +75,14 @@ function* fit(loop: StereoAudio, frames: number, pitch: number, rhythm: Rhythm):
   return yield* resampleLoop(stretched, frames);
 }
 
-function* reverse(loop: StereoAudio): Work<StereoAudio> {
-  yield;
-  const left = loop.left.slice().reverse();
-  yield;
-  return { left, right: loop.right.slice().reverse() };
+function* reverse({ left, right }: StereoAudio): Work<StereoAudio> {
+  const frames = left.length;
+  const reversed = createSilence(frames);
+  yield* inFrameBlocks(frames, REVERSE_BLOCK_FRAMES, (start, end) => {
+    reversed.left.set(left.slice(start, end).reverse(), frames - end);
+    reversed.right.set(right.slice(start, end).reverse(), frames - end);
+  });
+  return reversed;
 }
 
 /**

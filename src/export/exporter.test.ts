@@ -31,6 +31,13 @@ async function setUp(choices) {
   };
 }
 
+function damage({ documents }, clip) {
+  return documents.write(
+    documents.paths().find((path) => path.endsWith(clip.audioPath)),
+    'oops',
+  );
+}
+
 /** Each of the two stems is appended in three parts: its header and two pieces. */
 const APPENDS = [1, 2, 3, 4, 5, 6];
 
@@ -99,12 +106,17 @@ describe('a finished export', () => {
     });
   });
 
-  it('can be shared again after the share sheet failed to open', async () => {
-    const { exporter, share, state, sharedNames } = await setUp();
+  it('says why the share sheet failed to open', async () => {
+    const { exporter, share, state } = await setUp();
     share.failure = new Error('No activity');
     await exporter.start(MIXDOWN);
     expect(state().shareProblem).toBe('Sharing did not work. The device reported: No activity');
+  });
 
+  it('can be shared again after the share sheet failed to open', async () => {
+    const { exporter, share, sharedNames } = await setUp();
+    share.failure = new Error('No activity');
+    await exporter.start(MIXDOWN);
     share.failure = null;
     await exporter.share();
     expect(sharedNames()).toEqual([['Test.wav']]);
@@ -173,15 +185,30 @@ describe('an export is refused before it writes anything', () => {
   });
 });
 
-describe('an export that is stopped leaves no file', () => {
-  it.each(APPENDS)('when the disk fills at append %i', async (append) => {
+describe('an export that fails', () => {
+  it.each(APPENDS)('says that the disk is full at append %i', async (append) => {
     const { exporter, cache, state } = await setUp();
     cache.fullFromChange = cache.changeCount + append;
     await exporter.start(STEMS);
-    expect(cache.paths()).toEqual([]);
     expect(state().problem).toBe(
       'Nothing was exported. The device is out of storage. Free some space and try again.',
     );
+  });
+
+  it('names the clip whose audio is damaged', async () => {
+    const { exporter, fakes, bass, state } = await setUp();
+    await damage(fakes, bass);
+    await exporter.start(STEMS);
+    expect(state().problem).toMatch(`“${bass.name}” would not play`);
+  });
+});
+
+describe('an export that is stopped leaves no file', () => {
+  it.each(APPENDS)('when the disk fills at append %i', async (append) => {
+    const { exporter, cache } = await setUp();
+    cache.fullFromChange = cache.changeCount + append;
+    await exporter.start(STEMS);
+    expect(cache.paths()).toEqual([]);
   });
 
   it.each([0, 30, 50, 80, 100])('when it is cancelled at %i%%', async (percent) => {
@@ -191,15 +218,11 @@ describe('an export that is stopped leaves no file', () => {
     expect([state(), cache.paths(), share.sheets]).toEqual([{ status: 'cancelled' }, [], []]);
   });
 
-  it('when a clip’s audio turns out to be damaged, and names the clip', async () => {
-    const { exporter, fakes, bass, cache, state } = await setUp();
-    await fakes.documents.write(
-      fakes.documents.paths().find((path) => path.endsWith(bass.audioPath)),
-      'oops',
-    );
+  it('when a clip’s audio turns out to be damaged', async () => {
+    const { exporter, fakes, bass, cache } = await setUp();
+    await damage(fakes, bass);
     await exporter.start(STEMS);
     expect(cache.paths()).toEqual([]);
-    expect(state().problem).toMatch(`“${bass.name}” could not be read`);
   });
 
   it('by the next launch, when the app was cut off', async () => {

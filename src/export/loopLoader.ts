@@ -44,7 +44,7 @@ export function createLoopLoader(takes: Takes, timing: Timing, mix: Mix, run: Ru
       return await run(applyMix(loop, clip, mix));
     } catch (error) {
       if (error instanceof CancelledError) throw error;
-      throw new ExplainedError(`“${clip.name}” could not be read. ${explain(error)}`);
+      throw new ExplainedError(`“${clip.name}” would not play. ${explain(error)}`);
     }
   }
 

@@ -36,10 +36,10 @@ function sweepOn(samples: Float32Array, filter: Brightening, sweep: Sweep, frame
   const endFrame = sweep.frame + frames * step;
   for (let frame = sweep.frame; frame !== endFrame; frame += step) {
     const input = samples[frame];
-    const output = forward0 * input + owed1;
-    owed1 = forward1 * input - back1 * output + owed2;
-    owed2 = forward2 * input - back2 * output + owed3;
-    owed3 = forward3 * input - back3 * output - owed4;
+    const output = owed1 + forward0 * input;
+    owed1 = owed2 + forward1 * input - back1 * output;
+    owed2 = owed3 + forward2 * input - back2 * output;
+    owed3 = forward3 * input - (owed4 + back3 * output);
     owed4 = back4 * output;
     samples[frame] = output;
   }

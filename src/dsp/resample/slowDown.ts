@@ -5,7 +5,7 @@ import type { StereoAudio } from '../stereoAudio';
 import { brighten, SETTLING_FRAMES, type Brightening } from './brighten';
 import { createInterpolator, INTERPOLATION_TAPS } from './interpolate';
 
-/** With the interpolator's bell: flat to 20 kHz, and mirror images from 28 kHz up 70 dB down. */
+/** With the interpolator's bell: flat to 21 kHz, and mirror images from 28 kHz up 70 dB down. */
 const BRIGHTENING: Brightening = {
   feedforward: [2.4469765, 2.8270245, 0.3609725, -0.0208508],
   feedback: [2.2459761, 1.7540094, 0.5526425, 0.0614948],

@@ -9,7 +9,7 @@ import type { Reading } from './reading';
 
 /** In frames of the output. Just under ten, so that a speed a hair over 2 takes no extra pass. */
 const BELL: Bell = { widthFrames: 9.99, steepness: 16.3 };
-/** With that bell: flat to 19 kHz, and whatever is pushed past 25.2 kHz 68 dB down. */
+/** With that bell: flat to 19 kHz, and whatever is pushed past 25.3 kHz 68 dB down. */
 const BRIGHTENING: Brightening = {
   feedforward: [3.1619621, 3.0750906, -0.088963, -0.0040344],
   feedback: [2.3069441, 1.9955957, 0.7407156, 0.1007999],

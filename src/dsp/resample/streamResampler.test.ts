@@ -1,9 +1,11 @@
 import * as fc from 'fast-check';
 
+import { total } from '@/src/music/statistics';
 import { runToEnd } from '@/src/work/work';
 import { hitLoop, toneLoop } from '@/test/loops';
-import { peak, rmsDb } from '@/test/measure/level';
+import { rmsDb } from '@/test/measure/level';
 import { artefactsDb } from '@/test/measure/purity';
+import { largestDifference } from '@/test/playback/signals';
 
 import { loopSlice } from '../loopSlice';
 import { createStreamResampler, framesAtRate } from './streamResampler';
@@ -20,9 +22,6 @@ function convert(audio, blockSizes = [audio.left.length]) {
   );
 }
 
-const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
-const largestDifference = (first, second) =>
-  peak(first.map((sample, frame) => sample - second[frame]));
 const anyBlockSizes = fc.array(fc.oneof(fc.nat(20), fc.nat(600)), { maxLength: 12 });
 
 function gainDbAt(hz) {
@@ -45,14 +44,14 @@ it.each([30, 5000, 17_000])('passes %i Hz within 0.1 dB', (hz) => {
   expect(Math.abs(gainDbAt(hz))).toBeLessThan(0.1);
 });
 
-it('removes a tone that the new rate cannot carry', () => {
-  expect(gainDbAt(23_500)).toBeLessThan(-60);
+it.each([22_500, 23_500])('removes %i Hz, which the new rate cannot carry', (hz) => {
+  expect(gainDbAt(hz)).toBeLessThan(-60);
 });
 
 it('ends at exactly the length that framesAtRate gives', () => {
   fc.assert(
     fc.property(anyBlockSizes, (sizes) => {
-      expect(convert(toneLoop(480, 1000), sizes)).toHaveLength(framesAtRate(sum(sizes), 44_100));
+      expect(convert(toneLoop(480, 1000), sizes)).toHaveLength(framesAtRate(total(sizes), 44_100));
     }),
     { seed: 1 },
   );
@@ -68,7 +67,7 @@ it('gives the same samples however the audio is cut into blocks', () => {
   const noise = hitLoop(4000, [0], 4000);
   fc.assert(
     fc.property(anyBlockSizes, (sizes) => {
-      expect(largestDifference(convert(noise, sizes), convert(noise, [sum(sizes)]))).toBeLessThan(
+      expect(largestDifference(convert(noise, sizes), convert(noise, [total(sizes)]))).toBeLessThan(
         1e-6,
       );
     }),

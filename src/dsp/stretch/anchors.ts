@@ -3,8 +3,9 @@ import type { Work } from '@/src/work/work';
 
 import { loopSlice } from '../loopSlice';
 import type { StereoAudio } from '../stereoAudio';
+import { findMatch } from './findMatch';
 import { FRAMES_PER_MS, LONGEST_CYCLE_FRAMES } from './frames';
-import { correlation, findMatch } from './similarity';
+import { correlation } from './similarity';
 
 /** What is known of a loop from the notes that made it. */
 export interface Rhythm {

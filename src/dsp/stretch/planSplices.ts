@@ -2,11 +2,12 @@ import { clamp } from '@/src/music/numbers';
 import { cheapest } from '@/src/music/statistics';
 
 import type { StereoAudio } from '../stereoAudio';
+import { findMatch } from './findMatch';
 import { FRAMES_PER_MS, LONGEST_CYCLE_FRAMES } from './frames';
 import type { Outline } from './outline';
 import { balancedFrame, lastChanceFrame, placeSplice, type Progress } from './placement';
 import type { Segment } from './segment';
-import { correlation, findMatch, scatter } from './similarity';
+import { correlation, scatter } from './similarity';
 import { LOWEST_CORRELATION, type Splice } from './splice';
 
 interface Source {

@@ -1,4 +1,5 @@
 import type { StereoAudio } from '../stereoAudio';
+import { viewOf } from '../viewOf';
 import { correlation } from './similarity';
 
 /** A crossfade from one place in the source to another: back to repeat, forward to skip. */
@@ -27,30 +28,34 @@ function gainsAt(progress: number, likeness: number): Gains {
   return { fading: fading / level, rising: rising / level };
 }
 
+function channelsFrom({ left, right }: StereoAudio, startFrame: number): Float32Array[] {
+  return [viewOf(left, startFrame), viewOf(right, startFrame)];
+}
+
 export function renderSplice(
   source: StereoAudio,
   { fromFrame, toFrame, fadeFrames }: Splice,
-  { left: outputLeft, right: outputRight }: StereoAudio,
+  output: StereoAudio,
   outputFrame: number,
 ): void {
-  const { left, right } = source;
   const outgoing = { startFrame: fromFrame, frames: fadeFrames };
   const likeness = Math.max(LOWEST_CORRELATION, correlation(source, outgoing, toFrame));
-  let from = fromFrame;
-  let to = toFrame;
-  let frame = outputFrame;
+  const [fromLeft, fromRight] = channelsFrom(source, fromFrame);
+  const [toLeft, toRight] = channelsFrom(source, toFrame);
+  const [outputLeft, outputRight] = channelsFrom(output, outputFrame);
+  let frame = 0;
   let fading = 1;
   let rising = 0;
   for (let ramp = 1; ramp <= RAMPS_PER_FADE; ramp += 1) {
-    const endFrame = outputFrame + Math.round((fadeFrames * ramp) / RAMPS_PER_FADE);
+    const endFrame = Math.round((fadeFrames * ramp) / RAMPS_PER_FADE);
     const target = gainsAt(ramp / RAMPS_PER_FADE, likeness);
     const fadingStep = (target.fading - fading) / (endFrame - frame);
     const risingStep = (target.rising - rising) / (endFrame - frame);
-    for (; frame < endFrame; frame++, from++, to++) {
+    for (; frame < endFrame; frame++) {
       fading += fadingStep;
       rising += risingStep;
-      outputLeft[frame] = left[from] * fading + left[to] * rising;
-      outputRight[frame] = right[from] * fading + right[to] * rising;
+      outputLeft[frame] = fading * fromLeft[frame] + rising * toLeft[frame];
+      outputRight[frame] = fading * fromRight[frame] + rising * toRight[frame];
     }
   }
 }

@@ -52,7 +52,7 @@ export function* stretchLoop(loop: StereoAudio, frames: number, rhythm: Rhythm):
   // One pass runs from the first anchor round to the same again, so the seam is no special place.
   const passStartFrame = anchors[0].frame;
   const passEndFrame = passStartFrame + loopFrames;
-  const source = yield* copyLoopSlice(loop, 0, passEndFrame);
+  const source = passStartFrame === 0 ? loop : yield* copyLoopSlice(loop, 0, passEndFrame);
   const pass = createSilence(frames);
   const dubber = createDubber(source, passStartFrame, pass);
   const stretched = (sourceFrames: number): number =>
