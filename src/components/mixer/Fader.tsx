@@ -37,7 +37,7 @@ export function Fader({ name, gainDb, color, onChange, readPeak }: FaderProps): 
         />
         <LevelMeter readPeak={readPeak} color={color} />
       </View>
-      <Text aria-hidden variant="value" fitted>
+      <Text aria-hidden variant="value" fitted adjustsFontSizeToFit>
         {formatFader(gainDb)}
       </Text>
     </View>
@@ -45,6 +45,7 @@ export function Fader({ name, gainDb, color, onChange, readPeak }: FaderProps): 
 }
 
 const styles = StyleSheet.create({
-  fader: { flex: 1, alignItems: 'center', gap: 10, paddingBottom: 6 },
+  // It reaches into the strip's padding, so that a slim strip has room for any value.
+  fader: { flex: 1, alignItems: 'center', gap: 10, marginHorizontal: -4, paddingBottom: 6 },
   travel: { flex: 1, flexDirection: 'row', gap: 2, paddingRight: 8 },
 });

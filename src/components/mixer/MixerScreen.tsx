@@ -15,30 +15,30 @@ import { Scope } from './Scope';
 export function MixerScreen(): ReactNode {
   const isWide = useIsWide();
   const [size, onLayout] = useMeasuredSize(useWindowDimensions());
-  const { stripWidth, stripHeight, scopeHeight, scrollsSideways, scrollsDown } = mixerLayout(size);
+  const layout = mixerLayout(size);
 
   return (
     <ScrollView
       onLayout={onLayout}
-      scrollEnabled={scrollsDown}
+      scrollEnabled={layout.scrollsDown}
       style={[styles.mixer, isWide && styles.wide]}
       contentContainerStyle={styles.spaced}
     >
-      <View style={{ height: scopeHeight }}>
-        <Scope />
+      <View style={{ height: layout.scopeHeight }}>
+        <Scope isOneLine={layout.isScopeOneLine} />
       </View>
-      <View style={[styles.strips, { height: stripHeight }]}>
+      <View style={[styles.strips, { height: layout.stripHeight }]}>
         <ScrollView
           horizontal
-          scrollEnabled={scrollsSideways}
+          scrollEnabled={layout.scrollsSideways}
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={styles.spaced}
         >
           {CATEGORIES.map((category, col) => (
-            <ColumnStrip key={category} col={col} width={stripWidth} />
+            <ColumnStrip key={category} col={col} width={layout.stripWidth} />
           ))}
         </ScrollView>
-        <MasterStrip width={stripWidth} />
+        <MasterStrip width={layout.masterWidth} />
       </View>
     </ScrollView>
   );

@@ -8,52 +8,64 @@ import { themedStyles } from '@/src/theme/themedStyles';
 import { Pill } from '../Pill';
 import { Text } from '../Text';
 
+import { FrequencyAxis } from './FrequencyAxis';
 import { ScopeTrace, type ScopeView } from './ScopeTrace';
-import { positionOfHz } from './spectrumBars';
+import { useIsMakingSound } from './useIsMakingSound';
 
+const TITLE = 'Master scope';
 const VIEWS: ScopeView[] = ['Waveform', 'FFT'];
-const MARKS_HZ = [30, 60, 125, 250, 500, 1000, 2000, 4000, 8000, 16_000];
-const MARK_WIDTH = 32;
-const HZ_PER_KHZ = 1000;
 
-export function Scope(): ReactNode {
+/** On one line, the picture takes the place of the title and has no axis. */
+export function Scope({ isOneLine }: { isOneLine: boolean }): ReactNode {
   const styles = useStyles();
   const [view, setView] = useState<ScopeView>('FFT');
   const [size, onLayout] = useMeasuredSize();
+  const isMakingSound = useIsMakingSound();
 
+  const picture = (
+    <View key="picture" aria-hidden testID="scope" onLayout={onLayout} style={styles.picture}>
+      <ScopeTrace view={view} size={size} />
+      {!isMakingSound && (
+        <Text variant="label" tone="secondary" fitted style={styles.silence}>
+          Nothing is playing
+        </Text>
+      )}
+    </View>
+  );
+  const views = (
+    <View accessibilityRole="radiogroup" aria-label={TITLE} style={styles.line}>
+      {VIEWS.map((option) => (
+        <Pill
+          key={option}
+          role="radio"
+          label={option}
+          selected={option === view}
+          onPress={() => setView(option)}
+          fitted
+        />
+      ))}
+    </View>
+  );
+
+  if (isOneLine) {
+    return (
+      <View style={[styles.panel, styles.line, styles.oneLinePanel]}>
+        {picture}
+        {views}
+      </View>
+    );
+  }
   return (
     <View style={styles.panel}>
-      <View style={styles.heading}>
+      <View style={styles.line}>
         <Text accessibilityRole="header" variant="strongLabel" fitted style={styles.title}>
-          Master scope
+          {TITLE}
         </Text>
-        {VIEWS.map((option) => (
-          <Pill
-            key={option}
-            role="radio"
-            label={option}
-            selected={option === view}
-            onPress={() => setView(option)}
-            fitted
-          />
-        ))}
+        {views}
       </View>
-      <View aria-hidden testID="scope" onLayout={onLayout} style={styles.picture}>
-        <ScopeTrace view={view} size={size} />
-      </View>
+      {picture}
       <View aria-hidden style={styles.axis}>
-        {view === 'FFT' &&
-          MARKS_HZ.map((hz) => (
-            <Text
-              key={hz}
-              variant="tiny"
-              tone="secondary"
-              fitted
-              style={[styles.mark, { left: positionOfHz(hz) * size.width - MARK_WIDTH / 2 }]}
-            >
-              {hz < HZ_PER_KHZ ? hz : `${hz / HZ_PER_KHZ}k`}
-            </Text>
-          ))}
+        {view === 'FFT' && <FrequencyAxis width={size.width} />}
       </View>
     </View>
   );
@@ -67,9 +79,10 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: RADIUS.panel,
     backgroundColor: palette.panel,
   },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  oneLinePanel: { paddingHorizontal: 8, paddingBottom: 8 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   title: { flex: 1 },
-  picture: { flex: 1, marginTop: 2 },
+  picture: { flex: 1, alignSelf: 'stretch' },
+  silence: { position: 'absolute', bottom: '54%', alignSelf: 'center' },
   axis: { height: 22, justifyContent: 'center' },
-  mark: { position: 'absolute', width: MARK_WIDTH, textAlign: 'center' },
 }));

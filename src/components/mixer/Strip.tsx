@@ -27,6 +27,7 @@ export function Strip({ name, width, nameColor, children }: StripProps): ReactNo
         variant="strongLabel"
         color={nameColor}
         fitted
+        adjustsFontSizeToFit
         style={styles.name}
       >
         {name}
