@@ -4,15 +4,17 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/src/components/Icon';
 import type { IconName } from '@/src/components/icons';
 import { Text } from '@/src/components/Text';
+import { usePadView } from '@/src/hooks/usePadView';
 import { useProject } from '@/src/hooks/useSession';
 import type { Clip } from '@/src/project/records';
 import { usePalette } from '@/src/theme/usePalette';
 
-import { useCanUpgrade } from './useCanUpgrade';
 import { mismatchNote } from './wording';
 
-const PREVIEW_NOTE = 'Made by the preview engine. You can upgrade it once the model is ready.';
-const UPGRADE_NOTE = 'Made by the preview engine. Upgrade regenerates it with the model.';
+const SOURCE_NOTES = {
+  preview: 'Made by the preview engine. You can upgrade it once the model is ready.',
+  upgrade: 'Made by the preview engine. Upgrade regenerates it with the model.',
+};
 
 function BadgeNote({ badge, text }: { badge: IconName; text: string }): ReactNode {
   const { secondaryText } = usePalette();
@@ -31,13 +33,12 @@ function BadgeNote({ badge, text }: { badge: IconName; text: string }): ReactNod
 /** Says what the badges on the clip's pad mean. */
 export function BadgeNotes({ clip }: { clip: Clip }): ReactNode {
   const mismatch = useProject(({ project }) => mismatchNote(clip, project));
-  const canUpgrade = useCanUpgrade(clip);
-  const isPreview = clip.source === 'preview';
-  if (mismatch === null && !isPreview) return null;
+  const { sourceBadge } = usePadView(clip);
+  if (mismatch === null && sourceBadge === null) return null;
   return (
     <View style={styles.notes}>
       {mismatch !== null && <BadgeNote badge="warning" text={mismatch} />}
-      {isPreview && <BadgeNote badge="sparkles" text={canUpgrade ? UPGRADE_NOTE : PREVIEW_NOTE} />}
+      {sourceBadge !== null && <BadgeNote badge="sparkles" text={SOURCE_NOTES[sourceBadge]} />}
     </View>
   );
 }

@@ -7,12 +7,11 @@ import { Button } from '@/src/components/Button';
 import { ButtonRow } from '@/src/components/ButtonRow';
 import { ConfirmDialog } from '@/src/components/ConfirmDialog';
 import { useArrangementQuestion } from '@/src/components/generate/useArrangementQuestion';
+import { usePadView } from '@/src/hooks/usePadView';
 import { useProject, useSession } from '@/src/hooks/useSession';
-import { isAwaitingTake } from '@/src/project/jobRecords';
 import type { Clip } from '@/src/project/records';
 import { countBlocksUsing } from '@/src/project/song/blocks';
 
-import { useCanUpgrade } from './useCanUpgrade';
 import { lossWarning } from './wording';
 
 interface ClipActionsProps {
@@ -23,8 +22,8 @@ interface ClipActionsProps {
 export function ClipActions({ clip, onDuplicate }: ClipActionsProps): ReactNode {
   const session = useSession();
   const blockCount = useProject(({ blocks }) => countBlocksUsing(blocks, clip.id));
-  const isRegenerating = useProject((document) => isAwaitingTake(document, clip.id));
-  const regenerateVerb = useCanUpgrade(clip) ? 'Upgrade' : 'Regenerate';
+  const { isRegenerating, sourceBadge } = usePadView(clip);
+  const regenerateVerb = sourceBadge === 'upgrade' ? 'Upgrade' : 'Regenerate';
   const [askAboutArrangement, arrangementQuestion] = useArrangementQuestion();
   const [isAskingToDelete, setIsAskingToDelete] = useState(false);
 
@@ -32,7 +31,7 @@ export function ClipActions({ clip, onDuplicate }: ClipActionsProps): ReactNode 
     askAboutArrangement({
       clips: [clip],
       subject: clip.name,
-      verb: 'Regenerate',
+      verb: regenerateVerb,
       run: () => void regenerateClip(session, clip.id),
     });
   }
@@ -42,7 +41,8 @@ export function ClipActions({ clip, onDuplicate }: ClipActionsProps): ReactNode 
       <ButtonRow>
         <Button
           label={regenerateVerb}
-          busy={isRegenerating}
+          // A spinner would widen it, wrap the row, and put Delete under the finger.
+          disabled={isRegenerating}
           style={styles.button}
           onPress={regenerate}
         />

@@ -10,6 +10,7 @@ import { playedBars } from '@/src/project/queries';
 import type { Clip } from '@/src/project/records';
 
 import { SliderRow } from './SliderRow';
+import { useIsShort } from './useIsShort';
 
 const MODES = ['pitchKept', 'tape'] as const;
 const MODE_NAMES: Record<Clip['stretchMode'], string> = { pitchKept: 'Pitch kept', tape: 'Tape' };
@@ -26,17 +27,22 @@ function formatSemitones(semitones: number): string {
 
 function Choices({ clip, onChange }: ClipControlsProps): ReactNode {
   const isWide = useIsWide();
+  const isShort = useIsShort();
+
+  function describeStretch(stretch: Clip['stretch']): string {
+    const parts = [`${stretch}×`, formatBars(playedBars({ ...clip, stretch }))];
+    return isShort ? parts.join('\n') : joinDetails(...parts);
+  }
+
   return (
     <>
       <PillGroup
         label="Stretch"
         options={STRETCHES}
         value={clip.stretch}
-        labelOf={(stretch) =>
-          joinDetails(`${stretch}×`, formatBars(playedBars({ ...clip, stretch })))
-        }
+        labelOf={describeStretch}
         onChange={(stretch) => onChange({ stretch })}
-        pillStyle={isWide ? styles.fourToALine : [styles.twoToALine, styles.even]}
+        pillStyle={isWide || isShort ? styles.fourToALine : [styles.twoToALine, styles.even]}
       />
       <View style={styles.sideBySide}>
         <PillGroup

@@ -140,10 +140,19 @@ describe('Regenerate', () => {
     engine.delayMs = 500;
 
     await press('Regenerate');
-    expect(screen.getByRole('button', { name: 'Regenerate' })).toBeBusy();
+    expect(screen.getByText('Regenerating…')).toBeOnTheScreen();
     await passMs(500);
 
-    expect(screen.getByRole('button', { name: 'Regenerate' })).not.toBeBusy();
+    expect(screen.queryByText('Regenerating…')).not.toBeOnTheScreen();
+  });
+
+  it('cannot be pressed again meanwhile', async () => {
+    const { engine } = await openEditor();
+    engine.delayMs = 500;
+
+    await press('Regenerate');
+
+    expect(screen.getByRole('button', { name: 'Regenerate' })).toBeDisabled();
   });
 
   it('asks first when blocks use the clip', async () => {
@@ -173,6 +182,15 @@ describe('Duplicate', () => {
     await press('Copy to Bass in row 3');
 
     expect(clipOn(2, 1)).toMatchObject({ name: 'Bass tone', reversed: true });
+  });
+
+  it('closes back to the clip', async () => {
+    await openEditor();
+
+    await press('Duplicate');
+    await press('Close');
+
+    expect(screen.getByRole('header', { name: 'Bass tone' })).toBeOnTheScreen();
   });
 
   it.each([

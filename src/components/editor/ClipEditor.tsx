@@ -1,6 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
 
-import { Button } from '@/src/components/Button';
 import { HeaderButton } from '@/src/components/HeaderButton';
 import { RenameDialog } from '@/src/components/RenameDialog';
 import { Sheet } from '@/src/components/Sheet';
@@ -27,11 +26,7 @@ function EditorSheet({ clip }: { clip: LoadedClip }): ReactNode {
 
   if (task === 'duplicating') {
     return (
-      <Sheet
-        title="Duplicate"
-        subtitle={`Choose a pad for the copy of “${clip.name}”.`}
-        footer={<Button label="Back to the clip" onPress={resumeShaping} />}
-      >
+      <Sheet title="Duplicate" subtitle="Choose a pad for the copy." onClose={resumeShaping}>
         <DuplicateGrid clip={clip} onDuplicated={goBack} />
       </Sheet>
     );

@@ -6,9 +6,9 @@ import { Icon } from '@/src/components/Icon';
 import { Text } from '@/src/components/Text';
 import { Touchable } from '@/src/components/Touchable';
 import { useHaptics } from '@/src/hooks/useHaptics';
-import { usePlayback } from '@/src/hooks/usePlayback';
+import { usePadView } from '@/src/hooks/usePadView';
 import { useSession } from '@/src/hooks/useSession';
-import { playStateOf, type PlayState } from '@/src/playback/playbackState';
+import type { PlayState } from '@/src/playback/playbackState';
 import type { LoadedClip } from '@/src/project/queries';
 import { TOUCH_TARGET } from '@/src/theme/sizes';
 import { usePalette } from '@/src/theme/usePalette';
@@ -26,7 +26,7 @@ export function ClipPlayer({ clip }: { clip: LoadedClip }): ReactNode {
   const session = useSession();
   const haptics = useHaptics();
   const { fill, onFill } = usePalette().columns[clip.col];
-  const playState = usePlayback((state) => playStateOf(state, clip.id));
+  const playState = usePadView(clip).playback;
   const isLaunched = playState === 'starting' || playState === 'playing';
   const hasPrompt = clip.prompt !== '';
 

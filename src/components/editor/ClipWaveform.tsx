@@ -1,18 +1,22 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ClipPlayhead } from '@/src/components/ClipPlayhead';
+import { Spinner } from '@/src/components/Spinner';
 import { Text } from '@/src/components/Text';
 import { Waveform } from '@/src/components/Waveform';
+import { useAnnouncement } from '@/src/hooks/useAnnouncement';
+import { usePadView } from '@/src/hooks/usePadView';
 import { usePeaks } from '@/src/hooks/usePeaks';
 import { playedBars, type LoadedClip } from '@/src/project/queries';
 import { RADIUS } from '@/src/theme/sizes';
 import { themedStyles } from '@/src/theme/themedStyles';
 import { usePalette } from '@/src/theme/usePalette';
 
+import { useIsShort } from './useIsShort';
+
 const RULER_HEIGHT = 20;
-/** Under this window height the waveform gives up room, so that every control stays in view. */
-const SHORT_WINDOW = 740;
+const REGENERATING = 'Regenerating…';
 
 /** A line and a number for each bar. A last bar that is cut short is drawn narrower. */
 function BarLines({ bars }: { bars: number }): ReactNode {
@@ -30,14 +34,29 @@ function BarLines({ bars }: { bars: number }): ReactNode {
   );
 }
 
+function RegeneratingBadge(): ReactNode {
+  const styles = useStyles();
+  const { text } = usePalette();
+  useAnnouncement(REGENERATING);
+  return (
+    <View style={styles.badge}>
+      <Spinner color={text} />
+      <Text variant="label" fitted>
+        {REGENERATING}
+      </Text>
+    </View>
+  );
+}
+
 export function ClipWaveform({ clip }: { clip: LoadedClip }): ReactNode {
   const styles = useStyles();
   const { accent, columns } = usePalette();
   const peaks = usePeaks(clip.audioPath);
-  const isShort = useWindowDimensions().height < SHORT_WINDOW;
+  const { isRegenerating } = usePadView(clip);
+  const isShort = useIsShort();
   return (
-    <View aria-hidden style={styles.panel}>
-      <View>
+    <View style={styles.panel}>
+      <View aria-hidden>
         <BarLines bars={playedBars(clip)} />
         <Waveform
           peaks={peaks}
@@ -47,15 +66,32 @@ export function ClipWaveform({ clip }: { clip: LoadedClip }): ReactNode {
         />
         <ClipPlayhead clipId={clip.id} color={accent} />
       </View>
+      {isRegenerating && <RegeneratingBadge />}
     </View>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
-  panel: { paddingHorizontal: 12, borderRadius: RADIUS.panel, backgroundColor: palette.canvas },
+  panel: {
+    justifyContent: 'center',
+    paddingHorizontal: 12,
+    borderRadius: RADIUS.panel,
+    backgroundColor: palette.canvas,
+  },
   bars: { position: 'absolute', inset: 0, flexDirection: 'row' },
   bar: { justifyContent: 'flex-end', borderLeftWidth: 1, borderLeftColor: palette.veil },
   barNumber: { marginLeft: 3, marginBottom: 4 },
   waveform: { height: 112, marginTop: 14, marginBottom: RULER_HEIGHT },
   shortWaveform: { height: 64 },
+  badge: {
+    position: 'absolute',
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: 14,
+    paddingVertical: 9,
+    borderRadius: RADIUS.dialog,
+    backgroundColor: palette.floating,
+  },
 }));

@@ -13,7 +13,7 @@ import { hasKeyMismatch, hasTempoMismatch } from '@/src/project/mismatch';
 import { keyOf, playedBars, timingOf, type Pad } from '@/src/project/queries';
 import type { Clip, Project } from '@/src/project/records';
 
-const SOURCE_NAMES: Record<Clip['source'], string> = { model: 'Model', preview: 'Preview' };
+export const SOURCE_NAMES: Record<Clip['source'], string> = { model: 'Model', preview: 'Preview' };
 
 /** "Melody · Model · 4 bars · 8.0 s", as the clip plays now. */
 export function clipSummary(clip: Clip, project: Project): string {

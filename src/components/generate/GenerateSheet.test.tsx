@@ -92,17 +92,42 @@ test('the first variation can be used while the others are on their way', async 
   expect(screen.getByRole('button', { name: 'Use on pad' })).toBeEnabled();
 });
 
-test('closing ends the audition and changes nothing', async () => {
-  const { fakes, bass, before } = await openSheet(withBass);
-  await press('Generate');
-  await press('Play variation 2');
-  await passMs(200);
-  expect(fakes.audio.sounding()).toHaveLength(1);
+describe('a tapped variation', () => {
+  test('is heard at once', async () => {
+    await openSheet();
+    await press('Generate');
+    await press(/^Variation 2/, 'radio');
+    expect(screen.getByRole('button', { name: 'Stop variation 2' })).toBeOnTheScreen();
+  });
 
-  await press('Close');
-  await passMs(200);
-  expect(fakes.audio.sounding()).toHaveLength(0);
-  expect(bass()).toBe(before);
+  test('does not break into a running set', async () => {
+    const { session } = await openSheet(withBass);
+    act(() => session.playback.launchScene(0));
+    await press('Generate');
+    await press(/^Variation 2/, 'radio');
+    expect(screen.getByRole('button', { name: 'Play variation 2' })).toBeOnTheScreen();
+  });
+});
+
+describe('closing without choosing', () => {
+  test('ends the audition', async () => {
+    const { fakes } = await openSheet();
+    await press('Generate');
+    await press('Play variation 2');
+    await passMs(200);
+    expect(fakes.audio.sounding()).toHaveLength(1);
+
+    await press('Close');
+    await passMs(200);
+    expect(fakes.audio.sounding()).toHaveLength(0);
+  });
+
+  test('leaves the pad as it was', async () => {
+    const { bass, before } = await openSheet(withBass);
+    await press('Generate');
+    await press('Close');
+    expect(bass()).toBe(before);
+  });
 });
 
 test('a waiting pad can be cancelled', async () => {

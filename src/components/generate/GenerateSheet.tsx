@@ -8,9 +8,9 @@ import { Button } from '@/src/components/Button';
 import { ButtonRow } from '@/src/components/ButtonRow';
 import { formatBpm, joinDetails } from '@/src/components/format';
 import { Sheet } from '@/src/components/Sheet';
-import { readPrompt } from '@/src/composer/prompt/readPrompt';
 import { useGoBack } from '@/src/hooks/useGoBack';
 import { useHaptics } from '@/src/hooks/useHaptics';
+import { useIsWide } from '@/src/hooks/useIsWide';
 import { useProject, useSession } from '@/src/hooks/useSession';
 import { CATEGORIES } from '@/src/music/categories';
 import { progressionName } from '@/src/music/chordNames';
@@ -18,7 +18,7 @@ import { keyName } from '@/src/music/key';
 import { clipAt, keyOf, type LoadedClip, type Pad } from '@/src/project/queries';
 import type { ProjectDocument } from '@/src/project/records';
 
-import { generateForm, startingChoices } from './generateForm';
+import { generateForm, startingChoices, styleInForce } from './generateForm';
 import { OptionFields } from './OptionFields';
 import { PadStatusCard } from './PadStatusCard';
 import { PromptField } from './PromptField';
@@ -26,11 +26,13 @@ import { useArrangementQuestion } from './useArrangementQuestion';
 import { useVariations } from './useVariations';
 import { VariationList } from './VariationList';
 
-function describeRow({ project, scenes }: ProjectDocument, row: number): string {
+/** On a phone the chords get a line of their own, or it would break in the middle of them. */
+function describeRow({ project, scenes }: ProjectDocument, row: number, isWide: boolean): string {
   const key = keyOf(project);
   const { name, chords } = scenes[row];
   const chordNames = progressionName(chords[key.mode], key);
-  return joinDetails(name, keyName(key), formatBpm(project.bpm), chordNames);
+  const setting = joinDetails(name, keyName(key), formatBpm(project.bpm));
+  return isWide ? joinDetails(setting, chordNames) : `${setting}\n${chordNames}`;
 }
 
 export function GenerateSheet({ pad }: { pad: Pad }): ReactNode {
@@ -38,8 +40,9 @@ export function GenerateSheet({ pad }: { pad: Pad }): ReactNode {
   const router = useRouter();
   const goBack = useGoBack();
   const haptics = useHaptics();
+  const isWide = useIsWide();
   const scroller = useRef<ScrollView>(null);
-  const subtitle = useProject((document) => describeRow(document, pad.row));
+  const subtitle = useProject((document) => describeRow(document, pad.row, isWide));
   const clip = useProject((document) => clipAt(document, pad));
   const variations = useVariations(pad);
   const [ask, question] = useArrangementQuestion();
@@ -59,8 +62,8 @@ export function GenerateSheet({ pad }: { pad: Pad }): ReactNode {
   function generate(): Promise<void> {
     return handleSubmit((choices) => {
       Keyboard.dismiss();
-      const promptStyle = readPrompt(choices.prompt, category).controls.style;
-      variations.generate({ ...choices, style: promptStyle ?? choices.style });
+      const style = styleInForce(choices.prompt, choices.style, pad.col);
+      variations.generate({ ...choices, style });
       showResults();
     })();
   }

@@ -57,6 +57,6 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: RADIUS.panel,
     backgroundColor: palette.control,
   },
-  words: { flexGrow: 1, flexBasis: 190, paddingLeft: 14, paddingVertical: 10 },
+  words: { flexGrow: 1, flexBasis: 190, paddingHorizontal: 12, paddingVertical: 9 },
   buttons: { flexDirection: 'row' },
 }));

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/src/components/Button';
 import { ButtonRow } from '@/src/components/ButtonRow';
+import { SOURCE_NAMES } from '@/src/components/editor/wording';
 import { formatBars, joinDetails } from '@/src/components/format';
 import { Icon } from '@/src/components/Icon';
 import { Spinner } from '@/src/components/Spinner';
@@ -17,8 +18,6 @@ import { themedStyles } from '@/src/theme/themedStyles';
 import { usePalette } from '@/src/theme/usePalette';
 
 import { describeMismatch } from './describeMismatch';
-
-const SOURCE_LABELS = { model: 'Model', preview: 'Preview' };
 
 interface LoadedClipCardProps {
   clip: LoadedClip;
@@ -40,7 +39,7 @@ export function LoadedClipCard({
   const { isRegenerating, sourceBadge } = usePadView(clip);
   const mismatch = useProject(({ project }) => describeMismatch([clip], project));
   const canUpgrade = sourceBadge === 'upgrade';
-  const details = [formatBars(playedBars(clip)), SOURCE_LABELS[clip.source], `Seed ${clip.seed}`];
+  const details = [formatBars(playedBars(clip)), SOURCE_NAMES[clip.source], `Seed ${clip.seed}`];
 
   return (
     <View style={[styles.card, { backgroundColor: tint }]}>

@@ -5,13 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { FormTextField } from '@/src/components/FormTextField';
 import { PillGroup } from '@/src/components/PillGroup';
 import { StylePicker } from '@/src/components/StylePicker';
-import { readPrompt } from '@/src/composer/prompt/readPrompt';
 import { VARIATION_COUNTS } from '@/src/generation/variations';
-import { useIsWide } from '@/src/hooks/useIsWide';
-import { CATEGORIES, CLIP_LENGTHS_BARS } from '@/src/music/categories';
+import { CLIP_LENGTHS_BARS } from '@/src/music/categories';
 import { TOUCH_TARGET } from '@/src/theme/sizes';
 
-import { usablePrompt, type Choices, type TypedChoices } from './generateForm';
+import { styleInForce, type Choices, type TypedChoices } from './generateForm';
 
 const PROMPT_NAMES_STYLE = 'The prompt names this style. Remove that word to pick another.';
 
@@ -21,26 +19,26 @@ interface OptionFieldsProps {
 }
 
 export function OptionFields({ control, col }: OptionFieldsProps): ReactNode {
-  const isWide = useIsWide();
   const { field: style } = useController({ control, name: 'style' });
   const { field: bars } = useController({ control, name: 'bars' });
   const { field: count } = useController({ control, name: 'count' });
   const prompt = useWatch({ control, name: 'prompt' });
-  const promptStyle = readPrompt(usablePrompt(prompt), CATEGORIES[col]).controls.style;
+  const shownStyle = styleInForce(prompt, style.value, col);
 
   return (
     <>
       <StylePicker
-        value={promptStyle ?? style.value}
+        value={shownStyle}
         onChange={style.onChange}
-        hint={promptStyle && promptStyle !== style.value ? PROMPT_NAMES_STYLE : undefined}
+        hint={shownStyle === style.value ? undefined : PROMPT_NAMES_STYLE}
       />
-      <View style={[styles.line, isWide && styles.wideLine]}>
+      <View style={styles.line}>
         <PillGroup
           label="Bars"
           options={CLIP_LENGTHS_BARS}
           value={bars.value}
           onChange={bars.onChange}
+          style={{ flexGrow: CLIP_LENGTHS_BARS.length }}
           pillStyle={styles.pill}
         />
         <PillGroup
@@ -48,6 +46,7 @@ export function OptionFields({ control, col }: OptionFieldsProps): ReactNode {
           options={VARIATION_COUNTS}
           value={count.value}
           onChange={count.onChange}
+          style={{ flexGrow: VARIATION_COUNTS.length }}
           pillStyle={styles.pill}
         />
         <FormTextField
@@ -65,8 +64,7 @@ export function OptionFields({ control, col }: OptionFieldsProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: 16 },
-  wideLine: { columnGap: 48 },
-  pill: { minHeight: TOUCH_TARGET },
+  line: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 16, columnGap: 24 },
+  pill: { flexGrow: 1, minWidth: 36, minHeight: TOUCH_TARGET, paddingHorizontal: 8 },
   seed: { flexGrow: 1, flexBasis: 150 },
 });

@@ -6,6 +6,7 @@ import { Icon } from '@/src/components/Icon';
 import { Text } from '@/src/components/Text';
 import { Touchable } from '@/src/components/Touchable';
 import { Waveform } from '@/src/components/Waveform';
+import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import { usePeaks } from '@/src/hooks/usePeaks';
 import type { LoadedClip } from '@/src/project/queries';
 import { RADIUS } from '@/src/theme/sizes';
@@ -35,6 +36,7 @@ export function VariationRow({
   const palette = usePalette();
   const { fill, onFill, tint } = palette.columns[clip.col];
   const peaks = usePeaks(clip.audioPath);
+  useAnnouncement(`Variation ${number} is ready`);
   return (
     <View style={[styles.row, isChosen && { borderColor: fill, backgroundColor: tint }]}>
       <Touchable

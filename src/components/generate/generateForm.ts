@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { STYLE_IDS } from '@/src/composer/styleNames';
+import { readPrompt } from '@/src/composer/prompt/readPrompt';
+import { STYLE_IDS, type StyleId } from '@/src/composer/styleNames';
 import { VARIATION_COUNTS } from '@/src/generation/variations';
 import { CATEGORIES, CLIP_LENGTHS_BARS, DEFAULT_BARS } from '@/src/music/categories';
 import { promptInput, seedInput } from '@/src/project/inputs';
@@ -33,4 +34,9 @@ export function startingChoices(document: ProjectDocument, pad: Pad): TypedChoic
 /** Empty for a prompt that is over the limit, so that a huge paste is never read. */
 export function usablePrompt(typed: string): string {
   return promptInput.safeParse(typed).data ?? '';
+}
+
+/** A style that the prompt names beats the one that is picked. */
+export function styleInForce(prompt: string, picked: StyleId, col: number): StyleId {
+  return readPrompt(usablePrompt(prompt), CATEGORIES[col]).controls.style ?? picked;
 }

@@ -10,7 +10,7 @@ interface ClipChange {
   clips: Clip[];
   /** The clip's name, or its row's. */
   subject: string;
-  verb: 'Regenerate' | 'Replace' | 'Delete';
+  verb: 'Regenerate' | 'Upgrade' | 'Replace' | 'Delete';
   run(): void;
 }
 

@@ -12,7 +12,7 @@ export interface VariationPicker {
   chosen: LoadedClip | undefined;
   heard: LoadedClip | undefined;
   generate(choices: VariationChoices): void;
-  /** While one variation is heard, choosing another switches to it. */
+  /** Plays it too, but never breaks into a running set unless another is already being heard. */
   choose(clip: LoadedClip): void;
   toggleAudition(clip: LoadedClip): void;
 }
@@ -45,7 +45,8 @@ export function useVariations(pad: Pad): VariationPicker {
     },
     choose(clip) {
       setChosenId(clip.id);
-      if (heard && heard !== clip) playback.auditionVariation(clip);
+      const mayPlay = heard !== undefined || !playback.store.getState().isRunning;
+      if (mayPlay && heard !== clip) playback.auditionVariation(clip);
     },
     toggleAudition(clip) {
       setChosenId(clip.id);
