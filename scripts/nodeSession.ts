@@ -34,12 +34,18 @@ interface NodeSessionOptions {
   yieldToScreen?: YieldToScreen;
 }
 
+const isInForeground = createStore(() => true);
+
 function createEngine(source: Clip['source'], yieldToScreen: YieldToScreen): EngineChooser {
   return createEngineChooser({
     bundlePath: createStore(() => (source === 'model' ? RELEASED_BUNDLE_PATH : null)),
     preview: createPreviewEngine(yieldToScreen),
     loadModel: async (path) =>
-      loadModelEngine(readFileSync(path), createNodeInference(), yieldToScreen),
+      loadModelEngine(readFileSync(path), {
+        inference: createNodeInference(),
+        yieldToScreen,
+        isInForeground,
+      }),
   });
 }
 
@@ -62,7 +68,7 @@ async function runInSession<Result>(
     audio: new FakeAudioEngine(),
     cache: files,
     share: { open: () => Promise.resolve() },
-    isInForeground: createStore(() => true),
+    isInForeground,
     isBatteryLow: createStore(() => false),
   };
   const { session, end } = startSession(needs, opened);

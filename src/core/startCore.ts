@@ -38,8 +38,7 @@ export async function startCore(
   const engine = createEngineChooser({
     preview,
     bundlePath: downloader.readyPath,
-    loadModel: async (path) =>
-      loadModelEngine(await documents.readBytes(path), services.inference, yieldToScreen),
+    loadModel: async (path) => loadModelEngine(await documents.readBytes(path), services),
   });
   const workspace = createWorkspace(library, (opened) =>
     startSession({ ...services, engine, settings, notices }, opened),

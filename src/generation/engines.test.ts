@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { createStore } from 'zustand/vanilla';
 
 import { createNodeInference } from '@/scripts/nodeInference';
 import { decodeClipWav } from '@/src/dsp/wav';
@@ -18,7 +19,12 @@ describe.each([
   ['preview', () => createPreviewEngine(yieldToScreen)],
   [
     'model',
-    () => loadModelEngine(readFileSync(RELEASED_BUNDLE_PATH), createNodeInference(), yieldToScreen),
+    () =>
+      loadModelEngine(readFileSync(RELEASED_BUNDLE_PATH), {
+        inference: createNodeInference(),
+        yieldToScreen,
+        isInForeground: createStore(() => true),
+      }),
   ],
 ])('the %s engine', (source, createEngine) => {
   let engine;

@@ -9,6 +9,8 @@ import type { TakeRequest } from './buildClipContext';
 import type { MakeTake, NewTake } from './makeTake';
 import { withTimeLimit } from './timeLimit';
 
+const JOB_LIMIT_SECONDS = 60;
+
 /** A job that is cancelled hears nothing more. */
 interface Job {
   request: TakeRequest;
@@ -67,7 +69,7 @@ export function createJobQueue(
     const { signal } = controller;
     if (signal.aborted) return;
     try {
-      await withTimeLimit(deliver(job, signal), isInForeground);
+      await withTimeLimit(deliver(job, signal), JOB_LIMIT_SECONDS, isInForeground);
     } catch (error) {
       if (!signal.aborted) job.onFailure(explain(error));
     } finally {

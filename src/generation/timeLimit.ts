@@ -1,16 +1,16 @@
 import { ExplainedError } from '@/src/notices/explain';
 import type { ReadonlyStore } from '@/src/work/stores';
 
-const TIME_LIMIT_MS = 60_000;
-const TOO_SLOW = 'It took more than 60 seconds.';
+const MS_PER_SECOND = 1000;
 
-/** Rejects if the work is not done within a minute of time in the foreground. */
-export function withTimeLimit(
-  work: Promise<void>,
+/** Rejects if the work is not done in time. Only time in the foreground counts. */
+export function withTimeLimit<Result>(
+  work: Promise<Result>,
+  limitSeconds: number,
   isInForeground: ReadonlyStore<boolean>,
-): Promise<void> {
+): Promise<Result> {
   return new Promise((resolve, reject) => {
-    let remainingMs = TIME_LIMIT_MS;
+    let remainingMs = limitSeconds * MS_PER_SECOND;
     let countdown: { timer: ReturnType<typeof setTimeout>; sinceMs: number } | null = null;
 
     function pause(): void {
@@ -31,7 +31,7 @@ export function withTimeLimit(
 
     function expire(): void {
       stop();
-      reject(new ExplainedError(TOO_SLOW));
+      reject(new ExplainedError(`It took more than ${limitSeconds} seconds.`));
     }
 
     const unsubscribe = isInForeground.subscribe((isInFront) => (isInFront ? resume() : pause()));
