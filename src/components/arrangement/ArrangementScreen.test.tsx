@@ -125,11 +125,17 @@ describe('a selected block', () => {
     expect(shownBlocks()).toEqual(['Bass 5–8', 'Bass 9–12', 'Bass 13–16']);
   });
 
-  it('is deleted, and brought back by Undo', async () => {
+  it('is deleted', async () => {
     await showOneBlock();
     await tapTimeline(BASS, 6);
     await press('Delete block');
     expect(shownBlocks()).toEqual([]);
+  });
+
+  it('is brought back by Undo', async () => {
+    await showOneBlock();
+    await tapTimeline(BASS, 6);
+    await press('Delete block');
     await press('Undo');
     expect(shownBlocks()).toEqual(['Bass 5–8']);
   });
@@ -200,6 +206,15 @@ it('offers to finish a recording while the song is still empty', async () => {
   expect(shownBlocks()).toEqual(['Drums 1']);
 });
 
+it('shows a recording that lands after a long song', async () => {
+  const { session, drums } = await showSong((bass) => [buildBlock(bass, 400, 4)]);
+  act(() => session.playback.setRecording(true));
+  act(() => void session.playback.toggleClip(drums.id));
+  await passMs(500);
+  act(() => session.playback.setRecording(false));
+  expect(shownBlocks()).toContain('Drums 405');
+});
+
 it('scrolls to an undone edit that is out of sight', async () => {
   const { session, bass } = await showSong((clip) => [buildBlock(clip, 400, 4)]);
   act(() => session.song.placeClips([bass], 404));
@@ -207,12 +222,23 @@ it('scrolls to an undone edit that is out of sight', async () => {
   expect(shownBlocks()).toEqual(['Bass 401–404']);
 });
 
-it('draws only the part of a long song that is scrolled to', async () => {
-  await showSong((bass) =>
-    Array.from({ length: 500 }, (_, index) => buildBlock(bass, 4 * index, 4)),
-  );
-  await dragAlong(0, 400, 0);
-  await passMs(50);
-  expect(shownBlocks()).toContain('Bass 401–404');
-  expect(shownBlocks().length).toBeLessThan(15);
+describe('a long song', () => {
+  const showLongSong = () =>
+    showSong((bass) => Array.from({ length: 500 }, (_, index) => buildBlock(bass, 4 * index, 4)));
+
+  it('is drawn only where it is scrolled to', async () => {
+    await showLongSong();
+    await dragAlong(0, 400, 0);
+    await passMs(50);
+    expect(shownBlocks()).toContain('Bass 401–404');
+    expect(shownBlocks().length).toBeLessThan(15);
+  });
+
+  it('gives a screen reader the next blocks once it selects the last', async () => {
+    await showLongSong();
+    const lastBefore = shownBlocks().at(-1);
+    fireEvent(screen.getAllByLabelText(BLOCK_LABEL).at(-1), 'accessibilityTap');
+    await passMs(500);
+    expect(shownBlocks().slice(0, -1)).toContain(lastBefore);
+  });
 });

@@ -20,6 +20,7 @@ import type { TrayItem } from './trayItems';
 import { useArranging } from './useArranging';
 import { useDrag } from './useDrag';
 import { useEdgeScrolling } from './useEdgeScrolling';
+import { useRevealRecording } from './useRevealRecording';
 import { useViewport } from './useViewport';
 
 function lastUsedBar({ blocks, project }: ProjectDocument): number {
@@ -38,6 +39,7 @@ export function ArrangementScreen(): ReactNode {
   const arranging = useArranging(viewport, select);
   const { drag, preview } = useDrag(viewport, arranging);
   useEdgeScrolling(viewport, drag, preview !== null);
+  useRevealRecording(viewport);
 
   return (
     <View style={styles.screen}>

@@ -8,6 +8,7 @@ import { HANDLE_WIDTH } from './timelineSize';
 
 const INDENT = 6;
 const ROOM_FOR_NAME = 96;
+const ROOM_FOR_A_LETTER = 20;
 
 interface BlockNameProps {
   name: string;
@@ -34,8 +35,14 @@ function StayInView({
 /** On a long block the name slides along, so that it can be read wherever the song is scrolled to. */
 export function BlockName(props: BlockNameProps): ReactNode {
   const { name, width, isSelected } = props;
+  const handleWidth = isSelected ? HANDLE_WIDTH : 0;
+  if (width - 2 * handleWidth < ROOM_FOR_A_LETTER) return null;
   const text = (
-    <Text variant="tag" fitted style={{ paddingLeft: INDENT + (isSelected ? HANDLE_WIDTH : 0) }}>
+    <Text
+      variant="tag"
+      fitted
+      style={{ paddingLeft: INDENT + handleWidth, paddingRight: handleWidth }}
+    >
       {name}
     </Text>
   );

@@ -58,7 +58,7 @@ export const BlockView = memo(function BlockView(props: BlockViewProps): ReactNo
     if (drop) arranging.nudge(drop);
     else if (actionName === 'duplicate') arranging.duplicate(block.id);
     else if (actionName === 'delete') arranging.remove(block.id);
-    else arranging.select(block.id);
+    else arranging.pick(block);
   }
 
   return (
@@ -69,7 +69,7 @@ export const BlockView = memo(function BlockView(props: BlockViewProps): ReactNo
       aria-selected={isSelected}
       accessibilityActions={ACTIONS}
       onAccessibilityAction={act}
-      onAccessibilityTap={() => arranging.select(block.id)}
+      onAccessibilityTap={() => arranging.pick(block)}
       style={[styles.block, place, { width, height, backgroundColor: hasDetail ? tint : band }]}
     >
       {hasDetail && (

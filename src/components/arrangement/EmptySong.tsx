@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/src/components/EmptyState';
 import type { IconName } from '@/src/components/icons';
@@ -49,9 +49,9 @@ export function EmptySong({ size }: { size: TimelineSize }): ReactNode {
   const icon = size.hiddenHeight > 0 ? undefined : 'arrange';
   return (
     <View style={[styles.overLanes, { left: size.labelsWidth }]}>
-      <View style={styles.card}>
+      <ScrollView alwaysBounceVertical={false} style={styles.card}>
         {isRecording ? <RecordingUnderWay icon={icon} /> : <Invitation icon={icon} />}
-      </View>
+      </ScrollView>
     </View>
   );
 }
@@ -64,10 +64,12 @@ const useStyles = themedStyles((palette) => ({
     bottom: 0,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: 14,
+    paddingHorizontal: 14,
+    paddingVertical: 4,
     pointerEvents: 'box-none',
   },
   card: {
+    flexGrow: 0,
     maxWidth: '100%',
     borderRadius: RADIUS.dialog,
     borderWidth: StyleSheet.hairlineWidth,

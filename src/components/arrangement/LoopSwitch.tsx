@@ -1,12 +1,12 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Pill } from '@/src/components/Pill';
 import { useProject, useSession } from '@/src/hooks/useSession';
 import { overlaps, rangeOf, type BarRange } from '@/src/project/song/blocks';
 import { usePalette } from '@/src/theme/usePalette';
 
-import { LOOP_STRIP_INSET } from './timelineSize';
+import { LOOP_STRIP_HEIGHT, LOOP_STRIP_INSET } from './timelineSize';
 import type { Viewport } from './useViewport';
 
 const DEFAULT_LOOP_BARS = 4;
@@ -23,7 +23,7 @@ export const LoopSwitch = memo(function LoopSwitch({
   const { project, song, playback } = useSession();
   const { highlight, onHighlight } = usePalette();
   const loop = useProject((document) => document.project.loopRegion);
-  const margin = viewport.size.isRoomy ? 14 : 6;
+  const { isRoomy, labelsWidth } = viewport.size;
 
   /** The selected block, or else one under the playhead, or else a few bars from there. */
   function firstLoop(): BarRange {
@@ -43,18 +43,26 @@ export const LoopSwitch = memo(function LoopSwitch({
   }
 
   return (
-    <Pill
-      role="switch"
-      label="Loop"
-      fitted
-      selected={loop?.enabled ?? false}
-      selectedColors={{ fill: highlight, onFill: onHighlight }}
-      onPress={toggle}
-      style={[styles.corner, { left: margin, width: viewport.size.labelsWidth - 2 * margin }]}
-    />
+    <View style={[styles.corner, { width: labelsWidth, paddingHorizontal: isRoomy ? 14 : 6 }]}>
+      <Pill
+        role="switch"
+        label="Loop"
+        fitted
+        selected={loop?.enabled ?? false}
+        selectedColors={{ fill: highlight, onFill: onHighlight }}
+        onPress={toggle}
+        style={styles.pill}
+      />
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
-  corner: { position: 'absolute', top: LOOP_STRIP_INSET, paddingHorizontal: 0 },
+  // Centres the switch on the part of the loop strip that is drawn.
+  corner: {
+    position: 'absolute',
+    height: LOOP_STRIP_HEIGHT + LOOP_STRIP_INSET,
+    justifyContent: 'center',
+  },
+  pill: { paddingHorizontal: 0 },
 });

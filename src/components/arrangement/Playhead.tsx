@@ -19,7 +19,10 @@ import type { Viewport } from './useViewport';
 
 const LINE_WIDTH = 2;
 const KNOB_SIZE = 10;
-const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const ACTIONS = [
+  { name: 'increment', label: 'A bar later' },
+  { name: 'decrement', label: 'A bar earlier' },
+];
 
 interface PlayheadProps {
   /** Where a finger is holding it. */
@@ -56,9 +59,10 @@ export const Playhead = memo(function Playhead({
     },
   );
 
-  const placed = useAnimatedStyle(() => ({
-    transform: [{ translateX: viewport.xOf(draggedBar ?? bar.get()) }],
-  }));
+  const placed = useAnimatedStyle(() => {
+    const x = viewport.xOf(draggedBar ?? bar.get());
+    return { opacity: x > -LINE_WIDTH ? 1 : 0, transform: [{ translateX: x }] };
+  });
 
   function act({ nativeEvent }: AccessibilityActionEvent): void {
     const nudge = nativeEvent.actionName === 'increment' ? 'later' : 'earlier';

@@ -84,26 +84,28 @@ export function Timeline({
         collapsable={false}
         style={[styles.surface, { marginLeft: viewport.size.labelsWidth }]}
       >
-        <View testID="loop-strip" style={styles.loopStrip}>
-          {!shownLoop && blocks.length > 0 && (
-            <Text aria-hidden variant="small" tone="secondary" fitted>
-              Drag here to set a loop
-            </Text>
-          )}
-        </View>
-        <BarLayer viewport={viewport} drawnBarWidth={drawn.barWidth}>
-          <Ruler {...drawn} />
-        </BarLayer>
-        <LaneWindow viewport={viewport}>
+        <View style={styles.clipped}>
+          <View testID="loop-strip" style={styles.loopStrip}>
+            {!shownLoop && blocks.length > 0 && (
+              <Text aria-hidden variant="small" tone="secondary" fitted>
+                Drag here to set a loop
+              </Text>
+            )}
+          </View>
           <BarLayer viewport={viewport} drawnBarWidth={drawn.barWidth}>
-            {blockViews}
+            <Ruler {...drawn} />
           </BarLayer>
-          {selected && (
-            <SelectionFrame key={selected.id} block={selected} viewport={viewport} drag={drag} />
-          )}
-        </LaneWindow>
-        {shownLoop && <LoopRegion loop={shownLoop} viewport={viewport} arranging={arranging} />}
-        {preview && dragged !== 'loop' && <DropGuide range={preview.range} viewport={viewport} />}
+          <LaneWindow viewport={viewport}>
+            <BarLayer viewport={viewport} drawnBarWidth={drawn.barWidth}>
+              {blockViews}
+            </BarLayer>
+            {selected && (
+              <SelectionFrame key={selected.id} block={selected} viewport={viewport} drag={drag} />
+            )}
+          </LaneWindow>
+          {shownLoop && <LoopRegion loop={shownLoop} viewport={viewport} arranging={arranging} />}
+          {preview && dragged !== 'loop' && <DropGuide range={preview.range} viewport={viewport} />}
+        </View>
         <Playhead
           draggedBar={preview && dragged === 'playhead' ? preview.range.startBar : null}
           viewport={viewport}
@@ -116,7 +118,9 @@ export function Timeline({
 }
 
 const useStyles = themedStyles((palette) => ({
-  surface: { flex: 1, overflow: 'hidden' },
+  surface: { flex: 1 },
+  // The playhead is left out of this, so that its knob is whole at the first bar.
+  clipped: { flex: 1, overflow: 'hidden' },
   loopStrip: {
     height: LOOP_STRIP_HEIGHT - LOOP_STRIP_INSET,
     marginTop: LOOP_STRIP_INSET,

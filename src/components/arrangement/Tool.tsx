@@ -8,6 +8,8 @@ import { Touchable } from '@/src/components/Touchable';
 import { TOUCH_TARGET } from '@/src/theme/sizes';
 import { usePalette } from '@/src/theme/usePalette';
 
+const WIDTH = 60;
+
 interface ToolProps {
   icon: IconName;
   label: string;
@@ -27,14 +29,12 @@ export function Tool({ icon, label, fullLabel = label, disabled, onPress }: Tool
       style={styles.tool}
     >
       <Icon name={icon} color={disabled ? secondaryText : accent} />
-      <Text variant="tiny" tone="secondary" fitted style={styles.label}>
+      <Text variant="tiny" tone="secondary" fitted adjustsFontSizeToFit style={styles.label}>
         {label}
       </Text>
     </Touchable>
   );
 }
-
-const WIDTH = 60;
 
 const styles = StyleSheet.create({
   tool: {
@@ -46,5 +46,5 @@ const styles = StyleSheet.create({
     gap: 1,
   },
   // On a small phone the longest label borrows a little room from its neighbours.
-  label: { width: WIDTH, maxWidth: WIDTH, textAlign: 'center' },
+  label: { alignSelf: 'stretch', marginHorizontal: -2, maxWidth: WIDTH, textAlign: 'center' },
 });

@@ -3,7 +3,6 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { Pill } from '@/src/components/Pill';
-import { Text } from '@/src/components/Text';
 import { useProject } from '@/src/hooks/useSession';
 import { loadedClips } from '@/src/project/queries';
 import { GUTTER } from '@/src/theme/sizes';
@@ -20,12 +19,13 @@ export const Tray = memo(function Tray(links: TrayLinks): ReactNode {
   const clips = useProject(useShallow(loadedClips));
   const items = trayItems(scenes, clips, kind);
   const { isRoomy } = links.viewport.size;
+  if (items.length === 0) return null;
 
   return (
     <View style={[styles.tray, isRoomy && styles.roomyTray]}>
       <View
         accessibilityRole="radiogroup"
-        aria-label="Tray"
+        aria-label="What to add"
         style={[styles.kinds, isRoomy && styles.roomyKinds]}
       >
         {TRAY_KINDS.map((option) => (
@@ -50,11 +50,6 @@ export const Tray = memo(function Tray(links: TrayLinks): ReactNode {
         {items.map((item) => (
           <TrayCard key={item.id} item={item} {...links} />
         ))}
-        {items.length === 0 && (
-          <Text variant="label" tone="secondary" fitted>
-            Nothing on the grid yet
-          </Text>
-        )}
       </ScrollView>
     </View>
   );

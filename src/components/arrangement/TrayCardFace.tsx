@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { joinDetails } from '@/src/components/format';
 import { Icon } from '@/src/components/Icon';
 import { Text } from '@/src/components/Text';
 import { CATEGORIES } from '@/src/music/categories';
@@ -35,7 +36,7 @@ export function TrayCardFace({ item }: { item: TrayItem }): ReactNode {
           <View style={styles.chips}>{chips}</View>
         ) : (
           <Text variant="small" color={palette.columns[col].text} fitted>
-            {`${CATEGORIES[col]} · ${item.detail}`}
+            {joinDetails(CATEGORIES[col], item.detail)}
           </Text>
         )}
       </View>

@@ -32,11 +32,21 @@ export interface TimelineSize {
   hiddenHeight: number;
 }
 
+/** Where they do not all fit, half a lane at the bottom shows that there are more. */
+function lanesShown(roomForLanes: number): number {
+  const lanesThatFit = roomForLanes / MIN_LANE_HEIGHT;
+  return lanesThatFit >= GRID_COLUMNS ? GRID_COLUMNS : Math.round(lanesThatFit) - 0.5;
+}
+
 export function timelineSize(outer: { width: number; height: number }): TimelineSize {
   const isRoomy = outer.width >= ROOMY_FROM_WIDTH;
   const labelsWidth = isRoomy ? 92 : 60;
   const roomForLanes = outer.height - HEADER_HEIGHT;
-  const laneHeight = clamp(roomForLanes / GRID_COLUMNS, MIN_LANE_HEIGHT, MAX_LANE_HEIGHT);
+  const laneHeight = clamp(
+    roomForLanes / lanesShown(roomForLanes),
+    MIN_LANE_HEIGHT,
+    MAX_LANE_HEIGHT,
+  );
   return {
     isRoomy,
     labelsWidth,

@@ -14,9 +14,12 @@ import { isMove } from './previewBlocks';
 import type { Drop } from './useDrag';
 import type { Viewport } from './useViewport';
 
+type Select = (blockId: string | null) => void;
+
 /** What the timeline's gestures, buttons and screen-reader actions all come down to. */
 export interface Arranging {
-  select(blockId: string | null): void;
+  /** Selects a block that no finger is on, and scrolls to it. */
+  pick(block: ArrangementBlock): void;
   tap(spot: Spot): void;
   /** A drag has started, or reached another bar. */
   snap(drop: Drop): void;
@@ -35,16 +38,20 @@ function createArranging(
   core: Core,
   session: Session,
   viewport: Viewport,
-  select: Arranging['select'],
+  select: Select,
 ): Arranging {
   const { project, song, playback } = session;
   const { haptics } = core.services;
 
+  function reveal(block: ArrangementBlock): void {
+    viewport.reveal(rangeOf(block));
+    viewport.revealLane(block.col);
+  }
+
   function showAdded(block: ArrangementBlock | undefined): void {
     if (!block) return core.notices.show({ tone: 'problem', message: SONG_FULL_MESSAGE });
     haptics('light');
-    viewport.reveal(rangeOf(block));
-    viewport.revealLane(block.col);
+    reveal(block);
   }
 
   /** An undo that happens out of sight looks like one that did nothing. */
@@ -98,12 +105,15 @@ function createArranging(
   }
 
   return {
-    select,
     tap,
     drop,
     remove: song.deleteBlock,
     undo: () => showingChange(song.undo),
     redo: () => showingChange(song.redo),
+    pick(block) {
+      select(block.id);
+      reveal(block);
+    },
     snap({ subject }) {
       haptics('light');
       if (subject.kind === 'block') select(subject.blockId);
@@ -126,7 +136,7 @@ function createArranging(
   };
 }
 
-export function useArranging(viewport: Viewport, select: Arranging['select']): Arranging {
+export function useArranging(viewport: Viewport, select: Select): Arranging {
   const core = useCore();
   const session = useSession();
   return useMemo(

@@ -10,6 +10,7 @@ import {
 
 import { MAX_SONG_BARS } from '@/src/project/limits';
 import type { BarRange } from '@/src/project/song/blocks';
+import { MOVE } from '@/src/theme/motion';
 
 import type { Spot } from './hitTest';
 import { HEADER_HEIGHT, LOOP_STRIP_HEIGHT, type Point, type TimelineSize } from './timelineSize';
@@ -118,13 +119,13 @@ function createViewport(lens: Lens, size: TimelineSize): Viewport {
       'worklet';
       const showingEnd = endBar - (size.width - MARGIN) / barWidth.get();
       const showingStart = Math.max(0, startBar - MARGIN / barWidth.get());
-      firstBar.set(withTiming(Math.min(Math.max(firstBar.get(), showingEnd), showingStart)));
+      firstBar.set(withTiming(Math.min(Math.max(firstBar.get(), showingEnd), showingStart), MOVE));
     },
     revealLane: (col) => {
       'worklet';
       const showingTop = col * size.laneHeight;
       const showingBottom = showingTop + size.laneHeight + HEADER_HEIGHT - size.height;
-      scrollY.set(withTiming(clamp(scrollY.get(), showingBottom, showingTop)));
+      scrollY.set(withTiming(clamp(scrollY.get(), showingBottom, showingTop), MOVE));
     },
   };
 }

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { ControllerStatus } from '@/src/controllers/connection';
 import { ALL_CHANNELS, MIDI_CHANNELS } from '@/src/controllers/presses';
 import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import { useCore } from '@/src/hooks/useCore';
+import { useIsWide } from '@/src/hooks/useIsWide';
 
 import { GroupedList } from '../GroupedList';
 import { ListRow } from '../ListRow';
@@ -20,6 +22,7 @@ const PROBLEMS = {
 
 export function DeviceGroup({ device }: { device: ControllerStatus }): ReactNode {
   const { controllers } = useCore();
+  const isWide = useIsWide();
   const { id, connected, problem, isTesting, lastPressed } = device;
   const isKeyboard = device.kind === 'generic';
   const pressed = lastPressed ? describeControl(lastPressed) : undefined;
@@ -28,7 +31,7 @@ export function DeviceGroup({ device }: { device: ControllerStatus }): ReactNode
   const testLabel = isTesting ? 'End test' : 'Test';
   return (
     <GroupedList
-      heading={id}
+      heading={id === device.label ? undefined : id}
       footnote={isTesting ? 'Presses do not reach the grid during a test.' : undefined}
     >
       <ListRow
@@ -69,10 +72,15 @@ export function DeviceGroup({ device }: { device: ControllerStatus }): ReactNode
             value={device.channel}
             labelOf={(channel) => (channel === ALL_CHANNELS ? 'All' : String(channel))}
             onChange={(channel) => void controllers.setChannel(id, channel)}
-            pillStyle={{ minWidth: 48 }}
+            pillStyle={isWide ? styles.nineToALine : styles.sixToALine}
           />
         </ListRow>
       )}
     </GroupedList>
   );
 }
+
+const styles = StyleSheet.create({
+  sixToALine: { minWidth: '14.3%', paddingHorizontal: 4 },
+  nineToALine: { minWidth: '9.8%', paddingHorizontal: 4 },
+});

@@ -11,7 +11,7 @@ const MODES = {
   mix: { label: 'Mixdown', hint: 'One stereo file of the song as you hear it.' },
   stems: {
     label: 'Stems',
-    hint: 'One file for each column, with its fader, pan and ducking. Mute, solo and the master are ignored.',
+    hint: 'A file for each column, with its fader, pan and ducking, but no mute, solo or master.',
   },
 };
 const RANGE_LABELS = { song: 'Whole arrangement', loop: 'Loop region' };
@@ -19,9 +19,11 @@ const RANGE_LABELS = { song: 'Whole arrangement', loop: 'Loop region' };
 interface ExportOptionsProps {
   choices: ExportChoices;
   onChange(choices: ExportChoices): void;
+  /** Shown under Mode, where a small phone has it in view without scrolling. */
+  note: ReactNode;
 }
 
-export function ExportOptions({ choices, onChange }: ExportOptionsProps): ReactNode {
+export function ExportOptions({ choices, onChange, note }: ExportOptionsProps): ReactNode {
   const hasLoop = useProject((document) => document.project.loopRegion !== null);
   return (
     <>
@@ -32,15 +34,18 @@ export function ExportOptions({ choices, onChange }: ExportOptionsProps): ReactN
         hint={MODES[choices.mode].hint}
         value={choices.mode}
         onChange={(mode) => onChange({ ...choices, mode })}
+        pillStyle={styles.pill}
       />
+      {note}
       <PillGroup
         label="Range"
         options={['song', 'loop'] as const}
         labelOf={(range) => RANGE_LABELS[range]}
         isDisabled={(range) => range === 'loop' && !hasLoop}
-        hint={hasLoop ? undefined : 'Set a loop in the arrangement to export part of the song.'}
+        hint={hasLoop ? undefined : 'Set a loop in Arrange to export just that part.'}
         value={choices.range}
         onChange={(range) => onChange({ ...choices, range })}
+        pillStyle={styles.pill}
       />
       <View style={styles.format}>
         <PillGroup
@@ -49,6 +54,8 @@ export function ExportOptions({ choices, onChange }: ExportOptionsProps): ReactN
           labelOf={formatSampleRate}
           value={choices.sampleRateHz}
           onChange={(sampleRateHz) => onChange({ ...choices, sampleRateHz })}
+          style={styles.half}
+          pillStyle={styles.pill}
         />
         <PillGroup
           label="Bit depth"
@@ -56,6 +63,8 @@ export function ExportOptions({ choices, onChange }: ExportOptionsProps): ReactN
           labelOf={formatBitDepth}
           value={choices.bitDepth}
           onChange={(bitDepth) => onChange({ ...choices, bitDepth })}
+          style={styles.half}
+          pillStyle={styles.pill}
         />
       </View>
     </>
@@ -63,5 +72,7 @@ export function ExportOptions({ choices, onChange }: ExportOptionsProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  format: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 16, columnGap: 20 },
+  format: { flexDirection: 'row', gap: 20 },
+  half: { flex: 1 },
+  pill: { flexGrow: 1, minWidth: '47%', paddingHorizontal: 4 },
 });

@@ -58,6 +58,8 @@ export function ExportSheet(): ReactNode {
   const hasStarted = state.status === 'running' || state.status === 'done';
   const plan = hasStarted ? state.plan : nextPlan;
   const format = `${formatSampleRate(plan.choices.sampleRateHz)}, ${formatBitDepth(plan.choices.bitDepth)}`;
+  const notes = exportNotes(document, plan);
+  const note = notes.length > 0 && <Note message={notes.join(' ')} />;
 
   function choose(changed: ExportChoices): void {
     setChoices(changed);
@@ -76,10 +78,7 @@ export function ExportSheet(): ReactNode {
       onClose={state.status === 'running' ? () => setPlanToStop(plan) : goBack}
     >
       <PlanCard plan={plan} />
-      {!hasStarted && <ExportOptions choices={choices} onChange={choose} />}
-      {exportNotes(document, plan).map((note, index) => (
-        <Note key={index} message={note} />
-      ))}
+      {hasStarted ? note : <ExportOptions choices={choices} onChange={choose} note={note} />}
       {state.status === 'done' && state.loweredDb > 0 && (
         <Note message={`All stems were lowered by ${state.loweredDb} dB so that none clips.`} />
       )}

@@ -17,7 +17,7 @@ export function FileList({ plan, fraction }: { plan: ExportPlan; fraction: numbe
   return (
     <View>
       {plan.files.map(({ name, stemOf }, index) => (
-        <View key={name} accessible style={styles.file}>
+        <View key={name} accessible aria-busy={index >= finishedCount} style={styles.file}>
           <Icon
             name="waveform"
             color={stemOf ? palette.columns[stemOf.colIndex].fill : palette.accent}
