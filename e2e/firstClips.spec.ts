@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { button, createProject, fillPads, hold, pad, skipSetup } from './helpers/app';
 import { listenToOutput, outputPeak } from './helpers/output';
-import { pointOn } from './helpers/timeline';
+import { pointOn, touchScreen } from './helpers/pointer';
 
 const AUDIBLE = 0.02;
 const SILENT = 0.0001;
@@ -40,16 +40,10 @@ test('clips are still there, and still play, after a reload', async ({ page }) =
   await expect.poll(() => outputPeak(page)).toBeGreaterThan(AUDIBLE);
 });
 
-test('two fingers launch two pads at once', async ({ page, context }) => {
-  const touchscreen = await context.newCDPSession(page);
-  const touchPoints = [
-    { id: 0, ...(await pointOn(pad(page, 0, 0))) },
-    { id: 1, ...(await pointOn(pad(page, 0, 1))) },
-  ];
-  await Promise.all([
-    touchscreen.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints }),
-    touchscreen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] }),
-  ]);
+test('two fingers launch two pads at once', async ({ page }) => {
+  const touch = await touchScreen(page);
+  const fingers = [await pointOn(pad(page, 0, 0)), await pointOn(pad(page, 0, 1))];
+  await Promise.all([touch('touchStart', ...fingers), touch('touchEnd')]);
   await expect(pad(page, 0, 0)).toHaveAccessibleName(/Playing/);
   await expect(pad(page, 0, 1)).toHaveAccessibleName(/Playing/);
 });

@@ -2,6 +2,7 @@ import { expect, test, type Page } from '@playwright/test';
 
 import { createProject, fillPads, skipSetup } from './helpers/app';
 import { listenToOutput, outputPeak } from './helpers/output';
+import { touchScreen } from './helpers/pointer';
 import { takeRenders, watchRenders } from './helpers/renders';
 
 const DRUMS_COL = 0;
@@ -32,17 +33,15 @@ async function openMixerWithDrums(page: Page) {
 
 /** Puts a finger on each fader and pulls them down together, without letting go. */
 async function pullDown(page: Page, names: string[], points: number) {
+  const touch = await touchScreen(page);
   const fingers = [];
-  for (const [id, name] of names.entries()) {
+  for (const name of names) {
     const box = (await page.getByLabel(`${name} volume`).boundingBox())!;
-    fingers.push({ id, x: box.x + box.width / 2, y: box.y + 20 });
+    fingers.push({ x: box.x + box.width / 2, y: box.y + 20 });
   }
-  const browser = await page.context().newCDPSession(page);
-  await browser.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: fingers });
-  for (let moved = 20; moved <= points; moved += 20) {
-    const touchPoints = fingers.map((finger) => ({ ...finger, y: finger.y + moved }));
-    await browser.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
-  }
+  await touch('touchStart', ...fingers);
+  for (let moved = 20; moved <= points; moved += 20)
+    await touch('touchMove', ...fingers.map(({ x, y }) => ({ x, y: y + moved })));
 }
 
 test('the sound follows a fader before the finger lifts', async ({ page }) => {
@@ -89,4 +88,13 @@ test('on a phone the strips scroll and the master stays', async ({ page }) => {
 
   await expect(page.getByTestId('strip-Perc')).toBeInViewport();
   await expect(page.getByTestId('strip-Master')).toBeInViewport();
+});
+
+test('on a small phone a whole strip is in view', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await createProject(page);
+
+  await page.getByRole('tab', { name: 'Mixer' }).click();
+
+  await expect(page.getByTestId('strip-Bass')).toBeInViewport({ ratio: 1 });
 });

@@ -1,11 +1,12 @@
-import { expect, test, type Page } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 
 import { rmsDb } from '@/test/measure/level';
 import { readWav } from '@/test/readWav';
 
-import { button, createProject, fillPads, skipSetup } from './helpers/app';
-import { block, carry, drag, loopStripAt, openExport, pointOn, tapAt } from './helpers/timeline';
+import { button, createProject, fillPads, openExport, skipSetup } from './helpers/app';
+import { carry, drag, pointOn, tapAt, touchScreen } from './helpers/pointer';
+import { block, loopStripAt } from './helpers/timeline';
 
 test.beforeEach(async ({ page }) => {
   await skipSetup(page);
@@ -58,18 +59,6 @@ test('holding a scene at the edge scrolls the timeline on', async ({ page }) => 
 
 test.describe('with two hands', () => {
   test.use({ hasTouch: true });
-
-  async function touchScreen(page: Page) {
-    const browser = await page.context().newCDPSession(page);
-    return (
-      type: 'touchStart' | 'touchMove' | 'touchEnd',
-      ...fingers: { x: number; y: number }[]
-    ) =>
-      browser.send('Input.dispatchTouchEvent', {
-        type,
-        touchPoints: fingers.map((finger, id) => ({ id, ...finger })),
-      });
-  }
 
   test('a thumb on the tray leaves the block under the other hand where it is', async ({
     page,

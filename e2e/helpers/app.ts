@@ -49,3 +49,13 @@ export async function fillPads(page: Page, row: number, cols: number[]): Promise
     await expect(pad(page, row, col)).toHaveAccessibleName(/Loaded/, { timeout: 60_000 });
   }
 }
+
+/** On a phone, Export is in the top bar's menu. */
+export async function openExport(page: Page): Promise<void> {
+  if (!(await button(page, 'Export').isVisible())) await button(page, 'More').click();
+  await page
+    .getByLabel('Export', { exact: true })
+    .or(page.getByText('Export', { exact: true }))
+    .last()
+    .click();
+}

@@ -22,6 +22,19 @@ async function generateBass(page: Page, capture: Capture): Promise<void> {
   await button(page, 'Use on pad').click();
 }
 
+async function mistypeVocal(page: Page, capture: Capture): Promise<void> {
+  const prompt = page.getByRole('textbox', { name: 'Prompt' });
+  await prompt.fill('una voz lejana');
+  await button(page, 'Generate').click();
+  await page.getByLabel('Results').getByRole('alert').nth(2).waitFor({ timeout: 60_000 });
+  await capture('generate-variations-failed');
+
+  await prompt.fill('a breathy choir, far away, '.repeat(12));
+  await page.getByRole('textbox', { name: 'Seed' }).fill('1.5');
+  await button(page, 'Generate again').click();
+  await capture('generate-invalid');
+}
+
 export async function walkThrough(page: Page, capture: Capture): Promise<void> {
   await skipSetup(page);
   await createProject(page);
@@ -56,4 +69,5 @@ export async function walkThrough(page: Page, capture: Capture): Promise<void> {
   await hold(pad(page, 2, 6));
   while (await button(page, 'Dismiss').isVisible()) await button(page, 'Dismiss').click();
   await capture('generate-failed');
+  await mistypeVocal(page, capture);
 }

@@ -1,6 +1,14 @@
-import { createProject, fillPads, skipSetup } from '@/e2e/helpers/app';
+import type { Page } from '@playwright/test';
+
+import { button, createProject, fillPads, skipSetup } from '@/e2e/helpers/app';
+import { drag, pointOn, type Point } from '@/e2e/helpers/pointer';
 
 import type { WalkThrough } from './scene';
+
+async function push(page: Page, slider: string, by: Point): Promise<void> {
+  const from = await pointOn(page.getByRole('slider', { name: slider }));
+  await drag(page, from, { x: from.x + by.x, y: from.y + by.y });
+}
 
 export const walkThrough: WalkThrough = async (page, capture) => {
   await skipSetup(page);
@@ -18,4 +26,11 @@ export const walkThrough: WalkThrough = async (page, capture) => {
   await page.getByRole('switch', { name: 'Solo Bass' }).click();
   await page.getByRole('radio', { name: 'Waveform' }).click();
   await capture('mixer-solo');
+
+  await push(page, 'Master volume', { x: 0, y: 150 });
+  await push(page, 'Drums pan', { x: -60, y: 0 });
+  await push(page, 'Bass duck depth', { x: 90, y: 0 });
+  const sidebarButton = button(page, 'Show projects');
+  if (await sidebarButton.isVisible()) await sidebarButton.click();
+  await capture('mixer-crowded');
 };

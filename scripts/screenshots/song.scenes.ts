@@ -1,13 +1,6 @@
-import { button, createProject, fillPads, skipSetup } from '@/e2e/helpers/app';
-import {
-  block,
-  carry,
-  drag,
-  loopStripAt,
-  openExport,
-  pointOn,
-  tapAt,
-} from '@/e2e/helpers/timeline';
+import { button, createProject, fillPads, openExport, skipSetup } from '@/e2e/helpers/app';
+import { carry, drag, pointOn, tapAt } from '@/e2e/helpers/pointer';
+import { block, loopStripAt } from '@/e2e/helpers/timeline';
 
 import type { WalkThrough } from './scene';
 
