@@ -6,6 +6,12 @@ jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('./fakes/fakeReanimated').createReanimatedAdditions(),
 }));
 
+// Android's symbols would otherwise redraw when their font arrives, at a moment no test chose.
+jest.mock('expo-font', () => ({
+  ...jest.requireActual('expo-font'),
+  loadAsync: () => new Promise(() => undefined),
+}));
+
 // Each time a native module is asked for, jest-expo reads every file on the stack. Jest allows 100.
 Error.stackTraceLimit = 6;
 
