@@ -5,6 +5,8 @@ import type { SongVoice } from '@/src/playback/songVoices';
 import type { Work } from '@/src/work/work';
 
 const MAX_PIECE_FRAMES = 2 * SAMPLE_RATE_HZ;
+/** Bars differ in length by a frame, so odd ends under a tenth of a second are pieces of their own. */
+const GRAIN_FRAMES = SAMPLE_RATE_HZ / 10;
 
 export interface FrameSpan {
   startFrame: number;
@@ -27,6 +29,11 @@ function loopFrameAt(voice: SongVoice, frame: number, timing: Timing): number {
 function nextTurnFrame(voice: SongVoice, frame: number, timing: Timing): number {
   const framesLeftInLoop = bakedFrames(voice.clip, timing) - loopFrameAt(voice, frame, timing);
   return Math.min(voice.endFrame, frame + framesLeftInLoop);
+}
+
+function pieceFrames(framesToTurn: number): number {
+  if (framesToTurn < GRAIN_FRAMES) return framesToTurn;
+  return Math.min(MAX_PIECE_FRAMES, framesToTurn - (framesToTurn % GRAIN_FRAMES));
 }
 
 function soundKeyOf(voices: SongVoice[], span: FrameSpan, timing: Timing): string {
@@ -59,11 +66,11 @@ export function* cutIntoPieces(
   for (let startFrame = 0; startFrame < songFrames;) {
     sounding = sounding.filter((voice) => voice.endFrame > startFrame);
     for (; waiting.at(next)?.startFrame === startFrame; next += 1) sounding.push(waiting[next]);
-    const endFrame = Math.min(
-      startFrame + MAX_PIECE_FRAMES,
+    const turnFrame = Math.min(
       waiting.at(next)?.startFrame ?? songFrames,
       ...sounding.map((voice) => nextTurnFrame(voice, startFrame, timing)),
     );
+    const endFrame = startFrame + pieceFrames(turnFrame - startFrame);
     const span = { startFrame, endFrame };
     pieces.push({ ...span, voices: sounding, soundKey: soundKeyOf(sounding, span, timing) });
     startFrame = endFrame;

@@ -14,7 +14,7 @@ export const INTERPOLATION_TAPS = 8;
 const BELL: Bell = { widthFrames: INTERPOLATION_TAPS, steepness: 14.1 };
 const BLOCK_FRAMES = 1024;
 
-/** Written out, with each tap read once for both channels: without a JIT a loop costs a third more. */
+/** Written out, with each tap read once for both channels: without a JIT, loops and reads are costly. */
 function interpolateBlock(
   { left, right }: StereoAudio,
   { firstPosition, speed }: Reading,

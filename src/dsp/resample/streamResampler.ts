@@ -19,7 +19,7 @@ export const CD_RATE_HZ = 44_100;
 const SPEED = SAMPLE_RATE_HZ / CD_RATE_HZ;
 /** 160 frames in make 147 out, so no position needs rounding. */
 const PHASES = 147;
-/** With the interpolator's bell: flat to 18 kHz, and 65 dB down from 22.5 kHz. */
+/** With the interpolator's bell: flat to 18 kHz, and 64 dB down from 22.5 kHz. */
 const BRIGHTENING: Brightening = {
   feedforward: [1.5978471, 3.0559132, 1.4514703, -0.0698974],
   feedback: [2.1793481, 1.9483527, 0.781878, 0.1257544],
