@@ -45,6 +45,7 @@ export async function walkThrough(page: Page, capture: Capture): Promise<void> {
   await hold(page.getByTestId('scene-0'));
   await page.getByRole('radio', { name: 'Techno' }).click();
   await capture('scene');
+  await page.getByRole('radio', { name: 'House' }).click();
   await button(page, 'Close').click();
 
   await button(page, /^Key and tempo/).click();

@@ -212,6 +212,7 @@ it('shows a recording that lands after a long song', async () => {
   act(() => void session.playback.toggleClip(drums.id));
   await passMs(500);
   act(() => session.playback.setRecording(false));
+  await passMs(50);
   expect(shownBlocks()).toContain('Drums 405');
 });
 
