@@ -71,14 +71,17 @@ describe('the list, while the newest project is edited,', () => {
   });
 });
 
-test('a project that is not open can be renamed', async () => {
-  const { core, fakes } = await startTestCore();
-  const projectId = await core.workspace.create(buildChoices());
+test.each(['夜 🌙', '},"scenes":['])(
+  'a project that is not open can be renamed %s',
+  async (name) => {
+    const { core, fakes } = await startTestCore();
+    const projectId = await core.workspace.create(buildChoices());
 
-  await core.workspace.rename(projectId, '夜 🌙');
+    await core.workspace.rename(projectId, name);
 
-  expect(names((await restartOn(fakes.documents)).core)).toEqual(['夜 🌙']);
-});
+    expect(names((await restartOn(fakes.documents)).core)).toEqual([name]);
+  },
+);
 
 test('a duplicate keeps its audio when the original is deleted', async () => {
   const { core, projectId, fill } = await openTestSession();

@@ -69,6 +69,15 @@ describe.each([
   });
 });
 
+test('a manifest that is cut short shows its reason before anyone opens it', async () => {
+  const { files, manifest } = await storeProject();
+  await files.write(manifest, (await files.readText(manifest)).slice(0, -3));
+
+  const { core } = await restartOn(files);
+
+  expect(core.workspace.projects.getState()[0].problem).toMatch(/damaged/);
+});
+
 test('a missing WAV fails its own clip only', async () => {
   const { files, wav, reopen } = await storeProject();
   await files.remove(wav);

@@ -38,8 +38,12 @@ export async function writeJsonFile(files: FileStore, path: string, value: unkno
 }
 
 /** What was last saved, or undefined if nothing was. Throws `SyntaxError` for a damaged file. */
-export async function readJsonFile(files: FileStore, path: string): Promise<unknown> {
+export async function readJsonFile(
+  files: FileStore,
+  path: string,
+  parse: (text: string) => unknown = JSON.parse,
+): Promise<unknown> {
   await settleInterruptedSave(files, path);
   if (!(await exists(files, path))) return undefined;
-  return JSON.parse(await files.readText(path));
+  return parse(await files.readText(path));
 }

@@ -86,9 +86,7 @@ export function createLibrary(needs: StorageNeeds): Library {
   return {
     entries,
     async load() {
-      const found: LibraryEntry[] = [];
-      // One at a time, because holding every manifest in memory at once is slower.
-      for (const id of await files.list(PROJECTS_FOLDER)) found.push(await readEntry(id));
+      const found = await Promise.all((await files.list(PROJECTS_FOLDER)).map(readEntry));
       entries.setState(found.sort(newestFirst), true);
       await clearStaging(files);
     },
