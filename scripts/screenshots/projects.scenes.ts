@@ -1,13 +1,24 @@
 import type { Page } from '@playwright/test';
 
 import { button, pad, skipSetup } from '@/e2e/helpers/app';
+import { fillTheDisk } from '@/e2e/helpers/storage';
 
-import { LONGEST_NAME, type WalkThrough } from './scene';
+import { LONGEST_NAME, type Capture, type WalkThrough } from './scene';
 
 async function submitAs(page: Page, name: string): Promise<void> {
   await page.getByRole('textbox', { name: 'Name' }).fill(name);
   await button(page, 'Create').click();
   await pad(page, 0, 0).waitFor();
+}
+
+async function meetDeadEnds(page: Page, capture: Capture): Promise<void> {
+  await page.goto('/project/missing');
+  await button(page, 'Try again').waitFor();
+  await capture('project-unopened');
+
+  await page.goto('/no/such/screen');
+  await button(page, 'Back to projects').waitFor();
+  await capture('link-not-found');
 }
 
 export const walkThrough: WalkThrough = async (page, capture) => {
@@ -47,11 +58,11 @@ export const walkThrough: WalkThrough = async (page, capture) => {
   await button(page, 'Rename').click();
   await capture('project-rename');
 
-  await page.goto('/project/missing');
-  await button(page, 'Try again').waitFor();
-  await capture('project-unopened');
+  await page.goto('/new-project');
+  await button(page, 'Create').waitFor();
+  await fillTheDisk(page);
+  await button(page, 'Create').click();
+  await capture('new-project-failed');
 
-  await page.goto('/no/such/screen');
-  await button(page, 'Back to projects').waitFor();
-  await capture('link-not-found');
+  await meetDeadEnds(page, capture);
 };

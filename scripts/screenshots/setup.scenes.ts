@@ -50,4 +50,8 @@ export const walkThrough: WalkThrough = async (page, capture) => {
 
   await button(page, 'Credits').click();
   await capture('credits');
+
+  await page.goto('/setup');
+  await page.getByText('Ready').waitFor();
+  await capture('setup-ready');
 };

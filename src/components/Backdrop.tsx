@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '@/src/theme/themedStyles';
 
 import { LayerNotices } from './root/NoticeHost';
+import { SecondTapShield } from './SecondTapShield';
 
 interface BackdropProps {
   onClose(): void;
@@ -42,6 +43,7 @@ export function Backdrop({ onClose, headroom, children }: BackdropProps): ReactN
       >
         {children}
       </KeyboardAvoidingView>
+      <SecondTapShield />
       <LayerNotices headroom={headroom} />
     </GestureHandlerRootView>
   );

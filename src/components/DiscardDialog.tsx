@@ -7,11 +7,11 @@ interface DiscardDialogProps {
   onClose(): void;
 }
 
-/** Asks before typed text is lost. */
+/** Asks before something typed or picked is lost. */
 export function DiscardDialog({ onDiscard, onClose }: DiscardDialogProps): ReactNode {
   return (
     <ConfirmDialog
-      title="Discard what you typed?"
+      title="Discard your changes?"
       confirmLabel="Discard"
       cancelLabel="Keep editing"
       destructive

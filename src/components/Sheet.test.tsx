@@ -18,6 +18,13 @@ beforeEach(async () => {
   await press('Create project');
 });
 
+test('a new sheet is shielded from touches for as long as a double-tap takes', async () => {
+  await passMs(270);
+  expect(screen.getByTestId('second-tap-shield')).toBeOnTheScreen();
+  await passMs(10);
+  expect(screen.queryByTestId('second-tap-shield')).toBeNull();
+});
+
 test('a tap outside closes a sheet', () => {
   fireEvent.press(screen.getByTestId('backdrop'));
   expect(isOpen()).toBe(false);
@@ -71,6 +78,6 @@ if (Platform.OS === 'android') {
     await typeInto('Name', 'Night Drive');
     act(() => DeviceEventEmitter.emit('hardwareBackPress'));
     await passMs(0);
-    expect(screen.getByText('Discard what you typed?')).toBeOnTheScreen();
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 }

@@ -26,7 +26,7 @@ interface SheetProps {
   trailing?: ReactNode;
   /** Stays in view under the scrolling content, and above the keyboard. */
   footer?: ReactNode;
-  /** Whether closing would lose something typed, in which case the sheet asks first. */
+  /** Whether closing would lose something typed or picked, in which case the sheet asks first. */
   hasUnsavedInput?: boolean;
   /** Leaves the route, unless given. */
   onClose?(): void;

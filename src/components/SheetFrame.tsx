@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useIsWide } from '@/src/hooks/useIsWide';
+import { useTopBarInset } from '@/src/hooks/useTopBarInset';
 import { MOVE } from '@/src/theme/motion';
 import { GUTTER, RADIUS, READING_WIDTH, SHADOW } from '@/src/theme/sizes';
 import { themedStyles } from '@/src/theme/themedStyles';
@@ -15,7 +16,8 @@ const PULL_SLOP = 8;
 const PULL_TO_CLOSE_DISTANCE = 110;
 /** A pull counts as far as it would have gone in this much more time, so a flick closes too. */
 const COASTING_SECONDS = 0.1;
-const GAP_UNDER_STATUS_BAR = 10;
+/** The content has a gutter of its own, and this much of it may lie over the home bar's room. */
+const GUTTER_SHARED = 8;
 
 interface SheetFrameProps {
   label: string;
@@ -29,7 +31,8 @@ interface SheetFrameProps {
 export function SheetFrame({ label, header, onClose, children }: SheetFrameProps): ReactNode {
   const styles = useStyles();
   const isWide = useIsWide();
-  const { top, bottom } = useSafeAreaInsets();
+  const top = useTopBarInset();
+  const { bottom } = useSafeAreaInsets();
   const drop = useSharedValue(RISE_DISTANCE);
   const dropped = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
   useEffect(() => drop.set(withTiming(0, MOVE)), [drop]);
@@ -46,7 +49,7 @@ export function SheetFrame({ label, header, onClose, children }: SheetFrameProps
 
   const placement = isWide
     ? [styles.floating, { marginTop: top + GUTTER, marginBottom: bottom + GUTTER }]
-    : [styles.filling, { marginTop: top + GAP_UNDER_STATUS_BAR, paddingBottom: bottom }];
+    : [styles.filling, { marginTop: top, paddingBottom: Math.max(0, bottom - GUTTER_SHARED) }];
 
   return (
     <View style={styles.centre}>

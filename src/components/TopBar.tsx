@@ -9,6 +9,9 @@ import { DockedProblem } from './root/DockedProblem';
 import { DownloadChip } from './setup/DownloadChip';
 import { Text } from './Text';
 
+/** Enough for the download chip and two buttons, with their gaps and the gutter. */
+const ROOM_BESIDE_TITLE = 256;
+
 interface TopBarProps {
   title?: string;
   leading?: ReactNode;
@@ -24,7 +27,7 @@ export function TopBar({ title, leading, trailing }: TopBarProps): ReactNode {
     <>
       <View onLayout={onLayout} style={[styles.bar, isWide && styles.wideBar, { paddingTop }]}>
         <View style={[styles.side, isWide && styles.evenSide]}>{leading}</View>
-        <View style={isWide ? styles.centredTitle : styles.leadingTitle}>
+        <View style={isWide ? { maxWidth: width - 2 * ROOM_BESIDE_TITLE } : styles.leadingTitle}>
           {title !== undefined && (
             <Text accessibilityRole="header" variant="title" fitted>
               {title}
@@ -53,6 +56,5 @@ const styles = StyleSheet.create({
   side: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: 8 },
   evenSide: { flex: 1 },
   trailing: { justifyContent: 'flex-end' },
-  centredTitle: { maxWidth: '36%' },
   leadingTitle: { flex: 1 },
 });

@@ -13,7 +13,6 @@ export const SYMBOLS = {
   controller: ['square.grid.3x3.square', 'grid_on'],
   credits: ['heart', 'favorite'],
   delete: ['trash', 'delete'],
-  dice: ['dice', 'casino'],
   download: ['arrow.down.circle', 'downloading'],
   duplicate: ['plus.square.on.square', 'content_copy'],
   edit: ['pencil', 'edit'],

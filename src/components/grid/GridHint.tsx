@@ -34,7 +34,8 @@ export function GridHint({ layout: { padSize, sceneShare } }: { layout: GridLayo
           </Text>
         </View>
       </View>
-      <View style={{ flex: sceneShare }} />
+      {/* Keeps a phone's hint, which is nearly as wide as the grid, off the scene buttons. */}
+      {padSize === 'small' && <View style={{ flex: sceneShare }} />}
     </View>
   );
 }

@@ -29,7 +29,7 @@ const SHORT_STYLE_LABELS: Record<StyleId, string> = {
   reggaeton: 'Regg.',
 };
 
-const EMPTY_ROW_ADVICE = 'Tap this row’s pads to fill it, or hold its button to choose a style.';
+const EMPTY_ROW_ADVICE = 'Tap this row’s pads to fill it, or hold its button to pick a style.';
 
 interface SceneButtonProps {
   row: number;

@@ -14,8 +14,10 @@ import type { GridLayout } from './gridLayout';
 function ColumnStop({ col, layout }: { col: number; layout: GridLayout }): ReactNode {
   const { playback, project } = useSession();
   const palette = usePalette();
-  const hasLaunchedClip = usePlayback(({ clips }) =>
-    Object.keys(clips).some((clipId) => clipById(project.getState(), clipId)?.col === col),
+  const hasClipToStop = usePlayback(({ clips, auditionClipIds }) =>
+    [...Object.keys(clips), ...auditionClipIds].some(
+      (clipId) => clipById(project.getState(), clipId)?.col === col,
+    ),
   );
   const stop = (): void => playback.stopColumn(col);
   return (
@@ -26,7 +28,7 @@ function ColumnStop({ col, layout }: { col: number; layout: GridLayout }): React
       onRelease={stop}
       style={{ borderRadius: layout.cornerRadius, backgroundColor: palette.panel }}
     >
-      <Icon name="stop" size={14} color={hasLaunchedClip ? palette.secondaryText : palette.track} />
+      <Icon name="stop" size={14} color={hasClipToStop ? palette.secondaryText : palette.track} />
     </GridKey>
   );
 }

@@ -54,7 +54,7 @@ export function KeyAndTempoSheet(): ReactNode {
     <Sheet
       title="Key and tempo"
       subtitle={joinDetails(keyName(keyOf(project)), formatBpm(project.bpm), meterOf(project))}
-      hasUnsavedInput={formState.dirtyFields.bpm}
+      hasUnsavedInput={formState.isDirty}
       footer={
         formState.isDirty ? (
           <Button label="Apply" kind="primary" onPress={handleSubmit(apply)} />

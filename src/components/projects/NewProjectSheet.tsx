@@ -4,7 +4,7 @@ import { Controller, useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/src/components/Button';
-import { formatBpm } from '@/src/components/format';
+import { formatBpm, joinDetails } from '@/src/components/format';
 import { FormTextField } from '@/src/components/FormTextField';
 import { KeyPicker } from '@/src/components/KeyPicker';
 import { Pill } from '@/src/components/Pill';
@@ -15,6 +15,7 @@ import { StylePicker } from '@/src/components/StylePicker';
 import { STYLE_LABELS } from '@/src/composer/styleNames';
 import { STYLES } from '@/src/composer/styles/styles';
 import { useCore } from '@/src/hooks/useCore';
+import { keyName } from '@/src/music/key';
 import { METERS } from '@/src/music/meter';
 import { explain } from '@/src/notices/explain';
 import { bpmInput } from '@/src/project/inputs';
@@ -32,7 +33,10 @@ export function NewProjectSheet(): ReactNode {
     mode: 'onTouched',
     defaultValues,
   });
-  const [style, typedBpm] = useWatch({ control, name: ['defaultStyle', 'bpm'] });
+  const [style, typedBpm, key, meter] = useWatch({
+    control,
+    name: ['defaultStyle', 'bpm', 'key', 'meter'],
+  });
   const { usualBpm } = STYLES[style];
 
   const create = handleSubmit(async (choices) => {
@@ -54,6 +58,7 @@ export function NewProjectSheet(): ReactNode {
   return (
     <Sheet
       title="New project"
+      subtitle={joinDetails(STYLE_LABELS[style], keyName(key), meter)}
       hasUnsavedInput={Boolean(formState.dirtyFields.name || formState.dirtyFields.bpm)}
       footer={
         <>

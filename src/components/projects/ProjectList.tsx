@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -9,8 +9,6 @@ import { useCore } from '@/src/hooks/useCore';
 import type { LibraryEntry } from '@/src/storage/library';
 import { GUTTER } from '@/src/theme/sizes';
 
-import { entryName } from './describeProject';
-import { ProjectMenu } from './ProjectMenu';
 import { ProjectRow } from './ProjectRow';
 
 interface ProjectListProps {
@@ -18,6 +16,7 @@ interface ProjectListProps {
   selectedId?: string;
   whenEmpty?: ReactElement;
   onOpen(projectId: string): void;
+  onMenu(entry: LibraryEntry): void;
 }
 
 export function ProjectList({
@@ -25,51 +24,41 @@ export function ProjectList({
   selectedId,
   whenEmpty,
   onOpen,
+  onMenu,
 }: ProjectListProps): ReactNode {
   const { workspace } = useCore();
   const entries = useStore(workspace.projects);
   const session = useStore(workspace.session);
   const openId = session?.project.getState().project.id;
-  const [menuEntry, setMenuEntry] = useState<LibraryEntry | null>(null);
   const paddingBottom = useSafeAreaInsets().bottom + GUTTER;
 
   return (
-    <>
-      <FlatList
-        data={entries}
-        contentContainerStyle={[styles.content, { paddingBottom }]}
-        ListHeaderComponent={
-          <View style={styles.heading}>
-            <Text accessibilityRole="header" variant={titleVariant}>
-              Projects
+    <FlatList
+      data={entries}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+      ListHeaderComponent={
+        <View style={styles.heading}>
+          <Text accessibilityRole="header" variant={titleVariant}>
+            Projects
+          </Text>
+          {entries.length > 0 && (
+            <Text variant="caption" tone="secondary">
+              {formatCount(entries.length, 'project')}
             </Text>
-            {entries.length > 0 && (
-              <Text variant="caption" tone="secondary">
-                {formatCount(entries.length, 'project')}
-              </Text>
-            )}
-          </View>
-        }
-        ListEmptyComponent={whenEmpty}
-        renderItem={({ item }) => (
-          <ProjectRow
-            entry={item}
-            isSelected={item.id === selectedId}
-            playback={item.id === openId ? session?.playback : undefined}
-            onOpen={onOpen}
-            onMenu={setMenuEntry}
-          />
-        )}
-      />
-      {menuEntry && (
-        <ProjectMenu
-          projectId={menuEntry.id}
-          name={entryName(menuEntry)}
-          isUnreadable={menuEntry.problem !== null}
-          onClose={() => setMenuEntry(null)}
+          )}
+        </View>
+      }
+      ListEmptyComponent={whenEmpty}
+      renderItem={({ item }) => (
+        <ProjectRow
+          entry={item}
+          isSelected={item.id === selectedId}
+          playback={item.id === openId ? session?.playback : undefined}
+          onOpen={onOpen}
+          onMenu={onMenu}
         />
       )}
-    </>
+    />
   );
 }
 

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTopBarInset } from '@/src/hooks/useTopBarInset';
+import type { LibraryEntry } from '@/src/storage/library';
 import { themedStyles } from '@/src/theme/themedStyles';
 
 import { NewProjectButton } from './NewProjectButton';
@@ -10,9 +11,10 @@ import { ProjectList } from './ProjectList';
 interface ProjectSidebarProps {
   selectedId?: string;
   onOpen(projectId: string): void;
+  onMenu(entry: LibraryEntry): void;
 }
 
-export function ProjectSidebar({ selectedId, onOpen }: ProjectSidebarProps): ReactNode {
+export function ProjectSidebar(list: ProjectSidebarProps): ReactNode {
   const styles = useStyles();
   const paddingTop = useTopBarInset();
   return (
@@ -20,7 +22,7 @@ export function ProjectSidebar({ selectedId, onOpen }: ProjectSidebarProps): Rea
       <View style={styles.buttons}>
         <NewProjectButton />
       </View>
-      <ProjectList titleVariant="sidebarTitle" selectedId={selectedId} onOpen={onOpen} />
+      <ProjectList titleVariant="sidebarTitle" {...list} />
     </View>
   );
 }

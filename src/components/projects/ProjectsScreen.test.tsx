@@ -69,6 +69,7 @@ test('a tap outside a rename asks before the typed name is lost', async () => {
 test('holding a project opens its menu', async () => {
   await showOneProject();
   fireEvent(screen.getByText('Test'), 'longPress');
+  await passMs(0);
   expect(screen.getByLabelText('Rename')).toBeOnTheScreen();
 });
 

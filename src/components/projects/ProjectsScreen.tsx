@@ -14,6 +14,7 @@ import { useIsWide } from '@/src/hooks/useIsWide';
 import { NewProjectButton } from './NewProjectButton';
 import { ProjectList } from './ProjectList';
 import { ProjectSidebar } from './ProjectSidebar';
+import { useProjectMenu } from './useProjectMenu';
 
 function Invitation({ title, message }: { title: string; message: string }): ReactNode {
   const router = useRouter();
@@ -31,6 +32,7 @@ export function ProjectsScreen(): ReactNode {
   const router = useRouter();
   const hasProjects = useStore(useCore().workspace.projects, (entries) => entries.length > 0);
   const hasSidebar = useIsWide() && hasProjects;
+  const [openMenu, menu] = useProjectMenu();
   const open = useCallback(
     (projectId: string) => router.navigate(`/project/${projectId}`),
     [router],
@@ -38,7 +40,7 @@ export function ProjectsScreen(): ReactNode {
 
   return (
     <SafeAreaView edges={['left', 'right']} style={styles.screen}>
-      {hasSidebar && <ProjectSidebar onOpen={open} />}
+      {hasSidebar && <ProjectSidebar onOpen={open} onMenu={openMenu} />}
       <View style={styles.main}>
         <TopBar
           trailing={
@@ -61,6 +63,7 @@ export function ProjectsScreen(): ReactNode {
           <ProjectList
             titleVariant="largeTitle"
             onOpen={open}
+            onMenu={openMenu}
             whenEmpty={
               <Invitation
                 title="No projects yet"
@@ -70,6 +73,7 @@ export function ProjectsScreen(): ReactNode {
           />
         )}
       </View>
+      {menu}
     </SafeAreaView>
   );
 }

@@ -53,7 +53,7 @@ test('a problem stays until it is dismissed', async () => {
 
 test('of two problems the newer shows first, with a count', async () => {
   const notices = await showNotice({ tone: 'problem' });
-  act(() => notices.show({ tone: 'problem', message: 'So did this.' }));
+  await act(async () => notices.show({ tone: 'problem', message: 'So did this.' }));
   expect(
     screen.getAllByText(/^(Something|So did|1\/2)/).map(({ props }) => props.children),
   ).toEqual(['1/2', 'So did this.']);
@@ -61,7 +61,7 @@ test('of two problems the newer shows first, with a count', async () => {
 
 test('dismissing a problem shows the one before it', async () => {
   const notices = await showNotice({ tone: 'problem' });
-  act(() => notices.show({ tone: 'problem', message: 'So did this.' }));
+  await act(async () => notices.show({ tone: 'problem', message: 'So did this.' }));
   await press('Dismiss');
   expect(isNoticeShowing()).toBe(true);
 });

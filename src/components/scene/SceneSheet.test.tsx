@@ -28,6 +28,14 @@ test('saving another style regenerates nothing', async () => {
   expect(project.getState().clips).toBe(clips);
 });
 
+test('closing asks before a picked style is lost', async () => {
+  await openSheet();
+  await press('Techno', 'radio');
+  await press('Close');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 test('an empty name is refused', async () => {
   const project = await openSheet();
   await typeInto('Name', '  ');

@@ -65,7 +65,7 @@ export function SceneSheet({ row }: { row: number }): ReactNode {
     <Sheet
       title="Edit scene"
       subtitle={joinDetails(`Row ${row + 1}`, formatCount(clips.length, 'clip'))}
-      hasUnsavedInput={formState.dirtyFields.name}
+      hasUnsavedInput={formState.isDirty}
       footer={
         <ButtonRow>
           {clips.length > 0 && (

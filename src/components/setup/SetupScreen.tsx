@@ -62,8 +62,8 @@ export function SetupScreen(): ReactNode {
               Welcome to Padbloom
             </Text>
             <Text variant={isShort ? 'caption' : 'body'} tone="secondary" style={styles.centred}>
-              Tap a pad and a loop is made on this device, in key and in time. No cloud, no account
-              and no tracking.
+              Tap a pad and a loop is made on this device, in key and in time.{'\n'}No cloud,
+              account or tracking.
             </Text>
           </View>
           <GroupedList heading="Note model" footnote={footnoteFor(stage)}>

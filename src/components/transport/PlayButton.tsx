@@ -3,27 +3,27 @@ import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/src/components/Icon';
 import { LiveTouchable } from '@/src/components/LiveTouchable';
-import { useCore } from '@/src/hooks/useCore';
 import { useHaptics } from '@/src/hooks/useHaptics';
 import { usePlayback } from '@/src/hooks/usePlayback';
 import { useSession } from '@/src/hooks/useSession';
+import type { Notice } from '@/src/notices/notices';
 import { TOUCH_TARGET } from '@/src/theme/sizes';
 import { usePalette } from '@/src/theme/usePalette';
 
-import { isGridSilent } from './isGridSilent';
+import { useLaunchAdvice } from './useLaunchAdvice';
+
+const ADVICE: Notice = { tone: 'info', message: 'Launch a clip or a scene to hear it.' };
 
 export function PlayButton({ playsSong }: { playsSong: boolean }): ReactNode {
   const { playback } = useSession();
-  const { notices } = useCore();
+  const adviseIfSilent = useLaunchAdvice(ADVICE);
   const { text } = usePalette();
   const haptics = useHaptics();
   const isRunning = usePlayback((state) => state.isRunning);
 
   function playGrid(): void {
     playback.play();
-    if (isGridSilent(playback.store.getState())) {
-      notices.show({ tone: 'info', message: 'Launch a clip or a scene to hear it.' });
-    }
+    adviseIfSilent();
   }
 
   function toggle(): void {

@@ -4,14 +4,16 @@ import Animated from 'react-native-reanimated';
 
 import { LiveTouchable } from '@/src/components/LiveTouchable';
 import { useBlink } from '@/src/hooks/useBlink';
-import { useCore } from '@/src/hooks/useCore';
 import { useHaptics } from '@/src/hooks/useHaptics';
 import { usePlayback } from '@/src/hooks/usePlayback';
 import { useSession } from '@/src/hooks/useSession';
+import type { Notice } from '@/src/notices/notices';
 import { TOUCH_TARGET } from '@/src/theme/sizes';
 import { themedStyles } from '@/src/theme/themedStyles';
 
-import { isGridSilent } from './isGridSilent';
+import { useLaunchAdvice } from './useLaunchAdvice';
+
+const ADVICE: Notice = { tone: 'info', message: 'Launch a clip or a scene to start recording.' };
 
 const LABELS = { off: 'Record', armed: 'Cancel recording', on: 'Finish recording' };
 
@@ -19,7 +21,7 @@ const LABELS = { off: 'Record', armed: 'Cancel recording', on: 'Finish recording
 export function RecordButton(): ReactNode {
   const styles = useStyles();
   const { playback } = useSession();
-  const { notices } = useCore();
+  const adviseIfSilent = useLaunchAdvice(ADVICE);
   const haptics = useHaptics();
   const recording = usePlayback((state) => state.recording);
   const blinking = useBlink(recording === 'armed');
@@ -28,9 +30,7 @@ export function RecordButton(): ReactNode {
   function toggle(): void {
     haptics('medium');
     playback.setRecording(isOff);
-    if (isOff && isGridSilent(playback.store.getState())) {
-      notices.show({ tone: 'info', message: 'Launch a clip or a scene to start recording.' });
-    }
+    if (isOff) adviseIfSilent();
   }
 
   return (

@@ -56,7 +56,6 @@ test('Play with no clips to bring back says how to hear one', async () => {
 test('Play that brings clips back says nothing', async () => {
   const { messages } = await showTransport();
   await launchAndStop();
-  await passMs(60_000);
   await press('Play');
   expect(messages()).toEqual([]);
 });
@@ -65,6 +64,13 @@ test('Record on a silent grid says what starts the recording', async () => {
   const { messages } = await showTransport();
   await press('Record');
   expect(messages()).toEqual(['Launch a clip or a scene to start recording.']);
+});
+
+test('that advice goes as soon as it is followed', async () => {
+  const { messages } = await showTransport();
+  await press('Record');
+  await tapKey('scene-0');
+  expect(messages()).toEqual([]);
 });
 
 test('on the Arrange tab, Play plays what Record took', async () => {

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { ProjectSidebar } from '@/src/components/projects/ProjectSidebar';
+import { useProjectMenu } from '@/src/components/projects/useProjectMenu';
 import { useSwitchToProject } from '@/src/components/projects/useSwitchToProject';
 import { TransportBar } from '@/src/components/transport/TransportBar';
 import { useAndroidBack } from '@/src/hooks/useAndroidBack';
@@ -21,6 +22,7 @@ function renderTransport({ state, navigation }: BottomTabBarProps): ReactNode {
 export function WorkspaceScreen(): ReactNode {
   const switchToProject = useSwitchToProject();
   const projectId = useProject(({ project }) => project.id);
+  const [openMenu, menu] = useProjectMenu();
   const [wantsSidebar, setWantsSidebar] = useState(false);
   const isSidebarOpen = useIsWide() && wantsSidebar;
   useAndroidBack(() => setWantsSidebar(false), isSidebarOpen);
@@ -32,7 +34,7 @@ export function WorkspaceScreen(): ReactNode {
 
   return (
     <SafeAreaView edges={['left', 'right']} style={styles.screen}>
-      {isSidebarOpen && <ProjectSidebar selectedId={projectId} onOpen={open} />}
+      {isSidebarOpen && <ProjectSidebar selectedId={projectId} onOpen={open} onMenu={openMenu} />}
       <View style={styles.main}>
         <WorkspaceTopBar
           isSidebarOpen={isSidebarOpen}
@@ -40,6 +42,7 @@ export function WorkspaceScreen(): ReactNode {
         />
         <Tabs tabBar={renderTransport} screenOptions={{ headerShown: false }} />
       </View>
+      {menu}
     </SafeAreaView>
   );
 }
