@@ -29,6 +29,11 @@ export function fall(decaySeconds: number, holdSeconds = 0): Curve {
     seconds < holdSeconds ? 1 : Math.max(0, Math.exp(rate * (seconds - holdSeconds)) - DIED_AWAY);
 }
 
+/** The share of its decay time in which a sound falls from one level to another. */
+export function decayShare(fromLevel: number, toLevel: number): number {
+  return Math.log(toLevel / fromLevel) / Math.log(DIED_AWAY);
+}
+
 /** An S-curve from 0 to 1, level at both ends. */
 export function ease(progress: number): number {
   return progress * progress * (3 - 2 * progress);

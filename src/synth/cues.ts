@@ -12,7 +12,7 @@ import type { Score } from './score';
 import type { Studio } from './studio';
 import type { Tone, Voice } from './voice';
 
-export interface Cue extends Phrase {
+interface Cue extends Phrase {
   fades: Fades;
   variant: number;
 }

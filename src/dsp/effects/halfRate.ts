@@ -1,14 +1,12 @@
 /** Echoes and reverb are darker than their source, so they run at half the rate and half the cost. */
 import { copyInto } from '@/src/dsp/copyInto';
 import { secondsToFrames } from '@/src/dsp/curve';
-import { BLOCK_FRAMES, inFrameBlocks } from '@/src/dsp/frameBlocks';
-import { addRamp } from '@/src/dsp/shaping/gain';
+import { BLOCK_FRAMES } from '@/src/dsp/frameBlocks';
 import { isSilent, SILENT_LEVEL } from '@/src/dsp/silence';
-import { viewOf } from '@/src/dsp/viewOf';
+import { wrap } from '@/src/music/numbers';
 import { SAMPLE_RATE_HZ } from '@/src/music/time';
-import type { Work } from '@/src/work/work';
 
-import type { MidSide } from './midSide';
+import { createMidSide, type MidSide } from './midSide';
 
 /** Takes each block of a send in turn, and puts what comes of it in a block of `wet`. */
 export type SendEffect = (send: Float32Array, wet: Required<MidSide>) => void;
@@ -19,13 +17,16 @@ interface SendMemory {
   lows: number;
 }
 
+interface ReturnMemory {
+  lastMid: number;
+  lastSide: number;
+}
+
 export const HALF_RATE_HZ = SAMPLE_RATE_HZ / 2;
 
 /** Lows in a tail only muddy the kick and bass. */
 const SEND_LOW_CUT_HZ = 260;
 const SEAM_CROSSFADE_FRAMES = secondsToFrames(0.01);
-/** The last share of a tail, over which it is faded out. */
-const FADED_TAIL = 0.4;
 
 /** How far a one-pole low-pass at the half rate moves towards its input in each frame. */
 export function smoothingFor(cutoffHz: number): number {
@@ -70,62 +71,49 @@ export function createSend(loop: Float32Array): (startFrame: number) => Float32A
   };
 }
 
-/** Room for all that comes back from a loop's send, with a tail after it. */
-export function createReturn(loopFrames: number, tailSeconds: number): Required<MidSide> {
-  // The crossfade's length again lets the low cut settle.
-  const sentFrames = Math.ceil(loopFrames / 2) + SEAM_CROSSFADE_FRAMES;
-  const frames = sentFrames + Math.ceil(tailSeconds * HALF_RATE_HZ);
-  return { mid: new Float32Array(frames), side: new Float32Array(frames) };
-}
-
-/** Adds what lies past the end of the loop back onto its start, as many times round as it takes. */
-function* wrapTail(wet: Float32Array, loopFrames: number): Work<void> {
-  const turnFrames = loopFrames / 2;
-  const fadeFrames = (wet.length - turnFrames) * FADED_TAIL;
-  for (let turnStart = turnFrames; turnStart < wet.length; turnStart += turnFrames) {
-    // After an odd number of full-rate frames, a turn starts between two half-rate ones.
-    const firstFrames = new Set([Math.floor(turnStart), Math.ceil(turnStart)]);
-    for (const firstFrame of firstFrames) {
-      const tail = viewOf(wet, firstFrame);
-      const gainAt = (frame: number): number =>
-        Math.min(1, (tail.length - frame) / fadeFrames) / firstFrames.size;
-      const frames = Math.min(tail.length, Math.ceil(turnFrames));
-      yield* inFrameBlocks(frames, BLOCK_FRAMES, (start, end) =>
-        addRamp(wet, tail, start, end, gainAt(start), gainAt(end)),
-      );
-    }
-  }
-}
-
+/** Each sample is added after the point halfway to it from the one before. */
 function addDoubled(
   { mid, side }: Required<MidSide>,
+  firstFrame: number,
   { mid: wetMid, side: wetSide }: Required<MidSide>,
-  start: number,
-  end: number,
+  memory: ReturnMemory,
 ): void {
-  let midSample = wetMid[start];
-  let sideSample = wetSide[start];
-  for (let frame = start + 1, index = 2 * start; frame <= end; frame++, index++) {
+  const frames = wetMid.length;
+  let { lastMid, lastSide } = memory;
+  for (let frame = 0, index = firstFrame; frame < frames; frame++, index++) {
     const nextMid = wetMid[frame];
     const nextSide = wetSide[frame];
-    mid[index] += midSample;
-    side[index] += sideSample;
+    mid[index] += 0.5 * (lastMid + nextMid);
+    side[index] += 0.5 * (lastSide + nextSide);
     index++;
-    mid[index] += 0.5 * (midSample + nextMid);
-    side[index] += 0.5 * (sideSample + nextSide);
-    midSample = nextMid;
-    sideSample = nextSide;
+    mid[index] += nextMid;
+    side[index] += nextSide;
+    lastMid = nextMid;
+    lastSide = nextSide;
+  }
+  memory.lastMid = lastMid;
+  memory.lastSide = lastSide;
+}
+
+function addAcrossSeam(loop: Float32Array, samples: Float32Array, firstFrame: number): void {
+  for (let frame = 0; frame < samples.length; frame++) {
+    loop[(firstFrame + frame) % loop.length] += samples[frame];
   }
 }
 
-/** Adds a half-rate signal to the loop it was sent from, with its tail wrapped round to the start. */
-export function* addReturn(loop: Required<MidSide>, wet: Required<MidSide>): Work<void> {
-  const frames = loop.mid.length;
-  const pairs = Math.floor(frames / 2);
-  for (const channel of ['mid', 'side'] as const) {
-    yield* wrapTail(wet[channel], frames);
-    if (frames % 2 === 0) wet[channel][pairs] = wet[channel][0];
-    else loop[channel][frames - 1] += wet[channel][pairs];
-  }
-  yield* inFrameBlocks(pairs, BLOCK_FRAMES, (start, end) => addDoubled(loop, wet, start, end));
+/** Adds half-rate blocks, in order, to the loop that they were sent from, round and round it. */
+export function createReturn(
+  loop: Required<MidSide>,
+): (wet: Required<MidSide>, startFrame: number) => void {
+  const loopFrames = loop.mid.length;
+  const memory = { lastMid: 0, lastSide: 0 };
+  return (wet, startFrame) => {
+    const firstFrame = wrap(2 * startFrame - 1, loopFrames);
+    if (firstFrame + 2 * BLOCK_FRAMES <= loopFrames)
+      return addDoubled(loop, firstFrame, wet, memory);
+    const doubled = createMidSide(2 * BLOCK_FRAMES);
+    addDoubled(doubled, 0, wet, memory);
+    addAcrossSeam(loop.mid, doubled.mid, firstFrame);
+    addAcrossSeam(loop.side, doubled.side, firstFrame);
+  };
 }

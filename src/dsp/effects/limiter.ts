@@ -63,6 +63,7 @@ function duck(edgeGains: Float32Array, block: number, gain: number): void {
  */
 export function* limitToStereo(loop: MidSide, gain: number, ceiling: number): Work<StereoAudio> {
   const { mid, side } = loop;
+  const channels = channelsInUse(loop);
   const frames = mid.length;
   const blocks = Math.ceil(frames / BLOCK_FRAMES);
   const edgeFrame = (edge: number): number => Math.round((edge * frames) / blocks);
@@ -80,9 +81,8 @@ export function* limitToStereo(loop: MidSide, gain: number, ceiling: number): Wo
   for (let block = 0; block < blocks; block++) {
     const fromGain = edgeGains[block];
     const toGain = edgeGains[(block + 1) % blocks];
-    if (fromGain < 1 || toGain < 1) {
-      for (const channel of channelsInUse(loop))
-        applyRamp(channel, edgeFrame(block), edgeFrame(block + 1), fromGain, toGain);
+    for (const channel of channels) {
+      applyRamp(channel, edgeFrame(block), edgeFrame(block + 1), fromGain, toGain);
     }
     if (block % BLOCKS_PER_YIELD === 0) yield;
   }

@@ -7,6 +7,10 @@ export interface MidSide {
   side?: Float32Array;
 }
 
+export function createMidSide(frames: number): Required<MidSide> {
+  return { mid: new Float32Array(frames), side: new Float32Array(frames) };
+}
+
 /** The side channel, which is made when it is first needed. */
 export function sideOf(audio: MidSide): Float32Array {
   return (audio.side ??= new Float32Array(audio.mid.length));

@@ -2,8 +2,7 @@
  * A feedback delay network: four damped delay lines, each fed a different mix of all four. The mix
  * turns slowly, which keeps a long tail from ringing like metal.
  */
-import { copyInto } from '@/src/dsp/copyInto';
-import { DIED_AWAY, fitToLoop, sway } from '@/src/dsp/curve';
+import { decayShare, DIED_AWAY, fitToLoop, sway } from '@/src/dsp/curve';
 import { advance, createDelayLine, type DelayLine } from '@/src/dsp/delayLine';
 import { BLOCK_FRAMES } from '@/src/dsp/frameBlocks';
 import { clamp } from '@/src/music/numbers';
@@ -41,8 +40,7 @@ const SHORTEST_TAIL = 0.4;
 const BUILD_UP_SECONDS = 0.15;
 
 export function reverbTailSeconds({ seconds, gain }: Reverb): number {
-  const audibleShare = Math.log(FAINTEST_GAIN / gain) / Math.log(DIED_AWAY);
-  return BUILD_UP_SECONDS + seconds * Math.max(SHORTEST_TAIL, audibleShare);
+  return BUILD_UP_SECONDS + seconds * Math.max(SHORTEST_TAIL, decayShare(gain, FAINTEST_GAIN));
 }
 
 function createLines(decaySeconds: number): Line[] {
@@ -108,8 +106,8 @@ export function createReverb({ seconds, gain }: Reverb, loopSeconds: number): Se
       circulate(lines, input, start, start + FRAMES_PER_TURN_STEP, radians);
       playedFrames += FRAMES_PER_TURN_STEP;
     }
-    copyInto(wet.side, lines[0].written, 0);
-    copyInto(wet.mid, lines[1].written, 0);
+    wet.side.set(lines[0].written);
+    wet.mid.set(lines[1].written);
     lines.forEach(advance);
   };
 }

@@ -10,6 +10,7 @@ export function applyRamp(
   fromGain: number,
   toGain: number,
 ): void {
+  if (fromGain === 1 && toGain === 1) return;
   const step = (toGain - fromGain) / (end - start);
   let gain = fromGain;
   for (let frame = start; frame < end; frame++) samples[frame] *= gain += step;
@@ -39,7 +40,7 @@ export function applyGain(samples: Float32Array, gainAt: Curve): Work<void> {
   let gain = gainAt(0);
   return inControlBlocks(samples.length, (start, end, seconds) => {
     const endGain = gainAt(seconds);
-    if (gain !== 1 || endGain !== 1) applyRamp(samples, start, end, gain, endGain);
+    applyRamp(samples, start, end, gain, endGain);
     gain = endGain;
   });
 }

@@ -1,138 +1,113 @@
 import { inControlBlocks, type Curve } from '@/src/dsp/curve';
-import { SAMPLE_RATE_HZ } from '@/src/music/time';
 import type { Work } from '@/src/work/work';
 
-import { WAVETABLE_BITS, type Wavetable } from './wavetable';
+import { PHASE_MASK, PHASE_TO_INDEX_BITS, phaseStep } from './phase';
+import type { Wavetable } from './wavetable';
 
-/** Phase is a small integer, which an interpreter adds and wraps faster than a fraction. */
-const PHASE_BITS = 29;
-const PHASE_PER_CYCLE = 2 ** PHASE_BITS;
-const PHASE_MASK = (1 << PHASE_BITS) - 1;
-const PHASE_TO_INDEX_BITS = PHASE_BITS - WAVETABLE_BITS;
-const PHASE_STEP_PER_HZ = PHASE_PER_CYCLE / SAMPLE_RATE_HZ;
-
-interface Oscillator {
+export interface Oscillator {
   table: Wavetable;
   hzAt: Curve;
   gainAt: Curve;
+  /** When it has died away. Left out, it plays to the end. */
+  lengthSeconds?: number;
 }
 
-type Three = readonly [number, number, number];
-
-interface Trio {
-  table: Wavetable;
-  hzAt: Curve;
-  ratios: Three;
-  startCycles: Three;
-}
-
-interface FmPair {
-  sine: Wavetable;
-  hzAt: Curve;
-  /** The modulator's frequency as a multiple of the carrier's. */
-  ratio: number;
-  /** The modulation index. */
-  radiansAt: Curve;
-}
-
-/** An oscillator as it passes from one control block to the next. */
-interface Running {
+/** An oscillator as it enters a control block, and how it changes in each frame of it. */
+interface Running extends Required<Oscillator> {
+  frames: number;
   phase: number;
+  step: number;
   gain: number;
+  slope: number;
 }
 
-function phaseStep(hz: number): number {
-  return (hz * PHASE_STEP_PER_HZ) | 0;
-}
+const OSCILLATORS_PER_PASS = 4;
 
-function addBlock(
-  samples: Float32Array,
-  table: Wavetable,
-  start: number,
-  end: number,
-  running: Running,
-  step: number,
-  endGain: number,
-): void {
+function addOne(samples: Float32Array, start: number, end: number, running: Running): void {
   const mask = PHASE_MASK;
   const toIndex = PHASE_TO_INDEX_BITS;
-  let { phase, gain } = running;
-  const gainStep = (endGain - gain) / (end - start);
+  let { table, phase, step, gain, slope } = running;
   for (let frame = start; frame < end; frame++) {
     samples[frame] += gain * table[phase >> toIndex];
     phase = mask & (phase + step);
-    gain += gainStep;
+    gain += slope;
   }
-  running.phase = phase;
-  running.gain = endGain;
 }
 
-export function addOscillator(
+/** Reads and writes the samples once for four oscillators, which saves nearly a third of their cost. */
+function addFour(
   samples: Float32Array,
-  { table, hzAt, gainAt }: Oscillator,
-): Work<void> {
-  const running = { phase: 0, gain: gainAt(0) };
-  return inControlBlocks(samples.length, (start, end, seconds) =>
-    addBlock(samples, table, start, end, running, phaseStep(hzAt(seconds)), gainAt(seconds)),
-  );
-}
-
-function addTrioBlock(
-  samples: Float32Array,
-  { table, ratios }: Trio,
   start: number,
   end: number,
-  phases: number[],
-  hz: number,
+  bank: Running[],
+  first: number,
 ): void {
   const mask = PHASE_MASK;
   const toIndex = PHASE_TO_INDEX_BITS;
-  const lowStep = phaseStep(hz * ratios[0]);
-  const middleStep = phaseStep(hz * ratios[1]);
-  const highStep = phaseStep(hz * ratios[2]);
-  let low = phases[0];
-  let middle = phases[1];
-  let high = phases[2];
+  let { table: table1, phase: phase1, step: step1, gain: gain1, slope: slope1 } = bank[first];
+  let { table: table2, phase: phase2, step: step2, gain: gain2, slope: slope2 } = bank[first + 1];
+  let { table: table3, phase: phase3, step: step3, gain: gain3, slope: slope3 } = bank[first + 2];
+  let { table: table4, phase: phase4, step: step4, gain: gain4, slope: slope4 } = bank[first + 3];
   for (let frame = start; frame < end; frame++) {
-    samples[frame] += table[low >> toIndex] + table[middle >> toIndex] + table[high >> toIndex];
-    low = mask & (low + lowStep);
-    middle = mask & (middle + middleStep);
-    high = mask & (high + highStep);
+    samples[frame] +=
+      gain1 * table1[phase1 >> toIndex] +
+      gain2 * table2[phase2 >> toIndex] +
+      gain3 * table3[phase3 >> toIndex] +
+      gain4 * table4[phase4 >> toIndex];
+    phase1 = mask & (phase1 + step1);
+    phase2 = mask & (phase2 + step2);
+    phase3 = mask & (phase3 + step3);
+    phase4 = mask & (phase4 + step4);
+    gain1 += slope1;
+    gain2 += slope2;
+    gain3 += slope3;
+    gain4 += slope4;
   }
-  phases[0] = low;
-  phases[1] = middle;
-  phases[2] = high;
 }
 
-/** Three detuned oscillators in one pass, at half the cost of three passes. */
-export function addTrio(samples: Float32Array, trio: Trio): Work<void> {
-  const phases = trio.startCycles.map((cycles) => (cycles * PHASE_PER_CYCLE) & PHASE_MASK);
-  return inControlBlocks(samples.length, (start, end, seconds) =>
-    addTrioBlock(samples, trio, start, end, phases, trio.hzAt(seconds)),
-  );
+/** Moves an oscillator past the block before, and aims it at the end of the next. */
+function enterBlock(running: Running, frames: number, endSeconds: number): void {
+  running.phase = PHASE_MASK & (running.phase + running.step * running.frames);
+  running.gain += running.slope * running.frames;
+  running.step = phaseStep(running.hzAt(endSeconds));
+  running.slope = (running.gainAt(endSeconds) - running.gain) / frames;
+  running.frames = frames;
 }
 
-/** Two-operator FM: one sine bends the phase of another. */
-export function addFmPair(
+function startRunning({ table, hzAt, gainAt, lengthSeconds = Infinity }: Oscillator): Running {
+  return {
+    table,
+    hzAt,
+    gainAt,
+    lengthSeconds,
+    frames: 0,
+    phase: 0,
+    step: 0,
+    gain: gainAt(0),
+    slope: 0,
+  };
+}
+
+export function addOscillators(
   samples: Float32Array,
-  { sine, hzAt, ratio, radiansAt }: FmPair,
+  oscillators: readonly Oscillator[],
 ): Work<void> {
-  const phasePerRadian = PHASE_PER_CYCLE / (2 * Math.PI);
-  const state = { carrier: 0, modulator: 0, depth: radiansAt(0) * phasePerRadian };
+  let bank = oscillators.map(startRunning);
   return inControlBlocks(samples.length, (start, end, seconds) => {
-    let { carrier, modulator, depth } = state;
-    const carrierStep = phaseStep(hzAt(seconds));
-    const modulatorStep = (carrierStep * ratio) | 0;
-    const depthStep = (radiansAt(seconds) * phasePerRadian - depth) / (end - start);
-    for (let frame = start; frame < end; frame++) {
-      const bent = (carrier + sine[modulator >> PHASE_TO_INDEX_BITS] * depth) & PHASE_MASK;
-      samples[frame] += sine[bent >> PHASE_TO_INDEX_BITS];
-      carrier = (carrier + carrierStep) & PHASE_MASK;
-      modulator = (modulator + modulatorStep) & PHASE_MASK;
-      depth += depthStep;
+    let hasOneEnded = false;
+    for (let index = 0; index < bank.length; index++) {
+      enterBlock(bank[index], end - start, seconds);
+      hasOneEnded ||= bank[index].lengthSeconds <= seconds;
     }
-    state.carrier = carrier;
-    state.modulator = modulator;
-    state.depth = depth;
+    let next = 0;
+    for (; next + OSCILLATORS_PER_PASS <= bank.length; next += OSCILLATORS_PER_PASS) {
+      addFour(samples, start, end, bank, next);
+    }
+    for (; next < bank.length; next++) addOne(samples, start, end, bank[next]);
+    if (hasOneEnded) bank = bank.filter(({ lengthSeconds }) => lengthSeconds > seconds);
   });
+}
+
+export function addOscillator(samples: Float32Array, oscillator: Oscillator): Work<void> {
+  return addOscillators(samples, [oscillator]);
 }

@@ -3,12 +3,11 @@ import { blend, fall, rise, secondsToFrames, type Curve } from '@/src/dsp/curve'
 import { highPass, lowPass, steepHighPass } from '@/src/dsp/shaping/filter';
 import { mixInto } from '@/src/dsp/shaping/gain';
 import { probeLevel } from '@/src/dsp/shaping/probe';
-import { addOscillator } from '@/src/dsp/sources/oscillator';
+import { addOscillators } from '@/src/dsp/sources/oscillator';
 import type { Studio } from '@/src/synth/studio';
 import type { Work } from '@/src/work/work';
 
 import { addDrive } from './drive';
-import { firstSeconds } from './layers';
 import { bronzeNoise, circuitNoise } from './metalNoise';
 
 interface Layer {
@@ -112,13 +111,13 @@ export function* playDrum(drum: Drum, velocity: number, studio: Studio): Work<Fl
   const seconds = Math.max(...[...tones, ...noises].map((layer) => lengthSeconds(layer, touch)));
   const hit = new Float32Array(secondsToFrames(seconds));
 
-  for (const [index, tone] of tones.entries()) {
-    yield* addOscillator(firstSeconds(hit, lengthSeconds(tone, touch)), {
-      table: studio.sine,
-      hzAt: bentPitch(tone, touch),
-      gainAt: envelopeOf(tone, tone.level * (index === 0 ? 1 : touch.overtones), touch),
-    });
-  }
+  const oscillators = tones.map((tone, index) => ({
+    table: studio.sine,
+    hzAt: bentPitch(tone, touch),
+    gainAt: envelopeOf(tone, tone.level * (index === 0 ? 1 : touch.overtones), touch),
+    lengthSeconds: lengthSeconds(tone, touch),
+  }));
+  if (tones.length > 0) yield* addOscillators(hit, oscillators);
   for (const noise of noises) yield* addNoise(hit, noise, touch, studio);
   yield* addDrive(hit, drive * velocity);
   return hit;

@@ -3,16 +3,17 @@
  * its own, so that the high ones can die first and run sharp for the price of a few oscillators.
  */
 import { centsToRatio } from '@/src/dsp/cents';
-import { along, blend, fall, rise, type Curve } from '@/src/dsp/curve';
+import { along, blend, decayShare, fall, rise, type Curve } from '@/src/dsp/curve';
 import type { Mode } from '@/src/dsp/sources/modes';
-import { addOscillator } from '@/src/dsp/sources/oscillator';
+import { addOscillators, type Oscillator } from '@/src/dsp/sources/oscillator';
 import { createWavetable, HIGHEST_PARTIAL_HZ } from '@/src/dsp/sources/wavetable';
+import { clamp } from '@/src/music/numbers';
 import type { Studio } from '@/src/synth/studio';
 import type { Tone } from '@/src/synth/voice';
 import { waveOf, type Wave } from '@/src/synth/waves';
 import type { Work } from '@/src/work/work';
 
-import { addKnock, firstSeconds } from './layers';
+import { addKnock } from './layers';
 
 export interface StringPatch {
   /** The harmonics as the string is let go. */
@@ -40,6 +41,8 @@ const PROMPT_DECAY_SHARE = 0.15;
 const SOFTEST_TONE = 0.3;
 /** A band with no harmonic above this is left out. */
 const FAINTEST_AMPLITUDE = 0.002;
+/** A band ends at this, 70 dB under the fundamental's start: less than a 16-bit step in a clip. */
+const UNHEARD_AMPLITUDE = 0.0003;
 /** The band that the second string doubles, where beating is heard best, and how loudly. */
 const UNISON_BAND = 1;
 const UNISON_LEVEL = 0.45;
@@ -76,8 +79,14 @@ function dyingAway(decaySeconds: number, promptShare: number, level: number): Cu
     level * LET_GO(seconds) * blend(afterAt(seconds), promptAt(seconds), promptShare);
 }
 
-export function* playString(patch: StringPatch, tone: Tone, studio: Studio): Work<Float32Array> {
-  const samples = new Float32Array(tone.frames);
+/** A faint band is silent long before it has fallen 60 dB. This is the share of its decay that is not. */
+function audibleShare(amplitudes: number[], promptShare: number): number {
+  const aftersound = Math.hypot(...amplitudes) * (1 - promptShare);
+  return clamp(decayShare(aftersound, UNHEARD_AMPLITUDE), PROMPT_DECAY_SHARE, 1);
+}
+
+function* bandsOf(patch: StringPatch, tone: Tone, studio: Studio): Work<Oscillator[]> {
+  const oscillators: Oscillator[] = [];
   const harmonics = harmonicsOf(patch, tone, studio);
 
   for (let band = 0; band < BAND_EDGES.length - 1; band++) {
@@ -95,14 +104,20 @@ export function* playString(patch: StringPatch, tone: Tone, studio: Studio): Wor
       strings.push({ ratio, level: UNISON_LEVEL });
     }
     for (const { ratio, level } of strings) {
-      yield* addOscillator(firstSeconds(samples, decaySeconds), {
+      oscillators.push({
         table,
         hzAt: (seconds) => tone.hzAt(seconds) * ratio,
         gainAt: dyingAway(decaySeconds, patch.promptShare, level),
+        lengthSeconds: decaySeconds * audibleShare(amplitudes, patch.promptShare),
       });
     }
   }
+  return oscillators;
+}
 
+export function* playString(patch: StringPatch, tone: Tone, studio: Studio): Work<Float32Array> {
+  const samples = new Float32Array(tone.frames);
+  yield* addOscillators(samples, yield* bandsOf(patch, tone, studio));
   const knockLevel = patch.knock.level * tone.velocity * Math.sqrt(studio.brightness);
   yield* addKnock(samples, { ...patch.knock, level: knockLevel }, studio);
   return samples;

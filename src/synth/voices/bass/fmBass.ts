@@ -1,5 +1,6 @@
 import { blend, fall, steady, type Curve } from '@/src/dsp/curve';
-import { addFmPair, addOscillator } from '@/src/dsp/sources/oscillator';
+import { addFmPair } from '@/src/dsp/sources/fmPair';
+import { addOscillator } from '@/src/dsp/sources/oscillator';
 import { HIGHEST_PARTIAL_HZ } from '@/src/dsp/sources/wavetable';
 import { amplify, type Amplifier } from '@/src/synth/engines/amplifier';
 import type { Voice } from '@/src/synth/voice';
