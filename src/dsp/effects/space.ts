@@ -5,7 +5,9 @@ import { SAMPLE_RATE_HZ } from '@/src/music/time';
 import type { Work } from '@/src/work/work';
 
 import { createEcho, echoTailSeconds, type Echo } from './echo';
-import { createReturn, createSend, HALF_RATE_HZ, type SendEffect } from './halfRate';
+import { HALF_RATE_HZ, type SendEffect } from './halfRate';
+import { createReturn } from './halfRateReturn';
+import { createSend } from './halfRateSend';
 import { channelsInUse, createMidSide, sideOf, type MidSide } from './midSide';
 import { createReverb, reverbTailSeconds, type Reverb } from './reverb';
 
@@ -21,6 +23,7 @@ export function* addSpace(loop: MidSide, echo: Echo, reverb: Reverb): Work<void>
   if (tailSeconds === 0) return;
 
   const loopSeconds = loop.mid.length / SAMPLE_RATE_HZ;
+  // The reverb overwrites a block and the delay adds to it, so they come in that order.
   const effects: SendEffect[] = [];
   if (reverb.gain > 0) effects.push(createReverb(reverb, loopSeconds));
   if (echo.gain > 0) effects.push(createEcho(echo));

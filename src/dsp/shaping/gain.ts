@@ -28,6 +28,7 @@ export function addRamp(
   const step = (toGain - fromGain) / (end - start);
   let gain = fromGain;
   if (isSilent(target, start, end)) {
+    // Writing costs a quarter less than adding.
     for (let frame = start; frame < end; frame++) target[frame] = (gain += step) * source[frame];
   } else if (step === 0) {
     for (let frame = start; frame < end; frame++) target[frame] += gain * source[frame];
