@@ -2,17 +2,31 @@ const shared = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   // Globals are slow to reach inside jest's sandbox, and the sample loops lean on this one.
   sandboxInjectedGlobals: ['Math'],
+  setupFiles: ['<rootDir>/test/seedRandom.ts'],
 };
 
-/** Everything that has no React in it, compiled as it is for the phone and run in plain Node. */
+/** Compiles as Metro does for the phone. */
+function compileFor(platform) {
+  const caller = { name: 'metro', bundler: 'jest', platform, engine: 'hermes' };
+  // No test runs a library's worklets or reads its source maps, and they are slow to compile.
+  const forLibraries = {
+    configFile: false,
+    inputSourceMap: false,
+    presets: [['babel-preset-expo', { reanimated: false }]],
+  };
+  return {
+    '/node_modules/.+\\.[jt]sx?$': ['babel-jest', { caller, ...forLibraries }],
+    '\\.[jt]sx?$': ['babel-jest', { caller }],
+  };
+}
+
+/** Everything that has no React in it runs in plain Node. */
 const logic = {
   ...shared,
   displayName: 'logic',
   testMatch: ['<rootDir>/**/*.test.ts'],
   testEnvironment: '<rootDir>/test/environments/logic.js',
-  transform: {
-    '\\.tsx?$': ['babel-jest', { caller: { name: 'metro', platform: 'ios', engine: 'hermes' } }],
-  },
+  transform: compileFor('ios'),
 };
 
 const screens = ['ios', 'android'].map((platform) => ({
@@ -21,6 +35,7 @@ const screens = ['ios', 'android'].map((platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/**/*.test.tsx'],
   testEnvironment: '<rootDir>/test/environments/screens.js',
+  transform: compileFor(platform),
   setupFilesAfterEnv: ['<rootDir>/test/setUpScreens.ts'],
 }));
 
