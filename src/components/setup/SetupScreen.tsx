@@ -24,7 +24,7 @@ const ROOMY_FROM_HEIGHT = 720;
 const ON_ITS_WAY: DownloadStage[] = ['downloading', 'waiting', 'verifying', 'ready'];
 
 function footnoteFor(stage: DownloadStage): string {
-  if (stage === 'ready') return 'The model writes your clips from now on, with no connection.';
+  if (stage === 'ready') return 'The model writes your clips from now on, even offline.';
   if (stage === 'unavailable')
     return 'This build has no address to download the model from. The built-in preview engine makes your clips.';
   if (ON_ITS_WAY.includes(stage)) return 'No need to wait. The download goes on while you play.';
@@ -61,9 +61,13 @@ export function SetupScreen(): ReactNode {
             <Text accessibilityRole="header" variant="sidebarTitle" style={styles.centred}>
               Welcome to Padbloom
             </Text>
-            <Text variant={isShort ? 'caption' : 'body'} tone="secondary" style={styles.centred}>
-              Tap a pad and a loop is made on this device, in key and in time.{'\n'}No cloud,
-              account or tracking.
+            <Text
+              variant={isShort ? 'caption' : 'body'}
+              tone="secondary"
+              style={[styles.centred, isShort ? styles.shortPromise : styles.promise]}
+            >
+              Tap a pad and a loop is made on this device, in key and in time. No cloud, no account
+              and no tracking.
             </Text>
           </View>
           <GroupedList heading="Note model" footnote={footnoteFor(stage)}>
@@ -106,6 +110,8 @@ const useStyles = themedStyles((palette) => ({
   shortContent: { gap: GUTTER, paddingVertical: 8 },
   welcome: { alignItems: 'center', gap: 12 },
   centred: { textAlign: 'center' },
+  promise: { maxWidth: 310 },
+  shortPromise: { maxWidth: 260 },
   onCanvas: { backgroundColor: palette.sheet },
   buttons: { gap: 8, paddingHorizontal: GUTTER, paddingVertical: 8 },
 }));
