@@ -7,6 +7,7 @@ import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import { useCore } from '@/src/hooks/useCore';
 import { useIsWide } from '@/src/hooks/useIsWide';
 
+import { joinDetails } from '../format';
 import { GroupedList } from '../GroupedList';
 import { ListRow } from '../ListRow';
 import { Pill } from '../Pill';
@@ -23,21 +24,18 @@ const PROBLEMS = {
 export function DeviceGroup({ device }: { device: ControllerStatus }): ReactNode {
   const { controllers } = useCore();
   const isWide = useIsWide();
-  const { id, connected, problem, isTesting, lastPressed } = device;
+  const { id, label, connected, problem, isTesting, lastPressed } = device;
   const isKeyboard = device.kind === 'generic';
   const pressed = lastPressed ? describeControl(lastPressed) : undefined;
   useAnnouncement(pressed);
 
   const testLabel = isTesting ? 'End test' : 'Test';
   return (
-    <GroupedList
-      heading={id === device.label ? undefined : id}
-      footnote={isTesting ? 'Presses do not reach the grid during a test.' : undefined}
-    >
+    <GroupedList footnote={isTesting ? 'Presses do not reach the grid during a test.' : undefined}>
       <ListRow
         icon={isKeyboard ? 'keyboard' : 'controller'}
-        title={device.label}
-        detail={connected ? 'Connected' : 'Not connected'}
+        title={id}
+        detail={joinDetails(label !== id && label, connected ? 'Connected' : 'Not connected')}
         trailing={
           <Pill
             label={testLabel}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { FormTextField } from '@/src/components/FormTextField';
 import { PillGroup } from '@/src/components/PillGroup';
@@ -12,6 +12,12 @@ import { TOUCH_TARGET } from '@/src/theme/sizes';
 import { styleInForce, type Choices, type TypedChoices } from './generateForm';
 
 const PROMPT_NAMES_STYLE = 'The prompt names this style. Remove that word to pick another.';
+const NARROWEST_PILL = 36;
+
+/** Sizes a group by its pills, so that those of both groups come out equally wide. */
+function shareOfLine(pillCount: number): ViewStyle {
+  return { flexGrow: pillCount, flexBasis: (pillCount - 1) * TOUCH_TARGET + NARROWEST_PILL };
+}
 
 interface OptionFieldsProps {
   control: Control<TypedChoices, unknown, Choices>;
@@ -38,7 +44,7 @@ export function OptionFields({ control, col }: OptionFieldsProps): ReactNode {
           options={CLIP_LENGTHS_BARS}
           value={bars.value}
           onChange={bars.onChange}
-          style={{ flexGrow: CLIP_LENGTHS_BARS.length }}
+          style={shareOfLine(CLIP_LENGTHS_BARS.length)}
           pillStyle={styles.pill}
         />
         <PillGroup
@@ -46,7 +52,7 @@ export function OptionFields({ control, col }: OptionFieldsProps): ReactNode {
           options={VARIATION_COUNTS}
           value={count.value}
           onChange={count.onChange}
-          style={{ flexGrow: VARIATION_COUNTS.length }}
+          style={shareOfLine(VARIATION_COUNTS.length)}
           pillStyle={styles.pill}
         />
         <FormTextField
@@ -65,6 +71,6 @@ export function OptionFields({ control, col }: OptionFieldsProps): ReactNode {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 16, columnGap: 24 },
-  pill: { flexGrow: 1, minWidth: 36, minHeight: TOUCH_TARGET, paddingHorizontal: 8 },
+  pill: { flexGrow: 1, minWidth: NARROWEST_PILL, minHeight: TOUCH_TARGET, paddingHorizontal: 8 },
   seed: { flexGrow: 1, flexBasis: 150 },
 });

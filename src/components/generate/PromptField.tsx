@@ -14,7 +14,7 @@ import { themedStyles } from '@/src/theme/themedStyles';
 import { usablePrompt, type Choices, type TypedChoices } from './generateForm';
 import { UnderstoodWords } from './UnderstoodWords';
 
-const VOCAL_HINT = 'Vocals are wordless singing or chops. They do not sing lyrics.';
+const VOCAL_HINT = 'Vocals are wordless singing or chops.';
 
 interface PromptFieldProps {
   control: Control<TypedChoices, unknown, Choices>;
