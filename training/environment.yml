@@ -6,5 +6,4 @@ dependencies:
   - pytorch-cpu=2.10
   - onnx=1.21
   - numpy
-  - ruff
   - mypy
