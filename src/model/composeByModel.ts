@@ -2,7 +2,7 @@ import type { ClipContext, Composition } from '@/src/composer/clipContext';
 import { planClip } from '@/src/composer/plan/planClip';
 import { createRandom } from '@/src/music/random';
 import { bestOf } from '@/src/music/statistics';
-import { throwIfCancelled, type YieldToScreen } from '@/src/work/work';
+import { createPause, type Pause, type YieldToScreen } from '@/src/work/work';
 
 import { writeBrief, type Brief } from './brief';
 import { isDrumCategory } from './encoding/drumFrames';
@@ -15,23 +15,6 @@ import { judge } from './judge';
 import { limitDrums } from './limits/drumLimits';
 import { limitPitched } from './limits/pitchedLimits';
 import { MANNERS, settingFor } from './manners';
-
-const SLICE_MS = 6;
-
-/** Awaited between short stretches of work. */
-type Pause = () => Promise<void>;
-
-/** Gives the screen a turn when a slice is used up, and stops a job that has been cancelled. */
-function createPause(yieldToScreen: YieldToScreen, signal: AbortSignal | undefined): Pause {
-  let sliceEndMs = 0;
-  return async () => {
-    if (performance.now() >= sliceEndMs) {
-      await yieldToScreen();
-      sliceEndMs = performance.now() + SLICE_MS;
-    }
-    throwIfCancelled(signal);
-  };
-}
 
 async function writeCandidates(network: Network, brief: Brief, pause: Pause): Promise<Frame[][]> {
   const { category } = brief.setting;

@@ -39,6 +39,21 @@ export async function runInSlices<Result>(
   }
 }
 
+/** Awaited between short stretches of work that has to wait for other things too. */
+export type Pause = () => Promise<void>;
+
+/** Gives the screen a turn when a slice is used up, and stops a job that has been cancelled. */
+export function createPause(yieldToScreen: YieldToScreen, signal: AbortSignal | undefined): Pause {
+  let sliceEndMs = 0;
+  return async () => {
+    if (performance.now() >= sliceEndMs) {
+      await yieldToScreen();
+      sliceEndMs = performance.now() + SLICE_MS;
+    }
+    throwIfCancelled(signal);
+  };
+}
+
 /** Runs work in one go, where no screen is waiting. */
 export function runToEnd<Result>(work: Work<Result>): Result {
   for (;;) {
