@@ -82,7 +82,7 @@ export function Sheet({
   return (
     <Backdrop onClose={requestClose} headroom={isWide ? 0 : PHONE_HEADER_HEIGHT}>
       <SheetFrame label={title} header={header} onClose={requestClose}>
-        <DockedProblem />
+        <DockedProblem shape={isWide ? 'panel' : 'strip'} />
         <ScrollView
           ref={contentRef}
           onScroll={(event) => {

@@ -66,8 +66,11 @@ test('dismissing a problem shows the one before it', async () => {
   expect(isNoticeShowing()).toBe(true);
 });
 
-test("a problem takes room inside a phone's sheet, and so covers no field", async () => {
-  await showNotice({ tone: 'problem' });
+test.each([
+  ['phone', PHONE],
+  ['tablet', TABLET],
+])("a problem takes room inside a %s's sheet, and so covers nothing", async (_device, window) => {
+  await showNotice({ tone: 'problem' }, window);
   await press('Create project');
   const sheet = screen.getByLabelText('New project');
   expect(within(sheet).getByText('Something happened.')).toBeOnTheScreen();
@@ -81,8 +84,8 @@ test("a notice's button can still be pressed after nine seconds", async () => {
   expect(run).toHaveBeenCalledTimes(1);
 });
 
-test('a floating notice is drawn in front of an open dialog', async () => {
-  await showNotice({ tone: 'problem' }, TABLET);
+test('news is drawn in front of an open dialog', async () => {
+  await showNotice({ tone: 'info' });
   await press('Create project');
   await typeInto('Name', 'Night Drive');
   await press('Close');
@@ -97,8 +100,8 @@ test('a notice is not spoken again when a sheet opens', async () => {
   expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
 });
 
-test('a notice outlasts a sheet that it was drawn on', async () => {
-  await showNotice({ tone: 'problem' }, TABLET);
+test.each(['info', 'problem'])('a notice (%s) outlasts a sheet it was drawn on', async (tone) => {
+  await showNotice({ tone }, TABLET);
   await press('Create project');
   await press('Close');
   expect(isNoticeShowing()).toBe(true);

@@ -3,12 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useCore } from '@/src/hooks/useCore';
-import { useIsWide } from '@/src/hooks/useIsWide';
 import { useTopBarInset } from '@/src/hooks/useTopBarInset';
 import { RADIUS, SHADOW } from '@/src/theme/sizes';
 import { themedStyles } from '@/src/theme/themedStyles';
 
-import { NewestProblem } from './NewestProblem';
 import { NoticeBanner } from './NoticeBanner';
 
 export interface FloatingNoticesProps {
@@ -16,15 +14,13 @@ export interface FloatingNoticesProps {
   headroom?: number;
 }
 
-/** News, and on a tablet a problem too, which there covers only the title and moves no pad. */
+/** News goes by itself, so it may cover a title for a moment, and it moves nothing. */
 export function FloatingNotices({ headroom = 0 }: FloatingNoticesProps): ReactNode {
   const styles = useStyles();
-  const isWide = useIsWide();
   const news = useStore(useCore().notices.store).filter(({ tone }) => tone === 'info');
   const top = useTopBarInset() + headroom;
   return (
     <View style={[styles.notices, { top }]}>
-      {isWide && <NewestProblem style={styles.floating} />}
       {news.map((notice) => (
         <NoticeBanner key={notice.message} notice={notice} style={styles.floating} />
       ))}

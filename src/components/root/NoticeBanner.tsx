@@ -9,17 +9,19 @@ import { useCore } from '@/src/hooks/useCore';
 import { useEntrance } from '@/src/hooks/useEntrance';
 import type { Notice } from '@/src/notices/notices';
 import { GUTTER, TOUCH_TARGET } from '@/src/theme/sizes';
-import { LARGE_FONT_SCALE } from '@/src/theme/typography';
+import { LARGE_FONT_SCALE, TYPE } from '@/src/theme/typography';
 import { usePalette } from '@/src/theme/usePalette';
 
 interface NoticeBannerProps {
   notice: Notice;
   /** How many there are to read, this one included. */
   outOf?: number;
+  /** Fits two lines into the height of a button. */
+  snug?: boolean;
   style: StyleProp<ViewStyle>;
 }
 
-export function NoticeBanner({ notice, outOf = 1, style }: NoticeBannerProps): ReactNode {
+export function NoticeBanner({ notice, outOf = 1, snug, style }: NoticeBannerProps): ReactNode {
   const { message, action } = notice;
   const isProblem = notice.tone === 'problem';
   const { notices } = useCore();
@@ -40,7 +42,11 @@ export function NoticeBanner({ notice, outOf = 1, style }: NoticeBannerProps): R
           </Text>
         )}
       </View>
-      <Text variant="caption" maxFontSizeMultiplier={LARGE_FONT_SCALE} style={styles.message}>
+      <Text
+        variant="caption"
+        maxFontSizeMultiplier={LARGE_FONT_SCALE}
+        style={[styles.message, snug && styles.snug]}
+      >
         {message}
       </Text>
       {action && (
@@ -67,6 +73,7 @@ const styles = StyleSheet.create({
   banner: { flexDirection: 'row', alignItems: 'center', paddingLeft: GUTTER },
   mark: { alignItems: 'center', gap: 2 },
   message: { flex: 1, paddingLeft: 10, paddingRight: 4, paddingVertical: 6 },
+  snug: { paddingVertical: TOUCH_TARGET / 2 - TYPE.caption.lineHeight },
   button: {
     minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,

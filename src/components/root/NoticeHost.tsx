@@ -40,7 +40,7 @@ function NoticeLifetime({ notice }: { notice: Notice }): null {
 }
 
 /**
- * Speaks and times each notice, and floats them while no sheet or dialog is open. Phones put those
+ * Speaks and times each notice, and floats news while no sheet or dialog is open. Phones put those
  * over the whole app, so the one in front takes the drawing over, with `LayerNotices`.
  */
 export function NoticeHost({ children }: { children: ReactNode }): ReactNode {
