@@ -4,6 +4,7 @@ import { button, createProject, fillPads, hold, pad, skipSetup } from '@/e2e/hel
 import { drag, pointOn } from '@/e2e/helpers/pointer';
 
 import type { Capture } from './scene';
+import { releaseTheDisk, stallTheDisk } from './standStill';
 
 /** Long enough for the playhead to be well into the clip. */
 const LISTEN_MS = 2500;
@@ -37,8 +38,12 @@ export async function walkThrough(page: Page, capture: Capture): Promise<void> {
   await drag(page, await pointOn(pitch), await pointOn(pitch, 0.3));
   await capture('clip-editor-edited');
 
+  await stallTheDisk(page);
   await button(page, 'Regenerate').click();
   await capture('clip-regenerating');
+  await releaseTheDisk(page);
+  await button(page, 'Undo').waitFor();
+  await capture('clip-undo');
   await button(page, 'Undo').click();
 
   await button(page, 'Rename').click();

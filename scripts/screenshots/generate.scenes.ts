@@ -4,6 +4,7 @@ import { button, createProject, fillPads, hold, pad, skipSetup } from '@/e2e/hel
 import { fillTheDisk } from '@/e2e/helpers/storage';
 
 import type { Capture } from './scene';
+import { releaseTheDisk, stallTheDisk } from './standStill';
 
 /** Long enough for the playhead to be well into the clip. */
 const LISTEN_MS = 2000;
@@ -14,12 +15,29 @@ async function generateBass(page: Page, capture: Capture): Promise<void> {
   await capture('generate-empty');
 
   await page.getByRole('textbox', { name: 'Prompt' }).fill('dark rolling acid, not too busy');
+  await stallTheDisk(page);
   await button(page, 'Generate').click();
   await capture('generate-waiting');
+  await releaseTheDisk(page);
   await button(page, 'Play variation 2').click();
   await page.waitForTimeout(LISTEN_MS);
   await capture('generate');
   await button(page, 'Use on pad').click();
+}
+
+async function waitForPads(page: Page, capture: Capture): Promise<void> {
+  await stallTheDisk(page);
+  for (const col of [2, 3]) await pad(page, 1, col).click();
+  await hold(pad(page, 1, 3));
+  await capture('generate-pad-queued');
+  await button(page, 'Cancel').click();
+  await button(page, 'Close').click();
+
+  await hold(pad(page, 1, 2));
+  await capture('generate-pad-generating');
+  await button(page, 'Cancel').click();
+  await button(page, 'Close').click();
+  await releaseTheDisk(page);
 }
 
 async function mistypeVocal(page: Page, capture: Capture): Promise<void> {
@@ -41,6 +59,7 @@ export async function walkThrough(page: Page, capture: Capture): Promise<void> {
   await fillPads(page, 0, [0, 7]);
   await fillPads(page, 1, [0]);
   await generateBass(page, capture);
+  await waitForPads(page, capture);
 
   await hold(page.getByTestId('scene-0'));
   await page.getByRole('radio', { name: 'Techno' }).click();

@@ -2,14 +2,15 @@ import type { Page } from '@playwright/test';
 
 import { button, createProject } from '@/e2e/helpers/app';
 
+import { reportNoFreeSpace, reportRealFreeSpace } from './freeSpace';
 import { LONGEST_NAME, type Capture, type WalkThrough } from './scene';
 
 async function failToDownload(page: Page, capture: Capture): Promise<void> {
-  await page.evaluate('navigator.storage.estimate = async () => ({ quota: 0 }); undefined');
+  await reportNoFreeSpace(page);
   await button(page, 'Download').click();
   await page.getByText(/^Free .* to download/).waitFor();
   await capture('setup-no-room');
-  await page.evaluate('delete navigator.storage.estimate');
+  await reportRealFreeSpace(page);
 
   await page.route(/\/(primary|mirror)$/, (route) => route.abort());
   await button(page, /^(Download|Retry)$/).click();

@@ -1,8 +1,46 @@
+import type { Page } from '@playwright/test';
+
 import { button, createProject, fillPads, openExport, skipSetup } from '@/e2e/helpers/app';
 import { carry, drag, pointOn, tapAt } from '@/e2e/helpers/pointer';
 import { block, loopStripAt } from '@/e2e/helpers/timeline';
 
-import type { WalkThrough } from './scene';
+import { reportNoFreeSpace } from './freeSpace';
+import type { Capture, WalkThrough } from './scene';
+import { releaseTheDisk, stallTheDisk } from './standStill';
+
+/** Enough for some of the stems, and not for all. */
+const PART_WAY_WRITES = 24;
+
+async function exportStems(page: Page, capture: Capture): Promise<void> {
+  await openExport(page);
+  await page.getByRole('radio', { name: 'Stems' }).click();
+  await capture('export');
+
+  await page.getByRole('radio', { name: 'Loop region' }).click();
+  await stallTheDisk(page, { afterWrites: PART_WAY_WRITES });
+  await button(page, 'Export stems').click();
+  await page.getByText(/^\d\d%$/).waitFor();
+  await capture('export-running');
+  await button(page, 'Cancel').click();
+  await releaseTheDisk(page);
+  await page.getByText(/^Export cancelled/).waitFor();
+  await capture('export-cancelled');
+
+  await button(page, 'Export stems').click();
+  await page.getByText('Ready to share').waitFor({ timeout: 120_000 });
+  await capture('export-done');
+}
+
+/** The preview shares a file by downloading it from an object URL. */
+async function failToShare(page: Page, capture: Capture): Promise<void> {
+  await page.evaluate(
+    "URL.createObjectURL = () => { throw new Error('No app can open these files'); }; undefined",
+  );
+  await button(page, 'Share').click();
+  await page.getByText(/^Sharing did not work/).waitFor();
+  await capture('export-share-failed');
+  await button(page, 'Close').click();
+}
 
 export const walkThrough: WalkThrough = async (page, capture) => {
   await skipSetup(page);
@@ -43,12 +81,11 @@ export const walkThrough: WalkThrough = async (page, capture) => {
   await capture('arrangement');
   await button(page, 'Stop the song').click();
 
+  await exportStems(page, capture);
+  await failToShare(page, capture);
+
+  await reportNoFreeSpace(page);
   await openExport(page);
-  await page.getByRole('radio', { name: 'Stems' }).click();
-  await capture('export');
-  await page.getByRole('radio', { name: 'Loop region' }).click();
-  await button(page, 'Export stems').click();
-  await capture('export-running');
-  await page.getByText('Ready to share').waitFor({ timeout: 120_000 });
-  await capture('export-done');
+  await page.getByText(/^Free .* to export/).waitFor();
+  await capture('export-no-room');
 };

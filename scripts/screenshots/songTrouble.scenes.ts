@@ -13,9 +13,9 @@ import { pointOn, tapAt } from '@/e2e/helpers/pointer';
 import { fillTheDisk } from '@/e2e/helpers/storage';
 
 import { LONGEST_NAME, type Capture, type WalkThrough } from './scene';
+import { releaseTheDisk, stallTheDisk } from './standStill';
 
-/** Makes a song long enough that its export is still running when it is pictured. */
-const SCENE_REPEATS = 12;
+const SCENE_REPEATS = 4;
 
 async function saveLongestName(page: Page): Promise<void> {
   await page.getByRole('textbox', { name: 'Name' }).fill(LONGEST_NAME);
@@ -66,11 +66,13 @@ async function failToExport(page: Page, capture: Capture): Promise<void> {
   await capture('export-notes');
 
   await page.getByRole('radio', { name: 'Stems' }).click();
+  await stallTheDisk(page);
   await button(page, 'Export stems').click();
   await button(page, 'Close').click();
   await capture('export-stop');
 
   await fillTheDisk(page);
+  await releaseTheDisk(page);
   await page.getByText(/^Nothing was exported/).waitFor();
   await capture('export-failed');
 }
