@@ -97,6 +97,14 @@ describe('a prompt', () => {
     expect(seedsWithTomFills('sparse with a fill')).toHaveLength(20);
   });
 
+  test.each(['snare', 'claps', 'toms'])(
+    'for only %s gets them even in one bar of half time',
+    (piece) => {
+      const clip = drums({ prompt: `only ${piece}`, bars: 1, meter: '6/8', bpm: 240 });
+      expect(clip.notes).not.toEqual([]);
+    },
+  );
+
   test('can leave one piece alone in the loop', () => {
     const clip = drums({ prompt: 'kick only' });
     expect(hitsOn(clip, 'kick')).toEqual(clip.notes);

@@ -3,7 +3,7 @@ import type { FigureName } from '@/src/composer/figures/figureNames';
 import { harmonizeBars } from '@/src/composer/harmony/barHarmony';
 import { registerOf } from '@/src/composer/harmony/registers';
 import type { Controls } from '@/src/composer/prompt/controls';
-import { layOutGrid } from '@/src/composer/rhythm/grid';
+import { layOutGrid, type Grid } from '@/src/composer/rhythm/grid';
 import { HALF_TIME, NORMAL_TIME, stepScaleAt } from '@/src/composer/rhythm/pace';
 import { PIECE_PITCHES } from '@/src/composer/rhythm/pieces';
 import { STYLES } from '@/src/composer/styles/styles';
@@ -25,9 +25,26 @@ function chooseStepScale({ category, style, bpm }: ClipContext, controls: Contro
   return category === 'FX' && stepScale === HALF_TIME ? NORMAL_TIME : stepScale;
 }
 
+function planRhythm(
+  context: ClipContext,
+  controls: Controls,
+  seed: number,
+): Grid & Pick<ClipPlan, 'definingHits'> {
+  const { category, meter, bars, style } = context;
+  const grid = layOutGrid(meter, bars, chooseStepScale(context, controls));
+  if (category !== 'Drums') return { ...grid, definingHits: [] };
+
+  const chart = chartDrums(STYLES[style], controls, seed);
+  const definingHits = definingHitsOf(chart, grid, seed);
+  if (definingHits.length > 0) return { ...grid, definingHits };
+  // One bar of half time is half a written bar, and can end before a lone snare or tom comes in.
+  const wholeBar = layOutGrid(meter, bars, NORMAL_TIME);
+  return { ...wholeBar, definingHits: definingHitsOf(chart, wholeBar, seed) };
+}
+
 /** Settles all but the notes. The prompt acts only through its controls, never through the seed. */
 export function planClip(asked: ClipContext, seed: number): ClipPlan {
-  const { category, meter, bars, rowStyle = asked.style } = asked;
+  const { category, rowStyle = asked.style } = asked;
   const controls = readControls(asked);
   const styleId = controls.style ?? asked.style;
   const style = STYLES[styleId];
@@ -37,10 +54,9 @@ export function planClip(asked: ClipContext, seed: number): ClipPlan {
     rowStyle,
     kit: chooseKit(asked.kit, style, controls),
   };
-  const grid = layOutGrid(meter, bars, chooseStepScale(context, controls));
   const register = registerOf(category, controls.dials.register);
   return {
-    ...grid,
+    ...planRhythm(context, controls, seed),
     context,
     seed,
     controls,
@@ -50,8 +66,6 @@ export function planClip(asked: ClipContext, seed: number): ClipPlan {
     },
     register,
     harmony: harmonizeBars(context, register),
-    definingHits:
-      category === 'Drums' ? definingHitsOf(chartDrums(style, controls, seed), grid, seed) : [],
     allowedPieces: allowedPieces(category, controls).map((piece) => PIECE_PITCHES[piece]),
   };
 }

@@ -37,6 +37,8 @@ const MOOD_WORDS: readonly Term[] = [
       'chilled',
       'low-key',
       'low energy',
+      'down-tempo',
+      'downtempo',
     ],
     dials: { density: -0.5, brightness: -0.4 },
   },
@@ -65,7 +67,16 @@ const MOOD_WORDS: readonly Term[] = [
     dials: { drive: 1.1, brightness: 0.5 },
   },
   {
-    words: ['energetic', 'intense', 'lively', 'upbeat', 'high energy', 'pumping', 'banging'],
+    words: [
+      'energetic',
+      'intense',
+      'lively',
+      'upbeat',
+      'up-tempo',
+      'high energy',
+      'pumping',
+      'banging',
+    ],
     dials: { density: 0.6, brightness: 0.4, drive: 0.3 },
   },
   {
@@ -157,7 +168,18 @@ const REGISTER_WORDS: readonly Term[] = [
 ];
 
 const PHRASING_WORDS: readonly Term[] = [
-  { words: ['syncopated', 'syncopation', 'groovy', 'skippy'], dials: { syncopation: 1 } },
+  {
+    words: [
+      'syncopated',
+      'syncopation',
+      'groovy',
+      'skippy',
+      'off-kilter',
+      'off-grid',
+      'off the grid',
+    ],
+    dials: { syncopation: 1 },
+  },
   {
     words: ['funky'],
     columns: ['Drums', 'Vocal', 'Perc'],
@@ -187,7 +209,10 @@ const PHRASING_WORDS: readonly Term[] = [
 ];
 
 const SPACE_WORDS: readonly Term[] = [
-  { words: ['dry', 'drier', 'close', 'intimate'], dials: { reverb: -1, delay: -1, length: -0.2 } },
+  {
+    words: ['dry', 'drier', 'close', 'intimate', 'out front'],
+    dials: { reverb: -1, delay: -1, length: -0.2 },
+  },
   { words: ['wet', 'wetter', 'washed', 'spacey', 'atmospheric'], dials: { reverb: 1, delay: 0.6 } },
   { words: ['reverb', 'verb', 'roomy', 'spacious', 'hall'], dials: { reverb: 1 } },
   {

@@ -142,6 +142,11 @@ describe('modifiers', () => {
   test.each([
     ['washed out', ['washed']],
     ['hats off the beat', ['hats', 'off the beat']],
+    ['hats off the grid', ['hats', 'off the grid']],
+    ['snare off-kilter', ['snare', 'off-kilter']],
+    ['snare out front', ['snare', 'out front']],
+    ['kick and down-tempo hats', ['kick', 'down-tempo', 'hats']],
+    ['kick and out of time snare', ['kick', 'snare']],
   ])('are not found in "%s"', (prompt, expected) => {
     expect(understood(prompt)).toEqual(expected);
   });

@@ -71,7 +71,7 @@ function scanClause(clause: string, category: Category): Item[] {
   let joiningWord: string | undefined;
   for (const { word, term, modifier } of splitIntoPhrases(clause, category)) {
     const afterword = AFTERWORDS.get(word);
-    if (afterword) {
+    if (afterword && !joiningWord) {
       items = applyAfterword(afterword, items);
     } else if (modifier) {
       // A refusal outlasts what follows it: "no more hats", "not really dark".
