@@ -20,6 +20,7 @@ export interface RowPart {
   prompt: string;
   bars: number;
   notes: Note[];
+  swingTurns?: number;
 }
 
 /** All that a clip is made from, apart from its seed. */
@@ -45,4 +46,6 @@ export interface Composition {
   name: string;
   notes: Note[];
   sound: Sound;
+  /** How far a prompt, its own or another clip's, turned the swing dial from the row's swing. */
+  swingTurns: number;
 }

@@ -36,7 +36,10 @@ export function buildClipContext(
   const timing = timingOf(project);
   const rowParts = loadedClipsInRow(document, row)
     .filter((clip) => clip.col !== col && !isAwaitingTake(document, clip.id))
-    .map((clip) => partAsHeard(clip, details[clip.audioPath]?.notes ?? [], timing.meter));
+    .map((clip) => {
+      const { notes = [], swingTurns } = details[clip.audioPath] ?? {};
+      return { ...partAsHeard(clip, notes, timing.meter), swingTurns };
+    });
 
   return {
     ...timing,

@@ -28,14 +28,14 @@ export function createComposingEngine(
     async generate(context, seed, signal) {
       // The tapped pad gets to draw its spinner first.
       await yieldToScreen();
-      const { name, notes, sound } = await compose(context, seed, signal);
+      const { name, notes, sound, swingTurns } = await compose(context, seed, signal);
       await yieldToScreen();
       const { category, bars, bpm, meter, swing } = context;
       const score: Score = { category, bars, bpm, meter, swing, notes, sound, seed };
       const rendered = await runInSlices(renderAndEncode(score), yieldToScreen, signal);
       // Saving blocks the thread too, so it does not share a turn with the last slice.
       await yieldToScreen();
-      return { name, source, notes, swing, ...rendered };
+      return { name, source, notes, swing, swingTurns, ...rendered };
     },
   };
 }

@@ -17,6 +17,8 @@ export interface TakeDetails {
   notes: Note[];
   /** The swing that the notes were played with, where they are known. */
   swing?: number;
+  /** How far a prompt turned that swing. It is already in the notes' `lateSteps`. */
+  swingTurns?: number;
   /** The waveform, evenly spaced, from 0 to 1. */
   peaks: number[];
 }
@@ -33,6 +35,7 @@ export const takeDetailsSchema: z.ZodType<TakeDetails> = z.object({
     }),
   ),
   swing: z.number().optional(),
+  swingTurns: z.number().optional(),
   peaks: z.array(z.number()),
 });
 

@@ -30,5 +30,6 @@ function addTouch(plan: ClipPlan, notes: Note[]): Note[] {
 /** Turns the notes written to a plan, by the rules or by the model, into a part ready to render. */
 export function finishClip(plan: ClipPlan, written: Note[]): Composition {
   const notes = addFeel(plan, tidyNotes(plan, addTouch(plan, written)));
-  return { name: nameClip(plan, notes), notes, sound: plan.sound };
+  const swingTurns = plan.controls.dials.swing;
+  return { name: nameClip(plan, notes), notes, sound: plan.sound, swingTurns };
 }

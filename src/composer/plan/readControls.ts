@@ -11,11 +11,11 @@ const MOOD_STRENGTH = 0.5;
 /** What the prompt asks for. Where it asks for nothing, the row's prompts set the mood. */
 export function readControls({ prompt, category, rowParts }: ClipContext): Controls {
   const { understood, controls } = readPrompt(prompt, category);
-  const rowDials = rowParts.map((part) => readPrompt(part.prompt, part.category).controls.dials);
   // Two swings in a row would flam, so this one is handed on whole, and even past a prompt.
-  controls.dials.swing ||= rowDials.find(({ swing }) => swing !== 0)?.swing ?? 0;
+  controls.dials.swing ||= rowParts.find(({ swingTurns }) => swingTurns)?.swingTurns ?? 0;
   if (understood.length > 0) return controls;
 
+  const rowDials = rowParts.map((part) => readPrompt(part.prompt, part.category).controls.dials);
   for (const dial of MOOD_DIALS) {
     controls.dials[dial] = clamp(
       total(rowDials.map((dials) => dials[dial])) * MOOD_STRENGTH,

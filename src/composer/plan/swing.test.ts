@@ -5,7 +5,7 @@ import { finishClip } from './finishClip';
 import { planClip } from './planClip';
 
 const noteAt = (step) => ({ step, lengthSteps: 1, pitch: 33, velocity: 0.8 });
-const swungDrums = { category: 'Drums', prompt: 'swung hats', bars: 2, notes: [] };
+const swungDrums = { category: 'Drums', prompt: 'swung hats', bars: 2, notes: [], swingTurns: 1 };
 
 function frameHeard(step, context) {
   const [played] = finishClip(planClip(context, 1), [noteAt(step)]).notes;
