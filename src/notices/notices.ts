@@ -17,7 +17,8 @@ export interface Notices {
   dismiss(notice: Notice): void;
 }
 
-const MAX_NOTICES = 3;
+/** Counted apart, so that passing news never pushes out a problem that has not been read. */
+const MOST_OF_ONE_TONE = 3;
 
 export function createNotices(): Notices {
   const store = createStore<Notice[]>(() => []);
@@ -25,7 +26,12 @@ export function createNotices(): Notices {
     store,
     show(notice) {
       const others = store.getState().filter(({ message }) => message !== notice.message);
-      store.setState([...others, notice].slice(-MAX_NOTICES), true);
+      const all = [...others, notice];
+      const surplus = all.filter(({ tone }) => tone === notice.tone).slice(0, -MOST_OF_ONE_TONE);
+      store.setState(
+        all.filter((shown) => !surplus.includes(shown)),
+        true,
+      );
     },
     dismiss(notice) {
       store.setState((shown) => shown.filter((other) => other !== notice), true);
