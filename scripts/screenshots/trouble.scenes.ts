@@ -61,7 +61,7 @@ export const walkThrough: WalkThrough = async (page, capture) => {
   await button(page, /^Perc row 4, Failed/).waitFor();
   await capture('grid-disk-full');
   await hold(page.getByTestId('scene-7'));
-  await capture('notice-over-sheet');
+  await capture('problem-in-sheet');
 
   await page.goto('/');
   await button(page, /^Actions for/).waitFor();

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -6,6 +7,7 @@ import { useTopBarInset } from '@/src/hooks/useTopBarInset';
 import { GUTTER, TOUCH_TARGET, WIDE_FROM } from '@/src/theme/sizes';
 
 import { DockedProblem } from './root/DockedProblem';
+import { useProblems } from './root/useProblems';
 import { DownloadChip } from './setup/DownloadChip';
 import { Text } from './Text';
 
@@ -18,28 +20,39 @@ interface TopBarProps {
   trailing?: ReactNode;
 }
 
-/** The head of every screen. It keeps clear of the status bar itself. */
+/**
+ * The head of every screen. It keeps clear of the status bar itself. A wide one shows a problem in
+ * place of its title, so that no pad moves, unless a sheet is in front and shows the problem itself.
+ */
 export function TopBar({ title, leading, trailing }: TopBarProps): ReactNode {
   const [{ width }, onLayout] = useMeasuredSize(useWindowDimensions());
   const isWide = width >= WIDE_FROM;
+  const isInFront = useIsFocused();
+  const hasProblem = useProblems().length > 0;
+  const isProblemInBar = isWide && isInFront && hasProblem;
+  const evenSide = isWide && !isProblemInBar && styles.evenSide;
   const paddingTop = useTopBarInset();
   return (
     <>
       <View onLayout={onLayout} style={[styles.bar, isWide && styles.wideBar, { paddingTop }]}>
-        <View style={[styles.side, isWide && styles.evenSide]}>{leading}</View>
-        <View style={isWide ? { maxWidth: width - 2 * ROOM_BESIDE_TITLE } : styles.leadingTitle}>
-          {title !== undefined && (
-            <Text accessibilityRole="header" variant="title" fitted>
-              {title}
-            </Text>
-          )}
-        </View>
-        <View style={[styles.side, styles.trailing, isWide && styles.evenSide]}>
+        <View style={[styles.side, evenSide]}>{leading}</View>
+        {isProblemInBar ? (
+          <DockedProblem shape="capsule" />
+        ) : (
+          <View style={isWide ? { maxWidth: width - 2 * ROOM_BESIDE_TITLE } : styles.leadingTitle}>
+            {title !== undefined && (
+              <Text accessibilityRole="header" variant="title" fitted>
+                {title}
+              </Text>
+            )}
+          </View>
+        )}
+        <View style={[styles.side, styles.trailing, evenSide]}>
           <DownloadChip />
           {trailing}
         </View>
       </View>
-      <DockedProblem />
+      {!isWide && <DockedProblem />}
     </>
   );
 }

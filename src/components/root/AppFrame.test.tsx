@@ -76,6 +76,37 @@ test.each([
   expect(within(sheet).getByText('Something happened.')).toBeOnTheScreen();
 });
 
+describe("in a tablet's project", () => {
+  let name;
+
+  beforeEach(async () => {
+    Dimensions.set({ window: TABLET });
+    const app = await openTestSession();
+    name = app.session.project.getState().project.name;
+    await renderApp(app, `/project/${app.projectId}`);
+    await act(async () =>
+      app.core.notices.show({ tone: 'problem', message: 'Something happened.' }),
+    );
+  });
+
+  test("a problem takes the title's place", () => {
+    expect(isNoticeShowing()).toBe(true);
+    expect(screen.queryByText(name)).toBeNull();
+  });
+
+  test('dismissing a problem brings the title back', async () => {
+    await press('Dismiss');
+    expect(screen.getByText(name)).toBeOnTheScreen();
+  });
+
+  test('a problem in a sheet is not repeated behind it', async () => {
+    await press('Export');
+    expect(
+      screen.getAllByText('Something happened.', { includeHiddenElements: true }),
+    ).toHaveLength(1);
+  });
+});
+
 test("a notice's button can still be pressed after nine seconds", async () => {
   const run = jest.fn();
   await showNotice({ tone: 'info', action: { label: 'Undo', run } });
