@@ -7,6 +7,7 @@ import { createPlayback } from '@/src/playback/playback';
 import { createSongEditor } from '@/src/project/song/songEditor';
 import type { FileStore } from '@/src/storage/fileStore';
 import type { OpenProject } from '@/src/storage/openProject';
+import { subscribeToAll } from '@/src/work/stores';
 import type { YieldToScreen } from '@/src/work/work';
 
 import { keepRecording } from './keepRecording';
@@ -33,14 +34,14 @@ export function startSession(
   const exporter = createExporter(needs);
 
   // Timers stop in the background, where the app may be ended. Autosave reports its own failures.
-  const stopWatchingForeground = needs.isInForeground.subscribe(() => {
-    autosave.flush().catch(() => undefined);
+  const stopSavingInBackground = subscribeToAll([needs.isInForeground, project], () => {
+    if (!needs.isInForeground.getState()) autosave.flush().catch(() => undefined);
   });
 
   return {
     session: { project, takes, song, playback, generation, exporter },
     end() {
-      stopWatchingForeground();
+      stopSavingInBackground();
       exporter.dispose();
       generation.dispose();
       playback.dispose();

@@ -140,6 +140,19 @@ test('leaving the app saves a change that was waiting its turn', async () => {
   expect((await core.workspace.open(projectId)).project.getState().columns[0].pan).toBe(2);
 });
 
+test('in the background, where Android runs no timer, every change is saved at once', async () => {
+  const { fakes, projectId, fill } = await openTestSession();
+  fakes.isInForeground.setState(false);
+
+  await fill(0, 0);
+  await fill(0, 1);
+  await jest.advanceTimersByTimeAsync(0);
+
+  const { core } = await restartOn(fakes.documents);
+  const { clips } = (await core.workspace.open(projectId)).project.getState();
+  expect(clips).toMatchObject([{ state: 'loaded' }, { state: 'loaded' }]);
+});
+
 test('a clip that finishes after its project is deleted leaves no file', async () => {
   const { core, engine, fakes, session, projectId } = await openTestSession();
   engine.delayMs = 1000;
