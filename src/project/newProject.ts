@@ -21,7 +21,7 @@ export interface ProjectChoices {
   defaultStyle: StyleId;
 }
 
-function defaultSceneName(row: number): string {
+export function defaultSceneName(row: number): string {
   return `Scene ${row + 1}`;
 }
 

@@ -33,6 +33,8 @@ const MOOD_WORDS: readonly Term[] = [
       'relaxed',
       'laid-back',
       'lazy',
+      'sleepy',
+      'drowsy',
       'peaceful',
       'chilled',
       'low-key',
