@@ -11,14 +11,15 @@ import { createBrowserFileStore } from './standIns/fileStore';
 import { createBrowserInference } from './standIns/inference';
 import { createBrowserMidiDriver } from './standIns/midiDriver';
 import { createBrowserShare } from './standIns/share';
+import { createDatabaseShelf, createMemoryShelf } from './standIns/shelves';
 import './standIns/switch.css';
 import { yieldToScreen } from './standIns/yieldToScreen';
 
-const cache = createBrowserFileStore('padbloom-cache');
+const cache = createBrowserFileStore(createMemoryShelf());
 
 registerRootComponent(
   createApp({
-    documents: createBrowserFileStore('padbloom-documents'),
+    documents: createBrowserFileStore(createDatabaseShelf('padbloom-documents')),
     cache,
     audio: createBrowserAudio(),
     bufferSize: null,

@@ -1,60 +1,47 @@
-import { createStore, delMany, get, getMany, keys, set, setMany } from 'idb-keyval';
+import type { FileStore } from '@/src/storage/fileStore';
 
-import { StorageFullError, type FileStore } from '@/src/storage/fileStore';
+import type { Pieces, Shelf } from './shelves';
 
-/** A file is the list of pieces appended to it, so that appending never copies what is there. */
-type Pieces = Blob[];
-
-async function namingFullDisk(change: Promise<void>): Promise<void> {
-  try {
-    await change;
-  } catch (error) {
-    const isFull = error instanceof DOMException && error.name === 'QuotaExceededError';
-    throw isFull ? new StorageFullError() : error;
-  }
-}
-
-/** Files in IndexedDB, by path, so that projects survive a reload. */
-export function createBrowserFileStore(name: string): FileStore {
-  const database = createStore(name, 'files');
-
+export function createBrowserFileStore(shelf: Shelf): FileStore {
   async function pathsAt(path: string): Promise<string[]> {
-    const paths = await keys<string>(database);
+    const paths = await shelf.paths();
     return paths.filter((other) => other === path || other.startsWith(`${path}/`));
   }
 
   async function read(path: string): Promise<Blob> {
-    const pieces = await get<Pieces>(path, database);
+    const [pieces] = await shelf.get([path]);
     if (!pieces) throw new Error(`No such file: ${path}`);
     return new Blob(pieces);
   }
 
   function store(path: string, kept: Pieces, added: string | Uint8Array | Blob): Promise<void> {
-    return namingFullDisk(set(path, [...kept, new Blob([added as BlobPart])], database));
+    return shelf.put([[path, [...kept, new Blob([added as BlobPart])]]]);
   }
 
   return {
     readBytes: async (path) => new Uint8Array(await (await read(path)).arrayBuffer()),
     readText: async (path) => (await read(path)).text(),
     write: (path, contents) => store(path, [], contents),
-    append: async (path, bytes) => store(path, (await get<Pieces>(path, database)) ?? [], bytes),
+    async append(path, bytes) {
+      const [kept = []] = await shelf.get([path]);
+      await store(path, kept, bytes);
+    },
     copyFile: async (from, to) => store(to, [], await read(from)),
     async rename(from, to) {
       const paths = await pathsAt(from);
-      const files = await getMany<Pieces>(paths, database);
-      await setMany(
-        paths.map((path, index) => [to + path.slice(from.length), files[index]]),
-        database,
+      const files = await shelf.get(paths);
+      await shelf.put(
+        paths.map((path, index) => [to + path.slice(from.length), files[index] ?? []]),
       );
-      await delMany(paths, database);
+      await shelf.remove(paths);
     },
-    remove: async (path) => delMany(await pathsAt(path), database),
+    remove: async (path) => shelf.remove(await pathsAt(path)),
     async list(folder) {
       const paths = await pathsAt(folder);
       return [...new Set(paths.map((path) => path.slice(folder.length + 1).split('/')[0]))];
     },
     async sizeBytes(path) {
-      const files = await getMany<Pieces | undefined>(await pathsAt(path), database);
+      const files = await shelf.get(await pathsAt(path));
       return files.length === 0 ? null : new Blob(files.flatMap((pieces) => pieces ?? [])).size;
     },
     async freeBytes() {
