@@ -98,3 +98,17 @@ test('on a small phone a whole strip is in view', async ({ page }) => {
 
   await expect(page.getByTestId('strip-Bass')).toBeInViewport({ ratio: 1 });
 });
+
+test('on a small phone Mute and Solo take taps all over 44 points', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await createProject(page);
+  await page.getByRole('tab', { name: 'Mixer' }).click();
+
+  for (const name of ['Mute Drums', 'Solo Drums', 'Solo Perc']) {
+    const toggle = page.getByRole('switch', { name });
+    await toggle.tap({ position: { x: 1, y: 1 } });
+    await expect(toggle).toBeChecked();
+    await toggle.tap({ position: { x: 43, y: 43 } });
+    await expect(toggle).not.toBeChecked();
+  }
+});

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { DRUMS_COL, isAudible } from '@/src/audio/mixRules';
 import { useProject, useSession } from '@/src/hooks/useSession';
@@ -12,6 +12,7 @@ import { usePalette } from '@/src/theme/usePalette';
 import { Pill } from '../Pill';
 
 import { Fader } from './Fader';
+import { MuteAndSolo } from './MuteAndSolo';
 import { Strip } from './Strip';
 import { StripSlider } from './StripSlider';
 
@@ -23,9 +24,8 @@ function formatPan(pan: number): string {
 export function ColumnStrip({ col, width }: { col: number; width: number }): ReactNode {
   const { project, playback } = useSession();
   const palette = usePalette();
-  const { category, gainDb, pan, muted, soloed, sidechainOn, duckDb } = useProject(
-    ({ columns }) => columns[col],
-  );
+  const column = useProject(({ columns }) => columns[col]);
+  const { category, gainDb, pan, sidechainOn, duckDb } = column;
   const isHeard = useProject(({ columns }) => isAudible(columns[col], columns));
   const change = (changes: Partial<Column>): void => project.edit(changeColumn(col, changes));
   const color = isHeard ? palette.columns[col].fill : palette.faint;
@@ -53,30 +53,7 @@ export function ColumnStrip({ col, width }: { col: number; width: number }): Rea
         onChange={(moved) => change({ gainDb: moved })}
         readPeak={() => playback.meters.columnPeak(col)}
       />
-      <View style={styles.pair}>
-        <Pill
-          role="switch"
-          label="M"
-          accessibilityLabel={`Mute ${category}`}
-          selected={muted}
-          selectedColors={{ fill: palette.text, onFill: palette.page }}
-          onPress={() => change({ muted: !muted })}
-          fitted
-          live
-          style={styles.half}
-        />
-        <Pill
-          role="switch"
-          label="S"
-          accessibilityLabel={`Solo ${category}`}
-          selected={soloed}
-          selectedColors={{ fill: palette.highlight, onFill: palette.onHighlight }}
-          onPress={() => change({ soloed: !soloed })}
-          fitted
-          live
-          style={styles.half}
-        />
-      </View>
+      <MuteAndSolo column={column} stripWidth={width} onChange={change} />
       <Pill
         role="switch"
         label={isTrigger ? 'Trigger' : 'Sidechain'}
@@ -103,8 +80,4 @@ export function ColumnStrip({ col, width }: { col: number; width: number }): Rea
   );
 }
 
-const styles = StyleSheet.create({
-  pair: { flexDirection: 'row', gap: 6 },
-  half: { flex: 1, minWidth: 0, minHeight: 40, paddingHorizontal: 0 },
-  sidechain: { marginVertical: 6, paddingHorizontal: 0 },
-});
+const styles = StyleSheet.create({ sidechain: { marginVertical: 6, paddingHorizontal: 0 } });

@@ -9,7 +9,7 @@ import { GUTTER } from '@/src/theme/sizes';
 
 import { ColumnStrip } from './ColumnStrip';
 import { MasterStrip } from './MasterStrip';
-import { mixerLayout, STRIP_GAP } from './mixerLayout';
+import { mixerLayout, STRIP_GAP, STRIP_MARGIN } from './mixerLayout';
 import { Scope } from './Scope';
 
 export function MixerScreen(): ReactNode {
@@ -24,7 +24,7 @@ export function MixerScreen(): ReactNode {
       style={[styles.mixer, isWide && styles.wide]}
       contentContainerStyle={styles.spaced}
     >
-      <View style={{ height: layout.scopeHeight }}>
+      <View style={[styles.scope, { height: layout.scopeHeight }]}>
         <Scope isOneLine={layout.isScopeOneLine} />
       </View>
       <View style={[styles.strips, { height: layout.stripHeight }]}>
@@ -32,7 +32,6 @@ export function MixerScreen(): ReactNode {
           horizontal
           scrollEnabled={layout.scrollsSideways}
           showsHorizontalScrollIndicator={false}
-          contentContainerStyle={styles.spaced}
         >
           {CATEGORIES.map((category, col) => (
             <ColumnStrip key={category} col={col} width={layout.stripWidth} />
@@ -45,8 +44,9 @@ export function MixerScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  mixer: { flex: 1, marginHorizontal: STRIP_GAP, marginTop: 4, marginBottom: 10 },
-  wide: { marginHorizontal: GUTTER },
+  mixer: { flex: 1, marginHorizontal: STRIP_MARGIN, marginTop: 4, marginBottom: 10 },
+  wide: { marginHorizontal: GUTTER - STRIP_MARGIN },
   spaced: { gap: STRIP_GAP },
-  strips: { flexDirection: 'row', gap: STRIP_GAP },
+  scope: { marginHorizontal: STRIP_MARGIN },
+  strips: { flexDirection: 'row' },
 });

@@ -6,7 +6,7 @@ import { themedStyles } from '@/src/theme/themedStyles';
 
 import { Text } from '../Text';
 
-const SIDE_PADDING_SHARE = 0.07;
+import { STRIP_MARGIN, stripPadding } from './mixerLayout';
 
 interface StripProps {
   name: string;
@@ -20,7 +20,7 @@ export function Strip({ name, width, nameColor, children }: StripProps): ReactNo
   return (
     <View
       testID={`strip-${name}`}
-      style={[styles.strip, { width, paddingHorizontal: width * SIDE_PADDING_SHARE }]}
+      style={[styles.strip, { width, paddingHorizontal: stripPadding(width) }]}
     >
       <Text
         accessibilityRole="header"
@@ -38,6 +38,10 @@ export function Strip({ name, width, nameColor, children }: StripProps): ReactNo
 }
 
 const useStyles = themedStyles((palette) => ({
-  strip: { borderRadius: RADIUS.panel, backgroundColor: palette.panel },
+  strip: {
+    marginHorizontal: STRIP_MARGIN,
+    borderRadius: RADIUS.panel,
+    backgroundColor: palette.panel,
+  },
   name: { paddingTop: 12, paddingBottom: 8, textAlign: 'center' },
 }));

@@ -3,8 +3,11 @@ import { GRID_COLUMNS } from '@/src/project/limits';
 import { TOUCH_TARGET } from '@/src/theme/sizes';
 
 export const STRIP_GAP = 6;
+/** Each strip brings half of the gap on either side, the first and the last too. */
+export const STRIP_MARGIN = STRIP_GAP / 2;
+const STRIP_PADDING_SHARE = 0.07;
 
-/** With its gap, a strip holds Mute and Solo side by side. */
+/** With its margins, a strip holds Mute and Solo side by side. */
 const NARROWEST_STRIP_PITCH = 2 * TOUCH_TARGET;
 /** Where strips would be narrower than this, the master gives up all but its fader's width. */
 const ROOMY_STRIP_WIDTH = 96;
@@ -32,9 +35,9 @@ interface MixerHeights {
 }
 
 function mixerWidths(width: number): MixerWidths {
-  const evenWidth = (width + STRIP_GAP) / (GRID_COLUMNS + 1) - STRIP_GAP;
+  const evenWidth = width / (GRID_COLUMNS + 1) - STRIP_GAP;
   const masterWidth = evenWidth >= ROOMY_STRIP_WIDTH ? evenWidth : SLIM_MASTER_WIDTH;
-  const widthLeft = width - masterWidth;
+  const widthLeft = width - masterWidth - STRIP_GAP;
   const stripsThatFit = widthLeft / NARROWEST_STRIP_PITCH;
   const scrollsSideways = stripsThatFit < GRID_COLUMNS;
   const wholeStrips = Math.floor(stripsThatFit - PEEKING_SHARE.min);
@@ -55,6 +58,10 @@ function mixerHeights(height: number): MixerHeights {
     isScopeOneLine,
     scrollsDown: heightLeft < SHORTEST_STRIP_HEIGHT,
   };
+}
+
+export function stripPadding(stripWidth: number): number {
+  return stripWidth * STRIP_PADDING_SHARE;
 }
 
 export function mixerLayout({ width, height }: Size): MixerWidths & MixerHeights {
