@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
 import { openTestSession } from '@/test/openTestSession';
-import { press, renderApp, typeInto } from '@/test/renderApp';
+import { passMs, press, renderApp, typeInto } from '@/test/renderApp';
 
 async function openSheet(...filledCols) {
   const app = await openTestSession();
@@ -77,4 +77,19 @@ test('Regenerate row brings the row into the new key and off the list', async ()
 
   expect(project.getState().clips[0].madeIn.keyRoot).toBe('D');
   expect(screen.queryByText('1 clip in A minor')).toBeNull();
+});
+
+test('Regenerate all brings every row into the new key', async () => {
+  const app = await openTestSession();
+  await app.fill(0, 1);
+  await app.fill(5, 1);
+  await renderApp(app, '/key-and-tempo');
+  await press('D', 'radio');
+  await press('Apply');
+
+  await press('Regenerate all');
+  await passMs(100);
+
+  const { clips } = app.session.project.getState();
+  expect(clips.map(({ madeIn }) => madeIn.keyRoot)).toEqual(['D', 'D']);
 });

@@ -13,12 +13,19 @@ import { useProject, useSession } from '@/src/hooks/useSession';
 import { isAwaitingTake } from '@/src/project/jobRecords';
 import { hasMismatch, mismatchedRows } from '@/src/project/mismatch';
 import { loadedClipsInRow } from '@/src/project/queries';
+import type { ProjectDocument } from '@/src/project/records';
 import { RADIUS } from '@/src/theme/sizes';
 import { themedStyles } from '@/src/theme/themedStyles';
 
 const WHAT_A_CHANGE_DOES =
   'Existing clips are stretched to a new tempo, and stay in the key they were made in.';
 const WHAT_REGENERATING_DOES = 'Regenerating a row keeps its prompts and seeds.';
+
+function isBeingRegenerated(document: ProjectDocument, row: number): boolean {
+  return loadedClipsInRow(document, row)
+    .filter((clip) => hasMismatch(clip, document.project))
+    .every((clip) => isAwaitingTake(document, clip.id));
+}
 
 function MismatchedRow({ row }: { row: number }): ReactNode {
   const styles = useStyles();
@@ -28,7 +35,7 @@ function MismatchedRow({ row }: { row: number }): ReactNode {
   const { name } = document.scenes[row];
   const clips = loadedClipsInRow(document, row);
   const mismatched = clips.filter((clip) => hasMismatch(clip, document.project));
-  const isRegenerating = mismatched.every((clip) => isAwaitingTake(document, clip.id));
+  const isRegenerating = isBeingRegenerated(document, row);
 
   return (
     <View style={styles.row}>
@@ -54,6 +61,30 @@ function MismatchedRow({ row }: { row: number }): ReactNode {
   );
 }
 
+/** A change usually affects every row, and this spares a tap and a question for each. */
+function RegenerateAll({ rows }: { rows: number[] }): ReactNode {
+  const session = useSession();
+  const document = useProject((whole) => whole);
+  const [ask, question] = useArrangementQuestion();
+  const rowsLeft = rows.filter((row) => !isBeingRegenerated(document, row));
+
+  function regenerate(): void {
+    ask({
+      clips: rowsLeft.flatMap((row) => loadedClipsInRow(document, row)),
+      subject: document.project.name,
+      verb: 'Regenerate',
+      run: () => rowsLeft.forEach((row) => void regenerateRow(session, row)),
+    });
+  }
+
+  return (
+    <>
+      <Button label="Regenerate all" disabled={rowsLeft.length === 0} onPress={regenerate} />
+      {question}
+    </>
+  );
+}
+
 /** The rows that hold clips from another key or tempo, each with the offer to regenerate it. */
 export function MismatchedRows(): ReactNode {
   const rows = useProject(useShallow(mismatchedRows));
@@ -69,6 +100,7 @@ export function MismatchedRows(): ReactNode {
       label="Made in another key or tempo"
       hint={`${WHAT_A_CHANGE_DOES} ${WHAT_REGENERATING_DOES}`}
     >
+      {rows.length > 1 && <RegenerateAll rows={rows} />}
       {rows.map((row) => (
         <MismatchedRow key={row} row={row} />
       ))}

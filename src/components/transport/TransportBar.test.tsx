@@ -82,6 +82,42 @@ test('on the Arrange tab, Play plays what Record took', async () => {
   expect(session.playback.store.getState().song).toBe('playing');
 });
 
+describe('on the Mixer tab', () => {
+  async function playAndReadSong({ playback }) {
+    await press('Play');
+    await passMs(300);
+    return playback.store.getState().song;
+  }
+
+  test.each([
+    ['Arrange', 'playing'],
+    ['Grid', 'stopped'],
+  ])('coming from %s, Play leaves the song %s', async (tab, song) => {
+    const { session } = await showTransport();
+    await recordOneBar();
+    await press(tab, 'tab');
+    await press('Mixer', 'tab');
+
+    expect(await playAndReadSong(session)).toBe(song);
+  });
+
+  test.each([
+    ['Arrange', 'Grid', 'playing'],
+    ['Grid', 'Arrange', 'stopped'],
+  ])('Play brings back what %s started, even after a look at %s', async (started, seen, song) => {
+    const { session } = await showTransport();
+    await recordOneBar();
+    await press(started, 'tab');
+    await press('Play');
+    await passMs(300);
+    await press(seen, 'tab');
+    await press('Mixer', 'tab');
+    await press('Stop');
+
+    expect(await playAndReadSong(session)).toBe(song);
+  });
+});
+
 async function playBehindSettings() {
   const { session } = await showTransport();
   await press('Play');

@@ -3,7 +3,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useMeasuredSize } from '@/src/hooks/useMeasuredSize';
-import { useProject } from '@/src/hooks/useSession';
 import { GUTTER, WIDE_FROM } from '@/src/theme/sizes';
 import { themedStyles } from '@/src/theme/themedStyles';
 
@@ -11,6 +10,7 @@ import { BarCounter } from './BarCounter';
 import { KeyAndTempoButton } from './KeyAndTempoButton';
 import { PlayButton } from './PlayButton';
 import { RecordButton } from './RecordButton';
+import { usePlaysSong } from './usePlaysSong';
 import { ViewTabs, type ViewTabsProps } from './ViewTabs';
 
 const EDGE_PADDING = 8;
@@ -20,7 +20,7 @@ export function TransportBar({ view, onSelectView }: ViewTabsProps): ReactNode {
   const styles = useStyles();
   const [{ width }, onLayout] = useMeasuredSize(useWindowDimensions());
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, EDGE_PADDING);
-  const playsSong = useProject(({ blocks }) => view === 'arrange' && blocks.length > 0);
+  const playsSong = usePlaysSong(view);
 
   const tabs = <ViewTabs view={view} onSelectView={onSelectView} />;
   const controls = (
