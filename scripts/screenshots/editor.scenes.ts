@@ -4,7 +4,7 @@ import { button, createProject, fillPads, hold, pad, skipSetup } from '@/e2e/hel
 import { drag, pointOn } from '@/e2e/helpers/pointer';
 
 import type { Capture } from './scene';
-import { releaseTheDisk, stallTheDisk } from './standStill';
+import { carryOn, stallTheDisk } from './standStill';
 
 /** Long enough for the playhead to be well into the clip. */
 const LISTEN_MS = 2500;
@@ -41,7 +41,7 @@ export async function walkThrough(page: Page, capture: Capture): Promise<void> {
   await stallTheDisk(page);
   await button(page, 'Regenerate').click();
   await capture('clip-regenerating');
-  await releaseTheDisk(page);
+  await carryOn(page);
   await button(page, 'Undo').waitFor();
   await capture('clip-undo');
   await button(page, 'Undo').click();

@@ -4,10 +4,12 @@ import { button, createProject, fillPads, hold, pad, skipSetup } from '@/e2e/hel
 import { fillTheDisk } from '@/e2e/helpers/storage';
 
 import type { Capture } from './scene';
-import { releaseTheDisk, stallTheDisk } from './standStill';
+import { carryOn, stallTheDisk } from './standStill';
 
 /** Long enough for the playhead to be well into the clip. */
 const LISTEN_MS = 2000;
+/** Long enough for the next pad to be pre-generated. Stalled half way, it would hold up the queue. */
+const PRE_GENERATION_MS = 4000;
 
 async function generateBass(page: Page, capture: Capture): Promise<void> {
   await hold(pad(page, 0, 1));
@@ -18,7 +20,7 @@ async function generateBass(page: Page, capture: Capture): Promise<void> {
   await stallTheDisk(page);
   await button(page, 'Generate').click();
   await capture('generate-waiting');
-  await releaseTheDisk(page);
+  await carryOn(page);
   await button(page, 'Play variation 2').click();
   await page.waitForTimeout(LISTEN_MS);
   await capture('generate');
@@ -26,6 +28,7 @@ async function generateBass(page: Page, capture: Capture): Promise<void> {
 }
 
 async function waitForPads(page: Page, capture: Capture): Promise<void> {
+  await page.waitForTimeout(PRE_GENERATION_MS);
   await stallTheDisk(page);
   for (const col of [2, 3]) await pad(page, 1, col).click();
   await hold(pad(page, 1, 3));
@@ -37,7 +40,7 @@ async function waitForPads(page: Page, capture: Capture): Promise<void> {
   await capture('generate-pad-generating');
   await button(page, 'Cancel').click();
   await button(page, 'Close').click();
-  await releaseTheDisk(page);
+  await carryOn(page);
 }
 
 async function mistypeVocal(page: Page, capture: Capture): Promise<void> {

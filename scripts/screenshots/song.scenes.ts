@@ -6,10 +6,7 @@ import { block, loopStripAt } from '@/e2e/helpers/timeline';
 
 import { reportNoFreeSpace } from './freeSpace';
 import type { Capture, WalkThrough } from './scene';
-import { releaseTheDisk, stallTheDisk } from './standStill';
-
-/** Enough for some of the stems, and not for all. */
-const PART_WAY_WRITES = 24;
+import { carryOn, exportStemsPartWay } from './standStill';
 
 async function exportStems(page: Page, capture: Capture): Promise<void> {
   await openExport(page);
@@ -17,12 +14,10 @@ async function exportStems(page: Page, capture: Capture): Promise<void> {
   await capture('export');
 
   await page.getByRole('radio', { name: 'Loop region' }).click();
-  await stallTheDisk(page, { afterWrites: PART_WAY_WRITES });
-  await button(page, 'Export stems').click();
-  await page.getByText(/^\d\d%$/).waitFor();
+  await exportStemsPartWay(page);
   await capture('export-running');
   await button(page, 'Cancel').click();
-  await releaseTheDisk(page);
+  await carryOn(page);
   await page.getByText(/^Export cancelled/).waitFor();
   await capture('export-cancelled');
 

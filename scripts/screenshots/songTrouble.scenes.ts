@@ -10,10 +10,9 @@ import {
   skipSetup,
 } from '@/e2e/helpers/app';
 import { pointOn, tapAt } from '@/e2e/helpers/pointer';
-import { fillTheDisk } from '@/e2e/helpers/storage';
 
 import { LONGEST_NAME, type Capture, type WalkThrough } from './scene';
-import { releaseTheDisk, stallTheDisk } from './standStill';
+import { carryOn, exportStemsPartWay } from './standStill';
 
 const SCENE_REPEATS = 4;
 
@@ -66,18 +65,18 @@ async function failToExport(page: Page, capture: Capture): Promise<void> {
   await capture('export-notes');
 
   await page.getByRole('radio', { name: 'Stems' }).click();
-  await stallTheDisk(page);
-  await button(page, 'Export stems').click();
+  await exportStemsPartWay(page);
   await button(page, 'Close').click();
   await capture('export-stop');
 
-  await fillTheDisk(page);
-  await releaseTheDisk(page);
+  // The preview keeps whatever is written in a Blob.
+  await page.evaluate("Blob = function () { throw new Error('Input/output error'); }; undefined");
+  await carryOn(page);
   await page.getByText(/^Nothing was exported/).waitFor();
   await capture('export-failed');
 }
 
-/** A song with nothing to build from, with the longest names, and with no room for its export. */
+/** A song with nothing to build from, with the longest names, and with an export that fails. */
 export const walkThrough: WalkThrough = async (page, capture) => {
   await skipSetup(page);
   await createProject(page, { name: LONGEST_NAME, bpm: 60 });
