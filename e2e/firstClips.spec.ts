@@ -60,3 +60,13 @@ test('a hold and a double-tap open their sheets and launch nothing', async ({ pa
   await expect(pad(page, 0, 0)).toHaveAccessibleName(/Loaded/);
   await expect(button(page, 'Play')).toBeVisible();
 });
+
+test('on a phone a scene’s button shows the name that it was given', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 844 });
+
+  await hold(page.getByTestId('scene-0'));
+  await page.getByRole('textbox', { name: 'Name' }).fill('Intro');
+  await button(page, 'Save').click();
+
+  await expect(page.getByTestId('scene-0').getByText('Intro')).toBeInViewport({ ratio: 1 });
+});

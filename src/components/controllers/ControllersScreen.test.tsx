@@ -25,7 +25,7 @@ test('a device that is unplugged stays listed as not connected', async () => {
   await replay({ plugIn: 'push', name: 'Push 2 Live Port' });
   await replay({ unplug: 'push' });
 
-  expect(screen.getByText('Push 2 · Not connected')).toBeOnTheScreen();
+  expect(screen.getByText('Not connected · Push 2')).toBeOnTheScreen();
 });
 
 test('Test shows the last pad pressed', async () => {

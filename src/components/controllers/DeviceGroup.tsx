@@ -35,7 +35,7 @@ export function DeviceGroup({ device }: { device: ControllerStatus }): ReactNode
       <ListRow
         icon={isKeyboard ? 'keyboard' : 'controller'}
         title={id}
-        detail={joinDetails(label !== id && label, connected ? 'Connected' : 'Not connected')}
+        detail={joinDetails(connected ? 'Connected' : 'Not connected', label !== id && label)}
         trailing={
           <Pill
             label={testLabel}

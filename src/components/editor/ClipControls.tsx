@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { tapeSemitones } from '@/src/audio/bakeClip';
 import { formatBars, formatDecibels, formatSigned, joinDetails } from '@/src/components/format';
 import { PillGroup } from '@/src/components/PillGroup';
+import { useIsShort } from '@/src/hooks/useIsShort';
 import { useIsWide } from '@/src/hooks/useIsWide';
 import { CLIP_GAIN_DB, PITCH_SEMITONES, STRETCHES } from '@/src/project/limits';
 import { playedBars } from '@/src/project/queries';
 import type { Clip } from '@/src/project/records';
 
 import { SliderRow } from './SliderRow';
-import { useIsShort } from './useIsShort';
 
 const MODES = ['pitchKept', 'tape'] as const;
 const MODE_NAMES: Record<Clip['stretchMode'], string> = { pitchKept: 'Pitch kept', tape: 'Tape' };

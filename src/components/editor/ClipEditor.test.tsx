@@ -184,6 +184,15 @@ describe('Duplicate', () => {
     expect(clipOn(2, 1)).toMatchObject({ name: 'Bass tone', reversed: true });
   });
 
+  it('ignores the second half of a double-tap on its button', async () => {
+    await openEditor();
+    await passMs(1000);
+
+    await press('Duplicate');
+
+    expect(screen.getByTestId('second-tap-shield')).toBeOnTheScreen();
+  });
+
   it('closes back to the clip', async () => {
     await openEditor();
 

@@ -25,8 +25,14 @@ function EditorSheet({ clip }: { clip: LoadedClip }): ReactNode {
   const change = (changes: Partial<Clip>): void => project.edit(changeClip(clip.id, changes));
 
   if (task === 'duplicating') {
+    // The key makes it a new sheet, which starts unscrolled and ignores the rest of a double-tap.
     return (
-      <Sheet title="Duplicate" subtitle="Choose a pad for the copy." onClose={resumeShaping}>
+      <Sheet
+        key={task}
+        title="Duplicate"
+        subtitle="Choose a pad for the copy."
+        onClose={resumeShaping}
+      >
         <DuplicateGrid clip={clip} onDuplicated={goBack} />
       </Sheet>
     );

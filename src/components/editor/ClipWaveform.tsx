@@ -6,14 +6,13 @@ import { Spinner } from '@/src/components/Spinner';
 import { Text } from '@/src/components/Text';
 import { Waveform } from '@/src/components/Waveform';
 import { useAnnouncement } from '@/src/hooks/useAnnouncement';
+import { useIsShort } from '@/src/hooks/useIsShort';
 import { usePadView } from '@/src/hooks/usePadView';
 import { usePeaks } from '@/src/hooks/usePeaks';
 import { playedBars, type LoadedClip } from '@/src/project/queries';
 import { RADIUS } from '@/src/theme/sizes';
 import { themedStyles } from '@/src/theme/themedStyles';
 import { usePalette } from '@/src/theme/usePalette';
-
-import { useIsShort } from './useIsShort';
 
 const RULER_HEIGHT = 20;
 const REGENERATING = 'Regenerating…';

@@ -7,9 +7,11 @@ import { Icon } from '@/src/components/Icon';
 import { Text } from '@/src/components/Text';
 import { STYLE_LABELS, type StyleId } from '@/src/composer/styleNames';
 import { useCore } from '@/src/hooks/useCore';
+import { useIsShort } from '@/src/hooks/useIsShort';
 import { usePads } from '@/src/hooks/usePadView';
 import { useProject, useSession } from '@/src/hooks/useSession';
 import { CATEGORIES } from '@/src/music/categories';
+import { defaultSceneName } from '@/src/project/newProject';
 import { loadedClipsInRow } from '@/src/project/queries';
 import { usePalette } from '@/src/theme/usePalette';
 
@@ -46,6 +48,9 @@ export const SceneButton = memo(function SceneButton({ row, layout }: SceneButto
   const { state, hasMismatch } = usePads((viewOf) =>
     sceneView(CATEGORIES.map((_, col) => viewOf({ row, col }))),
   );
+  const isShort = useIsShort();
+  const isRenamed = name !== defaultSceneName(row);
+  const nameReplacesIcon = padSize === 'small' && isShort && isRenamed;
 
   function launch(): void {
     launchScene(session, row);
@@ -73,15 +78,24 @@ export const SceneButton = memo(function SceneButton({ row, layout }: SceneButto
       }}
     >
       <View style={[styles.face, styles[padSize]]}>
-        <Icon
-          name={state === 'playing' ? 'waveform' : 'play'}
-          size={padSize === 'large' ? 20 : 16}
-          color={state === 'empty' ? palette.faint : palette.accent}
-        />
+        {!nameReplacesIcon && (
+          <Icon
+            name={state === 'playing' ? 'waveform' : 'play'}
+            size={padSize === 'large' ? 20 : 16}
+            color={state === 'empty' ? palette.faint : palette.accent}
+          />
+        )}
         {padSize === 'small' ? (
-          <Text variant="tiny" tone="secondary" fitted adjustsFontSizeToFit>
-            {SHORT_STYLE_LABELS[style]}
-          </Text>
+          <View style={styles.smallWords}>
+            {isRenamed && (
+              <Text variant="tiny" fitted>
+                {name}
+              </Text>
+            )}
+            <Text variant="tiny" tone="secondary" fitted adjustsFontSizeToFit>
+              {SHORT_STYLE_LABELS[style]}
+            </Text>
+          </View>
         ) : (
           <View style={styles.words}>
             <Text variant="strongLabel" fitted numberOfLines={nameLines}>
@@ -114,6 +128,7 @@ const styles = StyleSheet.create({
   medium: { flexDirection: 'row', gap: 5, paddingLeft: 8, paddingRight: 4 },
   small: { gap: 3 },
   words: { flex: 1, gap: 2 },
+  smallWords: { alignSelf: 'stretch', alignItems: 'center', paddingHorizontal: 1 },
   badge: { position: 'absolute', top: 5, right: 5 },
   cornered: { top: 2, right: 2 },
 });

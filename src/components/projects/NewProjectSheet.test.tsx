@@ -56,3 +56,14 @@ test('on a full disk the form says why and can be sent again', async () => {
   expect(screen.getByText(/^The project could not be created\. .+/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Create' })).toBeEnabled();
 });
+
+test.each([
+  ['7/8', 'radio'],
+  ['Use 124', 'button'],
+])('Close asks before the choice of %s is lost', async (choice, role) => {
+  await openForm();
+  await press(choice, role);
+  await press('Close');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});

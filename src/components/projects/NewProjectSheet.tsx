@@ -50,7 +50,7 @@ export function NewProjectSheet(): ReactNode {
   const usualBpmOffer = bpmInput.safeParse(typedBpm).data !== usualBpm && (
     <Pill
       label={`Use ${usualBpm}`}
-      onPress={() => setValue('bpm', String(usualBpm), { shouldValidate: true })}
+      onPress={() => setValue('bpm', String(usualBpm), { shouldDirty: true, shouldValidate: true })}
       style={styles.asTallAsField}
     />
   );
@@ -59,7 +59,7 @@ export function NewProjectSheet(): ReactNode {
     <Sheet
       title="New project"
       subtitle={joinDetails(STYLE_LABELS[style], keyName(key), meter)}
-      hasUnsavedInput={Boolean(formState.dirtyFields.name || formState.dirtyFields.bpm)}
+      hasUnsavedInput={formState.isDirty}
       footer={
         <>
           <ProblemText message={formState.errors.root?.message} />

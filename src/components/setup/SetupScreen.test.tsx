@@ -67,3 +67,11 @@ test('a build with no addresses says so in place of Download', async () => {
   expect(screen.getByText(/This build has no address/)).toBeOnTheScreen();
   expect(screen.queryByText('Download')).toBeNull();
 });
+
+test('a build with no addresses has nothing to skip, and goes on with Continue', async () => {
+  await launchFirstTime(createFakeBundleNetwork(null));
+
+  await press('Continue');
+
+  expect(screen.getByText('No projects yet')).toBeOnTheScreen();
+});

@@ -1,6 +1,6 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { Button } from '@/src/components/Button';
@@ -10,6 +10,7 @@ import { ListRow } from '@/src/components/ListRow';
 import { DockedProblem } from '@/src/components/root/DockedProblem';
 import { Text } from '@/src/components/Text';
 import { useCore } from '@/src/hooks/useCore';
+import { useIsShort } from '@/src/hooks/useIsShort';
 import { useStorageUsed } from '@/src/hooks/useStorageUsed';
 import { GUTTER } from '@/src/theme/sizes';
 import { themedStyles } from '@/src/theme/themedStyles';
@@ -20,7 +21,6 @@ import { isUnfinished, useDownload, type DownloadStage } from './useDownload';
 import { useDownloadAction } from './useDownloadAction';
 
 const COLUMN_WIDTH = 460;
-const ROOMY_FROM_HEIGHT = 720;
 const ON_ITS_WAY: DownloadStage[] = ['downloading', 'waiting', 'verifying', 'ready'];
 
 function footnoteFor(stage: DownloadStage): string {
@@ -39,8 +39,9 @@ export function SetupScreen(): ReactNode {
   const { bundle, stage } = useDownload();
   const action = useDownloadAction();
   const storage = useStorageUsed();
+  const isOffered = stage !== 'unavailable';
   const isOnItsWay = ON_ITS_WAY.includes(stage);
-  const isShort = useWindowDimensions().height < ROOMY_FROM_HEIGHT;
+  const isShort = useIsShort();
 
   function leave(): void {
     void settings.change({ hasSeenModelSetup: true });
@@ -72,14 +73,16 @@ export function SetupScreen(): ReactNode {
           </View>
           <GroupedList heading="Note model" footnote={footnoteFor(stage)}>
             <DownloadStatusRow />
-            {!isUnfinished(stage) && (
+            {isOffered && !isUnfinished(stage) && (
               <ListRow icon="download" title="Size" value={formatBytes(bundle.sizeBytes)} />
             )}
-            <ListRow
-              icon="storage"
-              title="Free space"
-              value={storage ? formatBytes(storage.freeBytes) : '…'}
-            />
+            {isOffered && (
+              <ListRow
+                icon="storage"
+                title="Free space"
+                value={storage ? formatBytes(storage.freeBytes) : '…'}
+              />
+            )}
           </GroupedList>
         </ScrollView>
         <View style={styles.buttons}>
@@ -91,11 +94,11 @@ export function SetupScreen(): ReactNode {
               style={isOnItsWay && styles.onCanvas}
             />
           )}
-          <Button
-            kind={isOnItsWay || !action ? 'primary' : 'plain'}
-            label={isOnItsWay ? 'Continue' : 'Skip'}
-            onPress={leave}
-          />
+          {isOffered && !isOnItsWay ? (
+            <Button kind="plain" label="Skip" onPress={leave} />
+          ) : (
+            <Button kind="primary" label="Continue" onPress={leave} />
+          )}
         </View>
       </View>
     </SafeAreaView>
