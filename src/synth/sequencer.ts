@@ -31,7 +31,8 @@ export function* playNotes(score: Score, voice: Voice, studio: Studio): Work<Mid
     const tone = toneFor(cues, voice, studio.loopSeconds);
     const loops = isLooped(voice, tone);
     const samples = yield* loops ? recordLoop(tone, record, studio) : record(tone);
-    const pan = voice.panOf?.(tone.pitch) ?? 0;
+    const sideSamples = voice.doubling ? yield* record(tone) : samples;
+    const sideGain = voice.doubling ?? -(voice.panOf?.(tone.pitch) ?? 0);
     for (const { fades, note, startFrame } of cues) {
       const line = gainLine(
         fades,
@@ -39,9 +40,9 @@ export function* playNotes(score: Score, voice: Voice, studio: Studio): Work<Mid
         loops ? Infinity : samples.length,
       );
       inMid.push({ samples, startFrame, gainLine: line });
-      if (pan !== 0) {
-        const panned = line.map(({ frame, gain }) => ({ frame, gain: -pan * gain }));
-        inSide.push({ samples, startFrame, gainLine: panned });
+      if (sideGain !== 0) {
+        const sideLine = line.map(({ frame, gain }) => ({ frame, gain: sideGain * gain }));
+        inSide.push({ samples: sideSamples, startFrame, gainLine: sideLine });
       }
       yield;
     }

@@ -43,9 +43,11 @@ export interface Voice {
   chokeGroupOf?(pitch: number): string | undefined;
   /** From -1 (left) to 1 (right). */
   panOf?(pitch: number): number;
-  /** Whether a note has nothing for the low cut to take out. */
+  /** Whether a note has too little in the lows to need the low cut. */
   hasNoLows?(pitch: number): boolean;
-  /** The level of a drifting copy of the whole loop, which makes the speakers differ. */
+  /** The level of a second rendering of each tone, which makes the speakers differ. */
+  doubling?: number;
+  /** The level of a drifting copy of the whole loop: the same job, done more cheaply. */
   width?: number;
   /** Sets it above or below its category's usual loudness. */
   trimDb?: number;

@@ -5,6 +5,7 @@
 import { decayShare, DIED_AWAY, fitToLoop, sway } from '@/src/dsp/curve';
 import { advance, createDelayLine, type DelayLine } from '@/src/dsp/delayLine';
 import { BLOCK_FRAMES } from '@/src/dsp/frameBlocks';
+import { viewOf } from '@/src/dsp/viewOf';
 import { clamp } from '@/src/music/numbers';
 import { average } from '@/src/music/statistics';
 
@@ -34,6 +35,8 @@ const DAMPING = smoothingFor(DAMPING_HZ);
 const TURN_HZ = 0.37;
 const TURN_RADIANS = 0.5;
 const FRAMES_PER_TURN_STEP = BLOCK_FRAMES / 16;
+/** A side in step with the source and the mid would add to them on the left, and lean that way. */
+const SIDE_LAG_FRAMES = 0.01 * HALF_RATE_HZ;
 /** The tail is followed until it is 45 dB under its source, and for at least this share of its time. */
 const FAINTEST_GAIN = 0.0056;
 const SHORTEST_TAIL = 0.4;
@@ -97,6 +100,8 @@ export function createReverb({ seconds, gain }: Reverb, loopSeconds: number): Se
   const keptPerTrip = average(lines.map((line) => line.gain ** 2));
   const diffuse = createDiffuser(gain * Math.sqrt(1 - keptPerTrip));
   const turnAt = sway(fitToLoop(TURN_HZ, loopSeconds));
+  const sideEndFrame = lines[0].delayed.length - SIDE_LAG_FRAMES;
+  const sideTap = viewOf(lines[0].delayed, sideEndFrame - BLOCK_FRAMES, sideEndFrame);
   let playedFrames = 0;
 
   return (send, wet) => {
@@ -106,7 +111,7 @@ export function createReverb({ seconds, gain }: Reverb, loopSeconds: number): Se
       circulate(lines, input, start, start + FRAMES_PER_TURN_STEP, radians);
       playedFrames += FRAMES_PER_TURN_STEP;
     }
-    wet.side.set(lines[0].written);
+    wet.side.set(sideTap);
     wet.mid.set(lines[1].written);
     lines.forEach(advance);
   };

@@ -22,6 +22,14 @@ function blipThrough(echo, reverb, atSeconds = 0) {
   return runToEnd(limitToStereo(loop, 1, 1));
 }
 
+/** A one-second loop of dull noise, with reverb as loud as itself. */
+function noiseInRoom(seconds) {
+  const loop = { mid: runToEnd(createNoiseSource(createRandom(1))(SAMPLE_RATE_HZ)) };
+  runToEnd(lowPass(loop.mid, 1200));
+  runToEnd(addSpace(loop, OFF, { seconds, gain: 1 }));
+  return loop;
+}
+
 describe('the delay', () => {
   const echo = { seconds: 0.375, gain: 0.6, feedback: 0.5 };
   const timesMs = (audio) => onsetFrames(audio).map((frame) => Math.round(frame / 48));
@@ -67,13 +75,14 @@ describe('the reverb', () => {
   });
 
   test('is about as loud whatever its length', () => {
-    const [room, cathedral] = [0.6, 10].map((seconds) => {
-      const loop = { mid: runToEnd(createNoiseSource(createRandom(1))(SAMPLE_RATE_HZ)) };
-      runToEnd(lowPass(loop.mid, 1200));
-      runToEnd(addSpace(loop, OFF, { seconds, gain: 1 }));
-      return rmsDb(loop.side);
-    });
+    const [room, cathedral] = [0.6, 10].map((seconds) => rmsDb(noiseInRoom(seconds).side));
 
     expect(Math.abs(room - cathedral)).toBeLessThan(3);
+  });
+
+  test.each([0.2, 0.8, 2, 8])('leans to neither speaker when it rings for %d s', (seconds) => {
+    const { left, right } = runToEnd(limitToStereo(noiseInRoom(seconds), 1, Infinity));
+
+    expect(Math.abs(rmsDb(left) - rmsDb(right))).toBeLessThan(0.5);
   });
 });

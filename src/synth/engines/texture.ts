@@ -1,7 +1,5 @@
 /** What the FX voices share: noises that last exactly as long as their note. */
 import { rise, secondsToFrames, type Curve } from '@/src/dsp/curve';
-import type { MidSide } from '@/src/dsp/effects/midSide';
-import { mixLoop } from '@/src/dsp/mixLoop';
 import { applyGain } from '@/src/dsp/shaping/gain';
 import { viewOf } from '@/src/dsp/viewOf';
 import { clamp } from '@/src/music/numbers';
@@ -18,8 +16,6 @@ const CROSSFADE_SECONDS = 0.25;
 /** A noise that never stops belongs further back than one that comes and goes. */
 const BED_TRIM_DB = -5;
 const SIDE_LEVEL = 0.7;
-/** The golden section of the loop, which is on no beat. */
-const SIDE_LAG_SHARE = 0.382;
 
 function paintedVoice(paint: Paint, fadeSeconds: number): Voice {
   return {
@@ -41,17 +37,9 @@ export function gesture(paint: Paint): Voice {
   return { ...paintedVoice(paint, EDGE_SECONDS), width: SIDE_LEVEL };
 }
 
-/** Two far-apart moments of a noise have nothing in common, so one can be the side of the other. */
-function* spreadBed(loop: MidSide): Work<void> {
-  const frames = loop.mid.length;
-  const gainLine = [0, frames].map((frame) => ({ frame, gain: SIDE_LEVEL }));
-  const startFrame = Math.round(frames * SIDE_LAG_SHARE);
-  loop.side = yield* mixLoop([{ samples: loop.mid, startFrame, gainLine }], frames);
-}
-
 /** A bed of sound, whose end fades into the next note's start, or round into its own. */
 export function texture(paint: Paint): Voice {
-  return { ...paintedVoice(paint, CROSSFADE_SECONDS), animate: spreadBed, trimDb: BED_TRIM_DB };
+  return { ...paintedVoice(paint, CROSSFADE_SECONDS), doubling: SIDE_LEVEL, trimDb: BED_TRIM_DB };
 }
 
 /** Calls `addGrain` at random moments, with the samples from that moment on. */

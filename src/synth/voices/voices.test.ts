@@ -2,6 +2,7 @@ import { Midi } from 'tonal';
 
 import { total } from '@/src/music/statistics';
 import { DRUM_KITS, EFFECT_VOICES, PITCHED_VOICES } from '@/src/synth/score';
+import { strongestEcho } from '@/test/measure/echo';
 import { rms, rmsDb } from '@/test/measure/level';
 import { centsBetween, pitchHz } from '@/test/measure/pitch';
 import { bandEnergy, bandShare, centroidHz, powerSpectrum } from '@/test/measure/spectrum';
@@ -150,4 +151,10 @@ test.each(['rain', 'vinyl'])('%s keeps its level across the seam', (voice) => {
 
 test.each(['rain', 'vinyl', 'wind', 'shimmer'])('%s is wide', (voice) => {
   expect(width(renderNotes({ voice }, [note(0, 16, 60)], { category: 'FX' }))).toBeGreaterThan(1);
+});
+
+test.each(['rain', 'vinyl', 'wind', 'shimmer'])('%s does not repeat within its loop', (voice) => {
+  const { left } = renderNotes({ voice }, [note(0, 16, 60)], { category: 'FX' });
+
+  expect(strongestEcho(left, 0.3)).toBeLessThan(0.15);
 });
