@@ -1,6 +1,6 @@
 /** The part of the live graph's arithmetic that changes along the song: fades, ducking and the sum. */
 import { edgeGain, FADE_OUT_FRAMES } from '@/src/audio/edgeFades';
-import { inFrameBlocks } from '@/src/dsp/frameBlocks';
+import { BLOCK_FRAMES, inFrameBlocks } from '@/src/dsp/frameBlocks';
 import { loopSlice } from '@/src/dsp/loopSlice';
 import { createSilence, type StereoAudio } from '@/src/dsp/stereoAudio';
 import { clamp } from '@/src/music/numbers';
@@ -10,8 +10,6 @@ import type { Work } from '@/src/work/work';
 import { addUp } from './addUp';
 import type { MixedLoop } from './loopLoader';
 import type { FrameSpan } from './pieces';
-
-const BLOCK_FRAMES = 4096;
 
 export type LoadedVoice = SongVoice & MixedLoop;
 

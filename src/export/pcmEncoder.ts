@@ -1,4 +1,4 @@
-import { inFrameBlocks } from '@/src/dsp/frameBlocks';
+import { BLOCK_FRAMES, inFrameBlocks } from '@/src/dsp/frameBlocks';
 import { bytesPerFrame, CHANNELS, type BitDepth } from '@/src/dsp/pcm';
 import type { StereoAudio } from '@/src/dsp/stereoAudio';
 import { viewOf } from '@/src/dsp/viewOf';
@@ -23,7 +23,6 @@ interface PcmOptions {
   ditherSeed: number;
 }
 
-const BLOCK_FRAMES = 4096;
 const FULL_SCALE: Record<BitDepth, number> = { 16: 2 ** 15 - 1, 24: 2 ** 23 - 1 };
 /** 16 bits stop a step short, so that the dither cannot carry a sample past full scale. */
 const CEILING: Record<BitDepth, number> = { 16: 1 - 1 / FULL_SCALE[16], 24: 1 };
@@ -110,7 +109,8 @@ export function createPcmEncoder({ bitDepth, limiter, ditherSeed }: PcmOptions):
       const words = new Int16Array(bytes.buffer, start * frameBytes);
       if (dither) {
         const from = (encodedFrames * CHANNELS) % DITHER_SAMPLES;
-        write16(block, clipper, dither.subarray(from, from + BLOCK_FRAMES * CHANNELS), words);
+        const ditherAhead = new Float64Array(dither.buffer, from * dither.BYTES_PER_ELEMENT);
+        write16(block, clipper, ditherAhead, words);
       } else {
         write24(block, clipper, words);
       }

@@ -1,6 +1,6 @@
 import type { Work } from '@/src/work/work';
 
-import { inFrameBlocks } from '../frameBlocks';
+import { BLOCK_FRAMES, inFrameBlocks } from '../frameBlocks';
 import type { StereoAudio } from '../stereoAudio';
 
 /**
@@ -17,7 +17,6 @@ export interface Brightening {
 /** The filter starts from rest, so this much at each end of what it is given comes out wrong. */
 export const SETTLING_FRAMES = 128;
 
-const BLOCK_FRAMES = 4096;
 const FORWARDS = 1;
 const BACKWARDS = -1;
 
