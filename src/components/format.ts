@@ -1,6 +1,7 @@
 import { clamp } from '@/src/music/numbers';
 
 const MINUS = '−';
+const NO_BREAK_SPACE = '\u00A0';
 const PERCENT = 100;
 const SECONDS_PER_MINUTE = 60;
 const MINUTES_PER_HOUR = 60;
@@ -76,4 +77,9 @@ export function wholePercent(fraction: number): number {
 /** Details on one line, as in "124 BPM · A minor". Missing ones are left out. */
 export function joinDetails(...details: (string | false | undefined)[]): string {
   return details.filter(Boolean).join(' · ');
+}
+
+/** Keeps words such as "48 kHz" together where a line wraps. */
+export function unbroken(words: string): string {
+  return words.replaceAll(' ', NO_BREAK_SPACE);
 }

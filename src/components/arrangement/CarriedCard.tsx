@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { RADIUS, SHADOW } from '@/src/theme/sizes';
+import { themedStyles } from '@/src/theme/themedStyles';
 
 import type { Point } from './timelineSize';
 import { CARD_HEIGHT, TrayCardFace } from './TrayCardFace';
@@ -19,6 +19,7 @@ interface CarriedCardProps {
 
 /** The tray card that follows the finger on its way to the lanes. */
 export function CarriedCard({ item, finger, labelsWidth }: CarriedCardProps): ReactNode {
+  const styles = useStyles();
   const following = useAnimatedStyle(() => ({
     transform: [{ translateX: finger.get().x }, { translateY: finger.get().y }],
   }));
@@ -29,12 +30,15 @@ export function CarriedCard({ item, finger, labelsWidth }: CarriedCardProps): Re
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((palette) => ({
   card: {
     position: 'absolute',
     top: -CARD_HEIGHT / 2,
     borderRadius: RADIUS.panel,
+    // In the dark its shadow cannot be seen.
+    borderWidth: 1,
+    borderColor: palette.track,
     boxShadow: SHADOW.floating,
     pointerEvents: 'none',
   },
-});
+}));

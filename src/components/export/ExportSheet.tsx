@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { ConfirmDialog } from '@/src/components/ConfirmDialog';
 import { EmptyState } from '@/src/components/EmptyState';
-import { formatBpm, joinDetails } from '@/src/components/format';
+import { formatBpm, joinDetails, unbroken } from '@/src/components/format';
 import { Sheet } from '@/src/components/Sheet';
 import {
   openingChoices,
@@ -72,7 +72,7 @@ export function ExportSheet(): ReactNode {
       subtitle={joinDetails(
         document.project.name,
         formatBpm(document.project.bpm),
-        hasStarted && format,
+        hasStarted && unbroken(format),
       )}
       footer={<ExportFooter state={state} plan={plan} />}
       onClose={state.status === 'running' ? () => setPlanToStop(plan) : goBack}

@@ -1,10 +1,8 @@
-import { formatBpm, joinDetails } from '@/src/components/format';
+import { formatBpm, joinDetails, unbroken } from '@/src/components/format';
 import { keyName } from '@/src/music/key';
 import { keyOf } from '@/src/project/queries';
 import type { Project } from '@/src/project/records';
 import type { LibraryEntry } from '@/src/storage/library';
-
-const NO_BREAK_SPACE = '\u00A0';
 
 export function entryName({ project }: LibraryEntry): string {
   return project?.name ?? 'Unreadable project';
@@ -26,6 +24,6 @@ export function describeProject(project: Project, now = new Date()): string {
   return joinDetails(
     formatBpm(project.bpm),
     keyName(keyOf(project)),
-    formatModified(new Date(project.updatedAt), now).replaceAll(' ', NO_BREAK_SPACE),
+    unbroken(formatModified(new Date(project.updatedAt), now)),
   );
 }
