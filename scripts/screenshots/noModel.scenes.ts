@@ -14,7 +14,7 @@ export const walkThrough: WalkThrough = async (page, capture) => {
   await page.getByText('Not in this build').waitFor();
   await capture('setup-not-in-build');
 
-  await button(page, /^(Skip|Continue)$/).click();
+  await button(page, 'Continue').click();
   await button(page, 'Settings').click();
   await capture('settings-not-in-build');
 };

@@ -10,16 +10,16 @@ import { SecondTapShield } from './SecondTapShield';
 
 interface BackdropProps {
   onClose(): void;
-  /** Room that notices leave at the top. */
-  headroom?: number;
+  /** Off where what is inside has a better place for news. */
+  drawsNews?: boolean;
   children: ReactNode;
 }
 
 /**
  * Dims the screen behind a dialog or sheet, and gives it the room that the keyboard leaves. Either
- * may lie outside the app's root view, so it has its own gesture root and draws the notices.
+ * may lie outside the app's root view, so it has its own gesture root and draws the news.
  */
-export function Backdrop({ onClose, headroom, children }: BackdropProps): ReactNode {
+export function Backdrop({ onClose, drawsNews = true, children }: BackdropProps): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (
@@ -44,7 +44,7 @@ export function Backdrop({ onClose, headroom, children }: BackdropProps): ReactN
         {children}
       </KeyboardAvoidingView>
       <SecondTapShield />
-      <LayerNotices headroom={headroom} />
+      {drawsNews && <LayerNotices />}
     </GestureHandlerRootView>
   );
 }

@@ -13,11 +13,9 @@ import { Backdrop } from './Backdrop';
 import { DiscardDialog } from './DiscardDialog';
 import { HeaderButton } from './HeaderButton';
 import { DockedProblem } from './root/DockedProblem';
+import { LayerNotices } from './root/NoticeHost';
 import { SheetFrame } from './SheetFrame';
 import { Text } from './Text';
-
-/** A phone's sheet has Close where news appears, so that goes under its header. */
-const PHONE_HEADER_HEIGHT = 96;
 
 interface SheetProps {
   title: string;
@@ -80,26 +78,30 @@ export function Sheet({
   );
 
   return (
-    <Backdrop onClose={requestClose} headroom={isWide ? 0 : PHONE_HEADER_HEIGHT}>
+    <Backdrop onClose={requestClose} drawsNews={isWide}>
       <SheetFrame label={title} header={header} onClose={requestClose}>
         <DockedProblem shape={isWide ? 'panel' : 'strip'} />
-        <ScrollView
-          ref={contentRef}
-          onScroll={(event) => {
-            revealing.onScroll(event);
-            noteScroll(event);
-          }}
-          onLayout={revealing.onLayout}
-          // On a small phone the fold can fall between two fields, and hide that there are more.
-          persistentScrollbar
-          onContentSizeChange={() => contentRef.current?.flashScrollIndicators()}
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-          style={isScrolled && styles.ruledOff}
-          contentContainerStyle={styles.content}
-        >
-          {children}
-        </ScrollView>
+        <View style={styles.body}>
+          <ScrollView
+            ref={contentRef}
+            onScroll={(event) => {
+              revealing.onScroll(event);
+              noteScroll(event);
+            }}
+            onLayout={revealing.onLayout}
+            // On a small phone the fold can fall between two fields, and hide that there are more.
+            persistentScrollbar
+            onContentSizeChange={() => contentRef.current?.flashScrollIndicators()}
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            style={isScrolled && styles.ruledOff}
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+          {/* At the top of a phone's sheet, news would cover Close, or the clip that it is about. */}
+          {!isWide && <LayerNotices edge="bottom" />}
+        </View>
         {footer && (
           <View style={[styles.footer, !isWide && [styles.ruledOff, styles.phoneFooter]]}>
             {footer}
@@ -120,6 +122,7 @@ const useStyles = themedStyles((palette) => ({
     paddingVertical: 8,
   },
   titles: { flex: 1, gap: 2 },
+  body: { flexGrow: 1, flexShrink: 1 },
   content: { flexGrow: 1, gap: 16, padding: GUTTER, paddingTop: 6 },
   footer: { gap: 10, padding: GUTTER, paddingTop: 6 },
   phoneFooter: { paddingTop: 10 },

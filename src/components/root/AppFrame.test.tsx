@@ -115,6 +115,15 @@ test("a notice's button can still be pressed after nine seconds", async () => {
   expect(run).toHaveBeenCalledTimes(1);
 });
 
+test.each([
+  ['phone', PHONE],
+  ['tablet', TABLET],
+])("news shows once while a %s's sheet is open", async (_device, window) => {
+  await showNotice({ tone: 'info' }, window);
+  await press('Create project');
+  expect(screen.getAllByText('Something happened.')).toHaveLength(1);
+});
+
 test('news is drawn in front of an open dialog', async () => {
   await showNotice({ tone: 'info' });
   await press('Create project');

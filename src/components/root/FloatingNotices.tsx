@@ -10,17 +10,17 @@ import { themedStyles } from '@/src/theme/themedStyles';
 import { NoticeBanner } from './NoticeBanner';
 
 export interface FloatingNoticesProps {
-  /** Room to leave above them, for buttons that must stay within reach. */
-  headroom?: number;
+  /** Of the view that they are in. */
+  edge?: 'top' | 'bottom';
 }
 
-/** News goes by itself, so it may cover a title for a moment, and it moves nothing. */
-export function FloatingNotices({ headroom = 0 }: FloatingNoticesProps): ReactNode {
+/** News goes by itself, so it may cover something for a moment, and it moves nothing. */
+export function FloatingNotices({ edge = 'top' }: FloatingNoticesProps): ReactNode {
   const styles = useStyles();
   const news = useStore(useCore().notices.store).filter(({ tone }) => tone === 'info');
-  const top = useTopBarInset() + headroom;
+  const top = useTopBarInset();
   return (
-    <View style={[styles.notices, { top }]}>
+    <View style={[styles.notices, edge === 'top' ? { top } : styles.atBottom]}>
       {news.map((notice) => (
         <NoticeBanner key={notice.message} notice={notice} style={styles.floating} />
       ))}
@@ -37,6 +37,7 @@ const useStyles = themedStyles((palette) => ({
     gap: 6,
     pointerEvents: 'box-none',
   },
+  atBottom: { bottom: 8 },
   floating: {
     width: '100%',
     maxWidth: 480,
