@@ -3,7 +3,9 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { HeaderButton } from '@/src/components/HeaderButton';
 import { RenameDialog } from '@/src/components/RenameDialog';
 import { Sheet } from '@/src/components/Sheet';
+import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import { useGoBack } from '@/src/hooks/useGoBack';
+import { usePadView } from '@/src/hooks/usePadView';
 import { useProject, useSession } from '@/src/hooks/useSession';
 import { changeClip } from '@/src/project/edits';
 import { clipById, isLoaded, type LoadedClip } from '@/src/project/queries';
@@ -20,6 +22,8 @@ function EditorSheet({ clip }: { clip: LoadedClip }): ReactNode {
   const { project } = useSession();
   const goBack = useGoBack();
   const summary = useProject((document) => clipSummary(clip, document.project));
+  const progress = usePadView(clip).isRegenerating ? 'Regenerating…' : undefined;
+  useAnnouncement(progress);
   const [task, setTask] = useState<'shaping' | 'renaming' | 'duplicating'>('shaping');
   const resumeShaping = (): void => setTask('shaping');
   const change = (changes: Partial<Clip>): void => project.edit(changeClip(clip.id, changes));
@@ -41,7 +45,7 @@ function EditorSheet({ clip }: { clip: LoadedClip }): ReactNode {
   return (
     <Sheet
       title={clip.name}
-      subtitle={summary}
+      subtitle={progress ?? summary}
       trailing={<HeaderButton icon="edit" label="Rename" onPress={() => setTask('renaming')} />}
       footer={<ClipActions clip={clip} onDuplicate={() => setTask('duplicating')} />}
     >

@@ -5,7 +5,6 @@ import { ClipPlayhead } from '@/src/components/ClipPlayhead';
 import { Spinner } from '@/src/components/Spinner';
 import { Text } from '@/src/components/Text';
 import { Waveform } from '@/src/components/Waveform';
-import { useAnnouncement } from '@/src/hooks/useAnnouncement';
 import { useIsShort } from '@/src/hooks/useIsShort';
 import { usePadView } from '@/src/hooks/usePadView';
 import { usePeaks } from '@/src/hooks/usePeaks';
@@ -15,7 +14,6 @@ import { themedStyles } from '@/src/theme/themedStyles';
 import { usePalette } from '@/src/theme/usePalette';
 
 const RULER_HEIGHT = 20;
-const REGENERATING = 'Regenerating…';
 
 /** A line and a number for each bar. A last bar that is cut short is drawn narrower. */
 function BarLines({ bars }: { bars: number }): ReactNode {
@@ -33,23 +31,9 @@ function BarLines({ bars }: { bars: number }): ReactNode {
   );
 }
 
-function RegeneratingBadge(): ReactNode {
-  const styles = useStyles();
-  const { text } = usePalette();
-  useAnnouncement(REGENERATING);
-  return (
-    <View style={styles.badge}>
-      <Spinner color={text} />
-      <Text variant="label" fitted>
-        {REGENERATING}
-      </Text>
-    </View>
-  );
-}
-
 export function ClipWaveform({ clip }: { clip: LoadedClip }): ReactNode {
   const styles = useStyles();
-  const { accent, columns } = usePalette();
+  const { accent, columns, text } = usePalette();
   const peaks = usePeaks(clip.audioPath);
   const { isRegenerating } = usePadView(clip);
   const isShort = useIsShort();
@@ -65,7 +49,11 @@ export function ClipWaveform({ clip }: { clip: LoadedClip }): ReactNode {
         />
         <ClipPlayhead clipId={clip.id} color={accent} />
       </View>
-      {isRegenerating && <RegeneratingBadge />}
+      {isRegenerating && (
+        <View style={styles.badge}>
+          <Spinner color={text} />
+        </View>
+      )}
     </View>
   );
 }
@@ -85,11 +73,7 @@ const useStyles = themedStyles((palette) => ({
   badge: {
     position: 'absolute',
     alignSelf: 'center',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-    paddingHorizontal: 14,
-    paddingVertical: 9,
+    padding: 12,
     borderRadius: RADIUS.dialog,
     backgroundColor: palette.floating,
   },

@@ -88,7 +88,11 @@ export const SceneButton = memo(function SceneButton({ row, layout }: SceneButto
         {padSize === 'small' ? (
           <View style={styles.smallWords}>
             {isRenamed && (
-              <Text variant="tiny" fitted>
+              <Text
+                variant="tiny"
+                fitted
+                style={nameReplacesIcon && hasMismatch && styles.besideBadge}
+              >
                 {name}
               </Text>
             )}
@@ -130,5 +134,6 @@ const styles = StyleSheet.create({
   words: { flex: 1, gap: 2 },
   smallWords: { alignSelf: 'stretch', alignItems: 'center', paddingHorizontal: 1 },
   badge: { position: 'absolute', top: 5, right: 5 },
+  besideBadge: { marginRight: MARK_SIZES.small + 2 },
   cornered: { top: 2, right: 2 },
 });
