@@ -134,6 +134,6 @@ const styles = StyleSheet.create({
   words: { flex: 1, gap: 2 },
   smallWords: { alignSelf: 'stretch', alignItems: 'center', paddingHorizontal: 1 },
   badge: { position: 'absolute', top: 5, right: 5 },
-  besideBadge: { marginRight: MARK_SIZES.small + 2 },
+  besideBadge: { paddingRight: MARK_SIZES.small + 2 },
   cornered: { top: 2, right: 2 },
 });
