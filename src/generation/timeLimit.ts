@@ -1,7 +1,6 @@
+import { MS_PER_SECOND } from '@/src/music/time';
 import { ExplainedError } from '@/src/notices/explain';
 import type { ReadonlyStore } from '@/src/work/stores';
-
-const MS_PER_SECOND = 1000;
 
 /** Rejects if the work is not done in time. Only time in the foreground counts. */
 export function withTimeLimit<Result>(

@@ -1,6 +1,7 @@
 import { bestOf } from '@/src/music/statistics';
 
 import type { Brief } from './brief';
+import { framesInBar } from './encoding/form';
 import { LANES, REST, TOP_LANE, type Frame } from './encoding/frame';
 import { CLEAR_GAP, countDegrees, degreeOfEvent, pitchEventsOf } from './encoding/pitchLadder';
 import { listBarEvents } from './limits/barEvents';
@@ -35,9 +36,8 @@ function withVoices(frame: Frame, voices: number[]): Frame {
 export function completeChords(brief: Brief, frames: readonly Frame[]): Frame[] {
   const { plan, sketch } = brief;
   return listBarEvents(brief).flatMap(({ chord: suitable }, bar) => {
-    const [sketched, written] = [sketch.frames, frames].map((all) =>
-      all.slice(bar * plan.barSteps, (bar + 1) * plan.barSteps),
-    );
+    const sketched = framesInBar(sketch.frames, bar, plan.barSteps);
+    const written = framesInBar(frames, bar, plan.barSteps);
     const first = written.find((frame) => pitchEventsOf(frame).length > 0);
     if (!first) return written;
     const fullSize = Math.max(...sketched.map((frame) => countDegrees([frame])));

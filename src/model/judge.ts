@@ -3,6 +3,7 @@ import { average, share, total } from '@/src/music/statistics';
 
 import type { Brief } from './brief';
 import { measureControls, type Controls } from './encoding/controls';
+import { framesInBar } from './encoding/form';
 import { FIRST_PITCH, LANES, type Frame } from './encoding/frame';
 import { playsChords, playsHooks } from './encoding/pitchedFrames';
 import { countDegrees, pitchEventsOf } from './encoding/pitchLadder';
@@ -48,7 +49,7 @@ function missedEchoes(wanted: Controls, written: Controls): number {
 function missedColour({ plan: { barSteps }, setting, sketch }: Brief, frames: Frame[]): number {
   const misses = Array.from({ length: setting.bars }, (_, bar) => {
     const [wanted, written] = [sketch.frames, frames].map((all) =>
-      countDegrees(all.slice(bar * barSteps, (bar + 1) * barSteps)),
+      countDegrees(framesInBar(all, bar, barSteps)),
     );
     return Math.max(0, wanted - written);
   });

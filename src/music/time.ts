@@ -2,6 +2,7 @@ import { STEPS_PER_QUARTER, stepsPerBar, type Meter } from './meter';
 
 /** The rate of every clip and of the live graph: the phone's audio library resamples poorly. */
 export const SAMPLE_RATE_HZ = 48_000;
+export const MS_PER_SECOND = 1000;
 
 export const MIN_BPM = 40;
 export const MAX_BPM = 240;

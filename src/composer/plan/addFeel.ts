@@ -3,7 +3,7 @@ import { KIT_PIECES } from '@/src/music/drumPieces';
 import type { Note } from '@/src/music/note';
 import { clamp } from '@/src/music/numbers';
 import { createRandom } from '@/src/music/random';
-import { secondsPerStep } from '@/src/music/time';
+import { MS_PER_SECOND, secondsPerStep } from '@/src/music/time';
 
 import type { ClipPlan } from './clipPlan';
 import { swingShiftSteps } from './swing';
@@ -11,7 +11,6 @@ import { swingShiftSteps } from './swing';
 const BACKBEAT_PITCHES: readonly number[] = [KIT_PIECES.snare, KIT_PIECES.clap, KIT_PIECES.rim];
 const VELOCITY_SPREAD = { sequenced: 0.03, played: 0.08 };
 const QUIETEST_VELOCITY = 0.1;
-const MS_PER_SECOND = 1000;
 /** Notes are stored as text, and nobody hears a fourth decimal. */
 const THOUSANDTHS = 1000;
 

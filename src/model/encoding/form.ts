@@ -38,6 +38,10 @@ function compareBars(
   return { rhythm: inBoth / Math.max(1, inEither), notes: same / Math.max(1, inBoth) };
 }
 
+export function framesInBar(frames: readonly Frame[], bar: number, barSteps: number): Frame[] {
+  return frames.slice(bar * barSteps, (bar + 1) * barSteps);
+}
+
 export function countOnsets(frames: readonly Frame[], lanes: readonly number[]): number {
   let count = 0;
   for (const frame of frames) for (const lane of lanes) if (isOnset(frame[lane])) count += 1;
@@ -50,7 +54,7 @@ export function measureForm(
   lanes: readonly number[],
 ): BarForm[] {
   const bars = Array.from({ length: frames.length / barSteps }, (_, bar) =>
-    frames.slice(bar * barSteps, (bar + 1) * barSteps),
+    framesInBar(frames, bar, barSteps),
   );
   const onsetsPerBar = Math.max(1, countOnsets(frames, lanes)) / bars.length;
   return bars.map((bar, index) => ({
